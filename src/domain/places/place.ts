@@ -1,0 +1,34 @@
+import type { Category } from '@camera-place-labeler/contracts/category';
+import type { Language } from '@camera-place-labeler/contracts/language';
+
+import type { Coordinates } from '../geometry/coordinates';
+
+/** The fields of a pack row that labels, lists and search results need. */
+export interface Place extends Coordinates {
+  /** The GeoNames geonameid. */
+  id: number;
+  regionId: string;
+  category: Category;
+  names: { en: string; he: string | null; ar: string | null };
+  /** The elevation that the source lists, which may be implausible. */
+  elevationM: number | null;
+  population: number | null;
+  /** Wikipedia editions with an article; at least 1 when any article title is known. */
+  sitelinkCount: number;
+}
+
+/** The per-language fields that only Place Details needs. */
+export interface PlaceText {
+  wikiTitle: string | null;
+  shortDescription: string | null;
+  isMachineTranslated: boolean;
+}
+
+export interface PlaceDetails extends Place {
+  texts: Record<Language, PlaceText>;
+}
+
+/** Returns the name in `language`, or the English name when the place has none. */
+export function getPlaceName(place: Pick<Place, 'names'>, language: Language): string {
+  return place.names[language] ?? place.names.en;
+}
