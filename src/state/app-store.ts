@@ -1,0 +1,34 @@
+import { createStore } from 'jotai';
+
+import { openAppDatabase } from '@/database/app-database';
+import { parseSettings } from '@/domain/settings/settings';
+import type { Services } from '@/services/services';
+import { loadSettings } from '@/use-cases/settings/settings-storage';
+
+import { databaseAtom, servicesAtom } from './services';
+import { settingsAtom } from './settings';
+
+export type AppStore = ReturnType<typeof createStore>;
+
+/** The store starts with default settings, so an error screen can render without a database. */
+export function createAppStore(services: Services): AppStore {
+  const store = createStore();
+  store.set(servicesAtom, services);
+  store.set(settingsAtom, parseSettings({}, services.localeService.getDeviceLanguage()));
+  return store;
+}
+
+/** Opens the database and loads the stored settings into `store`. */
+export async function loadStoredState(store: AppStore): Promise<void> {
+  const { openAppConnection, localeService } = store.get(servicesAtom);
+  const connection = await openAppConnection();
+  try {
+    const database = await openAppDatabase(connection);
+    store.set(settingsAtom, await loadSettings(database, localeService.getDeviceLanguage()));
+    store.set(databaseAtom, database);
+  } catch (error) {
+    // Closing rolls back an interrupted migration, whose lock would fail the retry.
+    await connection.closeConnection();
+    throw error;
+  }
+}
