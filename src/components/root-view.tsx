@@ -1,0 +1,14 @@
+import type { PropsWithChildren } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useDirection } from '@/i18n/direction';
+
+/** The root of the app and of each modal, which inherits neither gestures nor layout direction. */
+export function RootView({ style, children }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+  return (
+    <GestureHandlerRootView style={[{ flex: 1, direction: useDirection() }, style]}>
+      {children}
+    </GestureHandlerRootView>
+  );
+}

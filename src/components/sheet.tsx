@@ -1,0 +1,104 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { commonMessages } from '@/i18n/messages/common';
+import { useMessages } from '@/i18n/use-messages';
+
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+import { RootView } from './root-view';
+import { SPACING } from './theme/tokens';
+import { useColors } from './theme/use-colors';
+
+const DISMISS_DISTANCE_DP = 90;
+const LANDSCAPE_WIDTH_DP = 440;
+
+interface SheetProps {
+  title: string;
+  leading?: ReactNode;
+  /** Stays visible under the scrolling children. */
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+/** A panel over Live View. In landscape it takes one side, so the horizon stays in view. */
+export function Sheet(props: PropsWithChildren<SheetProps>) {
+  const { title, leading, footer, onClose, children } = props;
+  const messages = useMessages(commonMessages);
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+
+  const dragOffsetDp = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffsetDp.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(SPACING.sm)
+    .onUpdate((event) => dragOffsetDp.set(Math.max(event.translationY, 0)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE_DP) {
+        scheduleOnRN(onClose);
+      } else {
+        dragOffsetDp.set(withTiming(0));
+      }
+    });
+
+  return (
+    <RootView style={StyleSheet.absoluteFill}>
+      <Pressable
+        aria-hidden
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <SafeAreaView aria-modal edges={['top', 'left', 'right']} style={styles.container}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            width > height ? styles.landscapePanel : styles.portraitPanel,
+            { backgroundColor: colors.background, borderColor: colors.accent },
+            { paddingBottom: insets.bottom },
+            dragStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              {leading}
+              <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton
+                icon="close"
+                label={messages.close}
+                onPress={onClose}
+                style={{ backgroundColor: colors.surface }}
+              />
+            </View>
+          </GestureDetector>
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </SafeAreaView>
+    </RootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: { borderTopWidth: 6 },
+  portraitPanel: { maxHeight: '82%' },
+  landscapePanel: { maxHeight: '100%', width: LANDSCAPE_WIDTH_DP, alignSelf: 'flex-end' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});
