@@ -1,0 +1,71 @@
+import { and, eq } from 'drizzle-orm';
+
+import {
+  TERRAIN_ZOOM,
+  TILE_SIZE_PX,
+  type TileCoordinates,
+} from '@/domain/terrain/tile-coordinates';
+
+import type { AppDatabase } from './app-database';
+import { terrainTiles } from './schema/terrain-tiles';
+
+/** Every tile has this size, in the database and in memory. */
+export const STORED_TILE_SIZE_BYTES = TILE_SIZE_PX ** 2 * Int16Array.BYTES_PER_ELEMENT;
+
+interface TerrainTileRecord {
+  tile: TileCoordinates;
+  elevationsM: Int16Array;
+  fetchedAtMs: number;
+}
+
+function createTileCondition({ x, y }: TileCoordinates) {
+  return and(eq(terrainTiles.z, TERRAIN_ZOOM), eq(terrainTiles.x, x), eq(terrainTiles.y, y));
+}
+
+export async function writeTerrainTile(
+  database: AppDatabase,
+  { tile, elevationsM, fetchedAtMs }: TerrainTileRecord,
+): Promise<void> {
+  const bytes = new Uint8Array(elevationsM.buffer, elevationsM.byteOffset, elevationsM.byteLength);
+  await database
+    .insert(terrainTiles)
+    .values({ z: TERRAIN_ZOOM, x: tile.x, y: tile.y, fetchedAtMs, bytes })
+    .onConflictDoUpdate({
+      target: [terrainTiles.z, terrainTiles.x, terrainTiles.y],
+      set: { fetchedAtMs, bytes },
+    });
+}
+
+/** Returns the elevations of `tile`, or null when it is not stored. */
+export async function readTerrainTile(
+  database: AppDatabase,
+  tile: TileCoordinates,
+): Promise<Int16Array | null> {
+  const [row] = await database
+    .select({ bytes: terrainTiles.bytes })
+    .from(terrainTiles)
+    .where(createTileCondition(tile));
+  if (!row) {
+    return null;
+  }
+  if (row.bytes.byteLength !== STORED_TILE_SIZE_BYTES) {
+    throw new Error(
+      `Invalid byteLength of stored tile ${tile.x}/${tile.y}: ` +
+        `expected ${STORED_TILE_SIZE_BYTES}, received ${row.bytes.byteLength}`,
+    );
+  }
+  // The copy aligns the data: a driver may return a view with an odd byteOffset.
+  return new Int16Array(new Uint8Array(row.bytes).buffer);
+}
+
+export function listStoredTiles(database: AppDatabase): Promise<TileCoordinates[]> {
+  return database
+    .select({ x: terrainTiles.x, y: terrainTiles.y })
+    .from(terrainTiles)
+    .where(eq(terrainTiles.z, TERRAIN_ZOOM));
+}
+
+/** Returns the statement without running it, so that it can be part of `database.batch`. */
+export function deleteTerrainTile(database: AppDatabase, tile: TileCoordinates) {
+  return database.delete(terrainTiles).where(createTileCondition(tile));
+}
