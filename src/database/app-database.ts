@@ -51,6 +51,6 @@ export async function openAppDatabase(connection: SqliteConnection): Promise<App
   return drizzle(
     (sql, params: SqlValue[], method) =>
       runExclusively(executeStatement, connection, { sql, params, method }),
-    (statements) => runExclusively(executeBatch, connection, statements),
+    (statements: Statement[]) => runExclusively(executeBatch, connection, statements),
   );
 }
