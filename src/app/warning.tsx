@@ -1,0 +1,1 @@
+export { WarningScreen as default } from '@/features/onboarding/warning-screen';

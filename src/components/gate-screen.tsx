@@ -1,0 +1,62 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './app-text';
+import type { IconName } from './icon';
+import { SignpostIllustration } from './signpost-illustration';
+import { SPACING } from './theme/tokens';
+import { useColors } from './theme/use-colors';
+
+interface GateScreenProps {
+  testID: string;
+  icon: IconName;
+  title: string;
+  /** The actions, which stay visible under the scrolling children. */
+  footer: ReactNode;
+}
+
+/** The layout of a screen that stands between the user and Live View. */
+export function GateScreen(props: PropsWithChildren<GateScreenProps>) {
+  const { testID, icon, title, footer, children } = props;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const paddingHorizontal = Math.max(insets.left, insets.right, SPACING.xl);
+
+  return (
+    <View testID={testID} style={[styles.screen, { backgroundColor: colors.background }]}>
+      {isLandscape && <SignpostIllustration icon={icon} style={styles.sideIllustration} />}
+      <View style={[styles.column, { paddingBottom: insets.bottom }]}>
+        <View
+          style={[{ height: insets.top }, !isLandscape && { backgroundColor: colors.header }]}
+        />
+        <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+          {!isLandscape && <SignpostIllustration icon={icon} style={styles.topIllustration} />}
+          <View style={[styles.body, { paddingHorizontal }]}>
+            <AppText
+              role="heading"
+              variant={isLandscape ? 'title' : 'display'}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </AppText>
+            {children}
+          </View>
+        </ScrollView>
+        <View style={[styles.footer, { paddingHorizontal }]}>{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  sideIllustration: { width: '30%' },
+  topIllustration: { flexGrow: 1, flexBasis: 140 },
+  scrollContent: { flexGrow: 1 },
+  body: { gap: SPACING.lg, paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingVertical: SPACING.lg },
+});
