@@ -1,0 +1,101 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { commonMessages } from '@/i18n/messages/common';
+import { useMessages } from '@/i18n/use-messages';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { IconButton } from './icon-button';
+import { ProgressBar } from './progress-bar';
+import { OVERLAY_COLORS, SPACING, TOUCH_TARGET_SIZE } from './theme/tokens';
+import { useColors } from './theme/use-colors';
+import { Touchable } from './touchable';
+
+export interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface BannerContent {
+  icon: IconName;
+  text: string;
+  /** From 0 to 1. */
+  progress?: number;
+  /** Replaces `icon` with a spinner. */
+  isBusy?: boolean;
+  action?: BannerAction;
+  secondaryAction?: BannerAction;
+  onDismiss?: () => void;
+}
+
+/** A message over the camera. It must be inside `DarkTheme`. */
+export function Banner(props: BannerContent) {
+  const { icon, text, progress, isBusy = false, action, secondaryAction, onDismiss } = props;
+  const messages = useMessages(commonMessages);
+  const colors = useColors();
+
+  // The text of a progress banner changes with every percent, so only its first is announced.
+  const announcementKey = progress === undefined ? text : null;
+  const announceText = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(text));
+  useEffect(() => {
+    announceText();
+  }, [announcementKey]);
+
+  return (
+    <View style={styles.banner}>
+      <View style={styles.row}>
+        <View style={styles.message}>
+          {isBusy ? (
+            <ActivityIndicator color={colors.accent} />
+          ) : (
+            <Icon name={icon} size={22} color="accent" />
+          )}
+          <AppText variant="label" style={styles.text}>
+            {text}
+          </AppText>
+        </View>
+        {onDismiss && <IconButton icon="close" label={messages.close} onPress={onDismiss} />}
+      </View>
+      {progress !== undefined && <ProgressBar progress={progress} label={text} />}
+      {action && (
+        <View style={[styles.actions, { borderColor: colors.border }]}>
+          <BannerButton {...action} />
+          {secondaryAction && <BannerButton {...secondaryAction} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function BannerButton({ label, onPress }: BannerAction) {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.button}>
+      <AppText variant="label" color="accent">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { backgroundColor: OVERLAY_COLORS.plate },
+  row: { flexDirection: 'row', minHeight: TOUCH_TARGET_SIZE },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1 },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+  },
+});

@@ -1,0 +1,4 @@
+export interface WakeLockService {
+  /** Keeps the screen on until the returned function is called. */
+  acquireWakeLock: () => () => void;
+}
