@@ -1,0 +1,67 @@
+import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '../geometry/angles';
+
+// No camera library reports the field of view. Main phone cameras are 24 to 26 mm equivalent.
+const ASSUMED_EQUIVALENT_FOCAL_LENGTH_MM = 25;
+// The long side of a 4:3 frame with the 43.27 mm diagonal of 35 mm film.
+const EQUIVALENT_FRAME_LONG_SIDE_MM = 34.61;
+const FRAME_ASPECT_RATIO = 4 / 3;
+
+/** Density-independent pixels. */
+export interface ViewportSize {
+  width: number;
+  height: number;
+}
+
+export interface Viewport extends ViewportSize {
+  focalLengthDp: number;
+}
+
+export interface FieldOfView {
+  horizontalDeg: number;
+  verticalDeg: number;
+  diagonalDeg: number;
+}
+
+interface CameraViewportOptions extends ViewportSize {
+  /** The real focal length divided by the assumed one. */
+  focalCorrection?: number;
+  zoom?: number;
+}
+
+/** Returns the viewport of a 4:3 camera frame that is center-cropped to fill `width` × `height`. */
+export function createViewport(options: CameraViewportOptions): Viewport {
+  'worklet';
+  const { width, height, focalCorrection = 1, zoom = 1 } = options;
+  const frameLongSideDp = Math.max(width, height, Math.min(width, height) * FRAME_ASPECT_RATIO);
+  const assumedFocalLengthDp =
+    (ASSUMED_EQUIVALENT_FOCAL_LENGTH_MM / EQUIVALENT_FRAME_LONG_SIDE_MM) * frameLongSideDp;
+  return { width, height, focalLengthDp: assumedFocalLengthDp * focalCorrection * zoom };
+}
+
+export function createViewportFromFov(
+  options: ViewportSize & { horizontalFovDeg: number },
+): Viewport {
+  'worklet';
+  const { width, height, horizontalFovDeg } = options;
+  if (!(horizontalFovDeg > 0 && horizontalFovDeg < 180)) {
+    throw new RangeError(
+      `Invalid horizontalFovDeg: expected a number above 0 and below 180, received ${horizontalFovDeg}`,
+    );
+  }
+  const halfFovRad = (horizontalFovDeg / 2) * RADIANS_PER_DEGREE;
+  return { width, height, focalLengthDp: width / 2 / Math.tan(halfFovRad) };
+}
+
+function computeSpanDeg(lengthDp: number, focalLengthDp: number): number {
+  'worklet';
+  return 2 * Math.atan2(lengthDp / 2, focalLengthDp) * DEGREES_PER_RADIAN;
+}
+
+export function computeFieldOfView({ width, height, focalLengthDp }: Viewport): FieldOfView {
+  'worklet';
+  return {
+    horizontalDeg: computeSpanDeg(width, focalLengthDp),
+    verticalDeg: computeSpanDeg(height, focalLengthDp),
+    diagonalDeg: computeSpanDeg(Math.hypot(width, height), focalLengthDp),
+  };
+}
