@@ -17,6 +17,16 @@ export interface Place extends Coordinates {
   sitelinkCount: number;
 }
 
+/** The fields that a line-of-sight test needs. */
+export type PlacePoint = Pick<Place, 'id' | 'latitude' | 'longitude' | 'elevationM' | 'category'>;
+
+/** A sea or large lake. `place` holds its nominal center, which may be far out of range. */
+export interface WaterArea {
+  place: Place;
+  /** Grid points inside a coarse outline: those near the shore may be on land. */
+  points: Coordinates[];
+}
+
 /** The per-language fields that only Place Details needs. */
 export interface PlaceText {
   wikiTitle: string | null;

@@ -1,0 +1,50 @@
+import { normalizeSearchText } from './search-text';
+
+const ARABIC_ARTICLE = /(^| )ال/g;
+// The same letter also begins many words, so the index holds them with and without it.
+const HEBREW_ARTICLE = /^ה(?=.{3})/;
+// As in "L'Aquila" and "Cortina d'Ampezzo".
+const ELISION_APOSTROPHE = /['’](?=[A-ZÀ-Þ])/g;
+
+/** English, and the romanizations of the Arabic article, which differ between sources. */
+const LATIN_ARTICLES = new Set(
+  'the al el ad ed aj ej an en ar er as es ash esh ech at et az ez'.split(' '),
+);
+
+const ABBREVIATIONS = new Map([
+  ['mount', 'mt'],
+  ['saint', 'st'],
+  ['sankt', 'st'],
+]);
+
+function splitWords(text: string): string[] {
+  return normalizeSearchText(text)
+    .replace(ARABIC_ARTICLE, '$1')
+    .split(' ')
+    .filter((word) => word !== '');
+}
+
+/** Returns the distinct terms under which a pack indexes a place that has `names`. */
+export function listIndexTerms(names: string[]): string[] {
+  const text = names.join(' ');
+  const terms = new Set<string>();
+  for (const spelling of new Set([text, text.replace(ELISION_APOSTROPHE, ' ')])) {
+    for (const word of splitWords(spelling)) {
+      terms.add(word).add(ABBREVIATIONS.get(word) ?? word.replace(HEBREW_ARTICLE, ''));
+    }
+  }
+  return [...terms];
+}
+
+/**
+ * Returns the prefixes that a place's index terms must all match. The last word is kept as typed
+ * because it may be incomplete: "el" is an article, and also the start of "Elba".
+ */
+export function listQueryTerms(query: string): string[] {
+  const words = splitWords(query);
+  const completeTerms = words
+    .slice(0, -1)
+    .filter((word) => !LATIN_ARTICLES.has(word))
+    .map((word) => ABBREVIATIONS.get(word) ?? word);
+  return [...completeTerms, ...words.slice(-1)];
+}

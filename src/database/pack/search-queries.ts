@@ -1,0 +1,85 @@
+import { encodeDegrees } from '@camera-place-labeler/contracts/pack-format';
+
+import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import type { Coordinates } from '@/domain/geometry/coordinates';
+import { EARTH_RADIUS_M } from '@/domain/geometry/great-circle';
+import { BASE_POPULATION, POPULATION_PER_SITELINK } from '@/domain/places/fame';
+import {
+  NEARBY_DISTANCE_M,
+  type SearchCandidate,
+  type SearchCriteria,
+} from '@/domain/places/search-ranking';
+import type { SqlValue } from '@/services/sqlite-connection';
+
+import type { Pack } from './pack';
+import { queryPlaces } from './place-queries';
+
+interface SqlFragment {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+type TermRange = [firstTerm: string, lastTerm: string];
+
+const LAST_CODE_POINT = '\u{10ffff}';
+const HALF_TURN_E5 = encodeDegrees(180);
+const NEARBY_DISTANCE_E5 = encodeDegrees((NEARBY_DISTANCE_M / EARTH_RADIUS_M) * DEGREES_PER_RADIAN);
+const FAME_SQL = `(${BASE_POPULATION} + ifnull(population, 0) + ${POPULATION_PER_SITELINK} * sitelink_count)`;
+
+/** Selects the keys that have a term in every range. Each range filters the ones before it. */
+function buildKeysQuery(termRanges: TermRange[]): SqlFragment {
+  const rangeSql = 'SELECT place_key FROM search_terms WHERE';
+  const sql = termRanges.reduce(
+    (innerSql) =>
+      // The unary plus stops SQLite from probing the index once for each inner key.
+      `${rangeSql} ${innerSql && `+place_key IN (${innerSql}) AND`} term BETWEEN ? AND ?`,
+    '',
+  );
+  return { sql, parameters: termRanges.flat() };
+}
+
+/** Fame over distance: the order of rankSearchCandidates at equal match quality, on a flat map. */
+function buildRelevance(origin: Coordinates | null): SqlFragment {
+  if (!origin) {
+    return { sql: FAME_SQL, parameters: [] };
+  }
+  const northSql = '(latitude_e5 - ?)';
+  const eastSql = `(${HALF_TURN_E5} - abs(${HALF_TURN_E5} - abs(longitude_e5 - ?))) * ?`;
+  return {
+    sql: `${FAME_SQL} / max(${NEARBY_DISTANCE_E5}.0, abs${northSql} + ${eastSql})`,
+    parameters: [
+      encodeDegrees(origin.latitude),
+      encodeDegrees(origin.longitude),
+      Math.cos(origin.latitude * RADIANS_PER_DEGREE),
+    ],
+  };
+}
+
+/**
+ * Returns the `limit` most relevant whole-word matches and the `limit` most relevant prefix matches.
+ * A short prefix matches thousands of rows, so SQLite preselects them off the JS thread.
+ */
+export async function querySearchCandidates(
+  pack: Pack,
+  { terms, origin, limit }: SearchCriteria & { limit: number },
+): Promise<SearchCandidate[]> {
+  const relevance = buildRelevance(origin);
+  const termsByLength = [...terms].sort((first, second) => second.length - first.length);
+
+  async function queryPlaceIds(termSuffix: string): Promise<number[]> {
+    const keys = buildKeysQuery(termsByLength.map((term) => [term, term + termSuffix]));
+    const rows = await pack.connection.queryRows(
+      `SELECT id FROM places WHERE key IN (${keys.sql}) ORDER BY ${relevance.sql} DESC LIMIT ?`,
+      [...keys.parameters, ...relevance.parameters, limit],
+    );
+    return rows.map(([id]) => Number(id));
+  }
+
+  const prefixIds = await queryPlaceIds(LAST_CODE_POINT);
+  if (prefixIds.length === 0) {
+    return [];
+  }
+  const wholeWordIds = await queryPlaceIds('');
+  const places = await queryPlaces(pack, [...wholeWordIds, ...prefixIds]);
+  return places.map((place) => ({ place, isWholeWordMatch: wholeWordIds.includes(place.id) }));
+}

@@ -1,0 +1,64 @@
+import { listQueryTerms } from '@camera-place-labeler/contracts/search-terms';
+
+import { computeFameScore } from './fame';
+import type { Place } from './place';
+import type { Coordinates } from '../geometry/coordinates';
+import { computeDistanceM } from '../geometry/great-circle';
+
+export interface SearchCandidate {
+  place: Place;
+  /** Whether each query term is a whole word of one of the place's names, local ones included. */
+  isWholeWordMatch: boolean;
+}
+
+export interface SearchCriteria {
+  terms: string[];
+  origin: Coordinates | null;
+}
+
+/** Places within this distance count as about equally near. */
+export const NEARBY_DISTANCE_M = 10_000;
+
+// On the scale of the fame score: 1 equals ten times the population, or a tenth of the distance.
+const WHOLE_WORD_BONUS = 0.7;
+const NAME_PREFIX_BONUS = 0.5;
+const WHOLE_NAME_BONUS = 1.5;
+
+// Shorter whole words are mostly particles ("am", "b.") that the user is still typing past.
+const MIN_WHOLE_WORD_QUERY_LENGTH = 3;
+
+function computeMatchScore({ place, isWholeWordMatch }: SearchCandidate, query: string): number {
+  const names = Object.values(place.names)
+    .filter((name) => name !== null)
+    .map((name) => listQueryTerms(name).join(' '));
+  if (names.includes(query)) {
+    return WHOLE_WORD_BONUS + WHOLE_NAME_BONUS;
+  }
+  const hasWordBonus = isWholeWordMatch && query.length >= MIN_WHOLE_WORD_QUERY_LENGTH;
+  const hasPrefixBonus = names.some((name) => name.startsWith(query));
+  return (hasWordBonus ? WHOLE_WORD_BONUS : 0) + (hasPrefixBonus ? NAME_PREFIX_BONUS : 0);
+}
+
+function computeDistancePenalty(place: Place, origin: Coordinates | null): number {
+  const distanceM = origin ? computeDistanceM(origin, place) : 0;
+  return Math.log10(Math.hypot(1, distanceM / NEARBY_DISTANCE_M));
+}
+
+/** Orders by match quality, fame and nearness. A place that several packs hold appears once. */
+export function rankSearchCandidates(
+  candidates: SearchCandidate[],
+  { terms, origin }: SearchCriteria,
+): Place[] {
+  const query = terms.join(' ');
+  const candidatesById = new Map(candidates.map((candidate) => [candidate.place.id, candidate]));
+  return [...candidatesById.values()]
+    .map((candidate) => ({
+      place: candidate.place,
+      score:
+        computeMatchScore(candidate, query) +
+        computeFameScore(candidate.place) -
+        computeDistancePenalty(candidate.place, origin),
+    }))
+    .sort((first, second) => second.score - first.score || first.place.id - second.place.id)
+    .map(({ place }) => place);
+}
