@@ -2,6 +2,8 @@ export interface HttpRequest {
   url: string;
   headers?: Record<string, string>;
   signal?: AbortSignal;
+  /** Called each time a part of the response body arrives. */
+  onProgress?: () => void;
 }
 
 export interface HttpResponse {
