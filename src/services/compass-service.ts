@@ -1,0 +1,11 @@
+import type { CompassAccuracy } from '@/domain/orientation/compass-status';
+
+import type { Unsubscribe } from './subscription';
+
+/** The condition of the compass. Its direction comes from the orientation source. */
+export interface CompassService {
+  hasCompass: () => Promise<boolean>;
+  watchAccuracy: (listener: (accuracy: CompassAccuracy) => void) => Unsubscribe;
+  /** Reports the calibrated field's magnitude, or nothing on a platform that does not expose it. */
+  watchFieldStrength: (listener: (strengthMicrotesla: number) => void) => Unsubscribe;
+}
