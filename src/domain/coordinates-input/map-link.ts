@@ -1,0 +1,65 @@
+const GOOGLE_HOST_PATTERN = /^(?:www\.|maps\.)?google\.(?:com?\.)?[a-z]{2,3}$/;
+const APPLE_MAPS_HOST = 'maps.apple.com';
+const PIN_PARAMETERS = ['destination', 'daddr', 'query', 'q', 'viewpoint', 'coordinate'];
+const CENTER_PARAMETERS = ['ll', 'center'];
+
+// Each pattern captures a latitude and a longitude.
+const GOOGLE_PIN_PATTERN = /.*!3d(-?[\d.]+)!4d(-?[\d.]+)/;
+const GOOGLE_CENTER_PATTERN = /\/@(-?[\d.]+),(-?[\d.]+)/;
+const GEO_PATH_PATTERN = /^(-?[\d.]+),(-?[\d.]+)(?:,-?[\d.]+)?(?:;|$)/;
+
+function matchPosition(pattern: RegExp, text: string): string | undefined {
+  return pattern.exec(text)?.slice(1).join(',');
+}
+
+function listGeoUriCandidates(url: URL) {
+  if (/;crs=(?!wgs84)/i.test(url.pathname)) {
+    return [];
+  }
+  const query = url.searchParams.get('q');
+  // Android writes "geo:0,0" as a placeholder when the query holds the target.
+  const isPlaceholder = query !== null && /^[0.]+,[0.]+$/.test(url.pathname);
+  return isPlaceholder ? [query] : [query, matchPosition(GEO_PATH_PATTERN, url.pathname)];
+}
+
+function listWebLinkCandidates(url: URL) {
+  if (!GOOGLE_HOST_PATTERN.test(url.hostname) && url.hostname !== APPLE_MAPS_HOST) {
+    return [];
+  }
+  const path = decodeURIComponent(url.pathname.replaceAll('+', ' '));
+  const pinParameters = PIN_PARAMETERS.map((name) => url.searchParams.get(name));
+  // The path of a route holds several positions, and its map center is none of them.
+  if (path.includes('/dir/')) {
+    return pinParameters;
+  }
+  return [
+    ...pinParameters,
+    matchPosition(GOOGLE_PIN_PATTERN, path),
+    /\/(?:place|search)\/([^/]+)/.exec(path)?.[1],
+    matchPosition(GOOGLE_CENTER_PATTERN, path),
+    ...CENTER_PARAMETERS.map((name) => url.searchParams.get(name)),
+  ];
+}
+
+function listCandidates(link: string) {
+  try {
+    const url = new URL(link);
+    return url.protocol === 'geo:' ? listGeoUriCandidates(url) : listWebLinkCandidates(url);
+  } catch {
+    // URL and decodeURIComponent throw on a malformed link, which holds no position.
+    return [];
+  }
+}
+
+/**
+ * Returns the parts of a geo URI, Google Maps link or Apple Maps link that may hold its position.
+ * A pin precedes the map center, which moves as the map is dragged.
+ */
+export function listLinkPositionTexts(link: string): string[] {
+  return (
+    listCandidates(link)
+      .filter((candidate) => typeof candidate === 'string')
+      // A pin may end in "(label)". A comma in a link is always a separator.
+      .map((candidate) => candidate.replace(/\(.*/, '').replaceAll(',', ';'))
+  );
+}
