@@ -12,15 +12,17 @@ export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 export type LabelOrder = (typeof LABEL_ORDERS)[number];
 export type Settings = v.InferOutput<ReturnType<typeof createSettingsSchema>>;
 
-const distanceSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(DISTANCE_LIMIT_M));
+const integerSchema = v.pipe(v.number(), v.integer());
+const minDistanceSchema = v.pipe(integerSchema, v.minValue(0), v.ltValue(DISTANCE_LIMIT_M));
+const maxDistanceSchema = v.pipe(integerSchema, v.gtValue(0), v.maxValue(DISTANCE_LIMIT_M));
 const categoriesSchema = v.pipe(v.array(v.picklist(CATEGORIES)), v.minLength(1));
 
 function createSettingsSchema(defaultLanguage: Language) {
   return v.object({
     language: v.fallback(v.picklist(LANGUAGES), defaultLanguage),
     unit: v.fallback(v.picklist(DISTANCE_UNITS), 'km'),
-    minDistanceM: v.fallback(distanceSchema, DEFAULT_MIN_DISTANCE_M),
-    maxDistanceM: v.fallback(v.pipe(distanceSchema, v.minValue(1)), DEFAULT_MAX_DISTANCE_M),
+    minDistanceM: v.fallback(minDistanceSchema, DEFAULT_MIN_DISTANCE_M),
+    maxDistanceM: v.fallback(maxDistanceSchema, DEFAULT_MAX_DISTANCE_M),
     enabledCategories: v.fallback(categoriesSchema, [...CATEGORIES]),
     labelOrder: v.fallback(v.picklist(LABEL_ORDERS), 'nearest'),
     isSkylineEnabled: v.fallback(v.boolean(), true),
@@ -34,7 +36,11 @@ export function parseSettings(
   defaultLanguage: Language,
 ): Settings {
   const settings = v.parse(createSettingsSchema(defaultLanguage), storedValues);
-  return settings.minDistanceM < settings.maxDistanceM
-    ? settings
-    : { ...settings, minDistanceM: DEFAULT_MIN_DISTANCE_M };
+  if (settings.minDistanceM < settings.maxDistanceM) {
+    return settings;
+  }
+  // A stored maxDistanceM overrules minDistanceM; a fallback maxDistanceM gives way to it.
+  return v.is(maxDistanceSchema, storedValues.maxDistanceM)
+    ? { ...settings, minDistanceM: DEFAULT_MIN_DISTANCE_M }
+    : { ...settings, maxDistanceM: DISTANCE_LIMIT_M };
 }
