@@ -1,0 +1,57 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useEffect, useState } from 'react';
+
+import {
+  isPaymentProblem,
+  paymentProblemAtom,
+  type PurchaseAction,
+  runPurchaseActionAtom,
+} from '@/state/purchase';
+import { useServices } from '@/state/services';
+import { isInForegroundAtom, isOnlineAtom } from '@/state/session';
+import type { PurchaseStatus } from '@/use-cases/purchase/purchase-manager';
+
+export interface PurchaseFlow {
+  price: string | null;
+  runningAction: PurchaseAction | null;
+  /** The result of the user's last action, or else the state of an earlier payment. */
+  status: PurchaseStatus | null;
+  runAction: (action: PurchaseAction) => Promise<void>;
+}
+
+/** Returns null until the store answers, and asks again after a reconnection. */
+function usePrice(): string | null {
+  const { purchaseService } = useServices();
+  const isOnline = useAtomValue(isOnlineAtom);
+  const isInForeground = useAtomValue(isInForegroundAtom);
+  const [price, setPrice] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (isInForeground) {
+      void purchaseService.getPrice().then((storePrice) => {
+        setPrice((knownPrice) => storePrice ?? knownPrice);
+      });
+    }
+  }, [isInForeground, isOnline, purchaseService]);
+
+  return price;
+}
+
+export function usePurchaseFlow(): PurchaseFlow {
+  const price = usePrice();
+  const paymentProblem = useAtomValue(paymentProblemAtom);
+  const runPurchaseAction = useSetAtom(runPurchaseActionAtom);
+  const [runningAction, setRunningAction] = useState<PurchaseAction | null>(null);
+  const [actionStatus, setActionStatus] = useState<PurchaseStatus | null>(null);
+
+  async function runAction(action: PurchaseAction) {
+    setRunningAction(action);
+    const status = await runPurchaseAction(action);
+    // The background check keeps a payment problem current, so a copy here would become stale.
+    setActionStatus(isPaymentProblem(status) ? null : status);
+    setRunningAction(null);
+  }
+
+  const status = runningAction ? null : (actionStatus ?? paymentProblem);
+  return { price, runningAction, status, runAction };
+}

@@ -1,0 +1,104 @@
+import pLimit from 'p-limit';
+
+import type { AppDatabase } from '@/database/app-database';
+import { DAY_MS } from '@/domain/entitlement/trial';
+import type { PurchaseOutcome } from '@/services/purchase-service';
+import type { Services } from '@/services/services';
+
+import { createPurchaseStorage } from './purchase-storage';
+
+const REFUND_CHECK_INTERVAL_MS = DAY_MS;
+
+export type PurchaseStatus = PurchaseOutcome['status'];
+
+/** No method rejects. */
+export interface PurchaseManager {
+  /** Reads local storage only. */
+  loadIsPurchased: () => Promise<boolean>;
+  buyUnlock: () => Promise<PurchaseStatus>;
+  restorePurchase: () => Promise<PurchaseStatus>;
+  /**
+   * The background check. Before a purchase it completes any payment that the store holds. After
+   * one it returns `purchased`, unless the backend says that it was refunded.
+   */
+  reconcilePurchase: () => Promise<PurchaseStatus>;
+}
+
+export function createPurchaseManager(
+  database: AppDatabase,
+  services: Pick<Services, 'clock' | 'purchaseService' | 'secureStorage'>,
+): PurchaseManager {
+  const { clock, purchaseService, secureStorage } = services;
+  const storage = createPurchaseStorage(database, secureStorage);
+  const runExclusively = pLimit(1);
+
+  async function loadIsPurchased(): Promise<boolean> {
+    const record = await storage.readRecord();
+    // A token without a record remains after an iOS reinstall, or a kill between the two writes.
+    return record?.isPurchased ?? (await storage.readToken()) !== null;
+  }
+
+  async function saveOutcome(outcome: PurchaseOutcome): Promise<PurchaseStatus> {
+    if (outcome.status === 'purchased') {
+      await storage.savePurchase(outcome.entitlementToken, clock.getTimeMs());
+    }
+    return outcome.status;
+  }
+
+  function recoverPurchase(): Promise<PurchaseStatus> {
+    return purchaseService.recoverPurchase().then(saveOutcome);
+  }
+
+  async function isRefundCheckDue(): Promise<boolean> {
+    const record = await storage.readRecord();
+    // The absolute value keeps a clock that was set back from postponing the check.
+    return !record || Math.abs(clock.getTimeMs() - record.checkedAtMs) >= REFUND_CHECK_INTERVAL_MS;
+  }
+
+  async function applyRefund(): Promise<PurchaseStatus> {
+    // The user may have bought again since the refund, on another device.
+    const recoveredStatus = await recoverPurchase();
+    if (recoveredStatus === 'purchased' || recoveredStatus === 'unrecorded') {
+      return 'purchased';
+    }
+    await storage.saveRefund(clock.getTimeMs());
+    return 'refunded';
+  }
+
+  /** Records the purchase again, so that a later refund is noticed. Any outcome stays unlocked. */
+  async function renewToken(): Promise<PurchaseStatus> {
+    await recoverPurchase();
+    return 'purchased';
+  }
+
+  async function checkForRefund(): Promise<PurchaseStatus> {
+    const entitlementToken = await storage.readToken();
+    if (entitlementToken === null) {
+      return renewToken();
+    }
+    switch (await purchaseService.checkEntitlement(entitlementToken)) {
+      case 'purchased':
+        return saveOutcome({ status: 'purchased', entitlementToken });
+      case 'refunded':
+        return applyRefund();
+      case 'unknown':
+        return renewToken();
+      case 'unreachable':
+        return 'purchased';
+    }
+  }
+
+  async function reconcilePurchase(): Promise<PurchaseStatus> {
+    if (!(await loadIsPurchased())) {
+      return recoverPurchase();
+    }
+    return (await isRefundCheckDue()) ? checkForRefund() : 'purchased';
+  }
+
+  return {
+    loadIsPurchased,
+    buyUnlock: () => purchaseService.buyUnlock().then(saveOutcome),
+    restorePurchase: () => purchaseService.restorePurchase().then(saveOutcome),
+    reconcilePurchase: () => runExclusively(reconcilePurchase),
+  };
+}
