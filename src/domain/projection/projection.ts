@@ -26,8 +26,8 @@ export function projectAnchor(
   }
   const scaleDp = viewport.focalLengthDp / depth;
   return {
-    x: viewport.width / 2 + computeDotProduct(direction, pose.right) * scaleDp,
-    y: viewport.height / 2 - computeDotProduct(direction, pose.up) * scaleDp,
+    x: viewport.centerX + computeDotProduct(direction, pose.right) * scaleDp,
+    y: viewport.centerY - computeDotProduct(direction, pose.up) * scaleDp,
   };
 }
 
@@ -36,8 +36,8 @@ export function unprojectPoint(point: ScreenPoint, pose: CameraPose, viewport: V
   'worklet';
   const { forward, right, up } = pose;
   const forwardDp = viewport.focalLengthDp;
-  const rightDp = point.x - viewport.width / 2;
-  const upDp = viewport.height / 2 - point.y;
+  const rightDp = point.x - viewport.centerX;
+  const upDp = viewport.centerY - point.y;
   const lengthDp = Math.hypot(forwardDp, rightDp, upDp);
   return {
     east: (forward.east * forwardDp + right.east * rightDp + up.east * upDp) / lengthDp,

@@ -14,6 +14,9 @@ export interface ViewportSize {
 
 export interface Viewport extends ViewportSize {
   focalLengthDp: number;
+  /** Where the camera axis meets the screen: the middle, unless a magnified picture is panned. */
+  centerX: number;
+  centerY: number;
 }
 
 export interface FieldOfView {
@@ -28,6 +31,14 @@ interface CameraViewportOptions extends ViewportSize {
   zoom?: number;
 }
 
+export function createCenteredViewport(
+  { width, height }: ViewportSize,
+  focalLengthDp: number,
+): Viewport {
+  'worklet';
+  return { width, height, focalLengthDp, centerX: width / 2, centerY: height / 2 };
+}
+
 /** Returns the viewport of a 4:3 camera frame that is center-cropped to fill `width` × `height`. */
 export function createViewport(options: CameraViewportOptions): Viewport {
   'worklet';
@@ -35,21 +46,21 @@ export function createViewport(options: CameraViewportOptions): Viewport {
   const frameLongSideDp = Math.max(width, height, Math.min(width, height) * FRAME_ASPECT_RATIO);
   const assumedFocalLengthDp =
     (ASSUMED_EQUIVALENT_FOCAL_LENGTH_MM / EQUIVALENT_FRAME_LONG_SIDE_MM) * frameLongSideDp;
-  return { width, height, focalLengthDp: assumedFocalLengthDp * focalCorrection * zoom };
+  return createCenteredViewport(options, assumedFocalLengthDp * focalCorrection * zoom);
 }
 
 export function createViewportFromFov(
   options: ViewportSize & { horizontalFovDeg: number },
 ): Viewport {
   'worklet';
-  const { width, height, horizontalFovDeg } = options;
+  const { width, horizontalFovDeg } = options;
   if (!(horizontalFovDeg > 0 && horizontalFovDeg < 180)) {
     throw new RangeError(
       `Invalid horizontalFovDeg: expected a number above 0 and below 180, received ${horizontalFovDeg}`,
     );
   }
   const halfFovRad = (horizontalFovDeg / 2) * RADIANS_PER_DEGREE;
-  return { width, height, focalLengthDp: width / 2 / Math.tan(halfFovRad) };
+  return createCenteredViewport(options, width / 2 / Math.tan(halfFovRad));
 }
 
 function computeSpanDeg(lengthDp: number, focalLengthDp: number): number {
@@ -57,6 +68,7 @@ function computeSpanDeg(lengthDp: number, focalLengthDp: number): number {
   return 2 * Math.atan2(lengthDp / 2, focalLengthDp) * DEGREES_PER_RADIAN;
 }
 
+/** Returns the angles that the viewport spans when the camera axis is in its middle. */
 export function computeFieldOfView({ width, height, focalLengthDp }: Viewport): FieldOfView {
   'worklet';
   return {
