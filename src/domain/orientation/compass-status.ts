@@ -3,7 +3,7 @@
 const DISTURBANCE_START_DEVIATION = 0.25;
 const DISTURBANCE_END_DEVIATION = 0.18;
 
-export type CompassAccuracy = 'low' | 'medium' | 'high';
+export type CompassAccuracy = 'unknown' | 'low' | 'medium' | 'high';
 
 /** The most serious condition that applies. */
 export type CompassStatus = 'missing' | 'disturbed' | 'lowAccuracy' | 'normal';
