@@ -1,3 +1,12 @@
+CREATE TABLE `description_cache` (
+	`language` text NOT NULL,
+	`title` text NOT NULL,
+	`extract` text NOT NULL,
+	`url` text NOT NULL,
+	`fetched_at_ms` integer NOT NULL,
+	PRIMARY KEY(`language`, `title`)
+);
+--> statement-breakpoint
 CREATE TABLE `stored_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`json` text NOT NULL
