@@ -100,11 +100,18 @@ function computeTileDistanceM(center: Coordinates, tile: TileCoordinates): numbe
 }
 
 /** Returns the tiles that have a point within `radiusM` of `center`, nearest first. */
-export function listTilesInRange(center: Coordinates, radiusM: number): TileCoordinates[] {
+export function measureTilesInRange(
+  center: Coordinates,
+  radiusM: number,
+): { tile: TileCoordinates; distanceM: number }[] {
   return computeBoundingBoxes(center, radiusM)
     .flatMap(listTilesInBox)
-    .map((tile) => ({ tile, distanceM: computeTileDistanceM(center, tile) }))
-    .filter(({ distanceM }) => Math.floor(distanceM) <= radiusM)
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ tile }) => tile);
+    .map((tile) => ({ tile, distanceM: Math.floor(computeTileDistanceM(center, tile)) }))
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort((first, second) => first.distanceM - second.distanceM);
+}
+
+/** Returns the tiles of measureTilesInRange without their distances. */
+export function listTilesInRange(center: Coordinates, radiusM: number): TileCoordinates[] {
+  return measureTilesInRange(center, radiusM).map(({ tile }) => tile);
 }

@@ -1,0 +1,38 @@
+import { computeDistanceM } from '../geometry/great-circle';
+import type { PlacePoint } from '../places/place';
+import { SEA_LEVEL_M } from '../terrain/elevation';
+import { getGroundElevationM, type Terrain } from '../terrain/terrain';
+import { resolvePlaceElevation } from './place-elevation';
+import type { Observer } from './scene';
+import type { Viewpoint } from './viewpoint';
+
+/** A viewer this close to a listed summit stands on it. Covers the GPS and the listing error. */
+const SUMMIT_RADIUS_M = 100;
+
+/**
+ * Places the eye above the terrain, or above the listed summit that the viewer stands on. GPS
+ * altitude applies only without a tile, because the platforms' vertical datums differ by tens of
+ * meters. Without either, the nearest of `nearbyPlaces` with an elevation gives an estimate.
+ */
+export function locateObserver(
+  terrain: Terrain,
+  viewpoint: Viewpoint,
+  nearbyPlaces: PlacePoint[],
+): Observer {
+  const { latitude, longitude, altitudeM, eyeHeightM } = viewpoint;
+  const listedPlaces = nearbyPlaces
+    .filter(({ elevationM }) => elevationM !== null)
+    .filter((place) => resolvePlaceElevation(terrain, place).elevationM === place.elevationM)
+    .map((place) => ({ ...place, distanceM: computeDistanceM(viewpoint, place) }))
+    .sort((first, second) => first.distanceM - second.distanceM);
+  const summitM = listedPlaces.find(
+    ({ category, distanceM }) => category === 'mountain' && distanceM <= SUMMIT_RADIUS_M,
+  )?.elevationM;
+
+  const terrainM = getGroundElevationM(terrain, viewpoint);
+  const groundM =
+    terrainM === null
+      ? (summitM ?? altitudeM ?? listedPlaces[0]?.elevationM ?? SEA_LEVEL_M)
+      : Math.max(terrainM, summitM ?? terrainM);
+  return { latitude, longitude, elevationM: groundM + eyeHeightM };
+}

@@ -1,0 +1,142 @@
+import { queryPlaces } from '@/database/pack/place-queries';
+import type { ObstructionHints } from '@/domain/scene/line-of-sight';
+import { compareDistances, type SceneProgress } from '@/domain/scene/merge-scenes';
+import type { Scene, ScenePlace } from '@/domain/scene/scene';
+import { computeMinLabelDistanceM } from '@/domain/scene/scene-request';
+import { computeSighting, type Sighting } from '@/domain/scene/sighting';
+import type { Viewpoint } from '@/domain/scene/viewpoint';
+import {
+  createWaterSurvey,
+  excludeWaterAreas,
+  type WaterCandidate,
+} from '@/domain/scene/water-areas';
+import { DISTANCE_LIMIT_M } from '@/domain/settings/settings';
+
+import { loadObserver } from './load-observer';
+import { createRingReader, type PackedCandidate } from './ring-reader';
+import type { SceneSources } from './scene-sources';
+import { startTerrainJob, type TerrainJob } from './terrain-job';
+
+// Mapping this many rows takes a few milliseconds.
+const PLACES_PER_QUERY = 200;
+
+export interface LoadSceneOptions {
+  viewpoint: Viewpoint;
+  rangeM: number;
+  /** Lists every place in range. One that is too near to be labelled is listed as hidden. */
+  includesHiddenPlaces?: boolean;
+  /** Aborting it rejects the load at the end of the current time slice. */
+  signal?: AbortSignal;
+  /** Receives each incomplete scene. A place keeps its object identity from one to the next. */
+  onProgress?: (progress: SceneProgress) => void;
+}
+
+interface SightedCandidate {
+  candidate: PackedCandidate;
+  sighting: Sighting;
+}
+
+function assertRange(rangeM: number): void {
+  if (!(rangeM >= 0 && rangeM <= DISTANCE_LIMIT_M)) {
+    throw new RangeError(`Invalid rangeM: expected 0 to ${DISTANCE_LIMIT_M}, received ${rangeM}`);
+  }
+}
+
+function isHidden({ visibility }: Sighting): boolean {
+  return visibility === 'hidden';
+}
+
+/** Reads the names and the other fields that classification does not need. */
+async function readScenePlaces(
+  job: TerrainJob,
+  sighted: SightedCandidate[],
+): Promise<ScenePlace[]> {
+  const sightingsById = new Map(
+    sighted.map(({ candidate, sighting }) => [candidate.point.id, sighting]),
+  );
+  const scenePlaces: ScenePlace[] = [];
+  for (const pack of new Set(sighted.map(({ candidate }) => candidate.pack))) {
+    const placeIds = sighted
+      .filter(({ candidate }) => candidate.pack === pack)
+      .map(({ candidate }) => candidate.point.id);
+    while (placeIds.length > 0) {
+      for (const place of await queryPlaces(pack, placeIds.splice(0, PLACES_PER_QUERY))) {
+        const sighting = sightingsById.get(place.id);
+        if (sighting) {
+          scenePlaces.push({ place, ...sighting });
+        }
+      }
+      await job.yieldIfDue();
+    }
+  }
+  return scenePlaces.sort(compareDistances);
+}
+
+/** Classifies every place within `rangeM`, in rings from the nearest outward. */
+export async function loadScene(sources: SceneSources, options: LoadSceneOptions): Promise<Scene> {
+  const { viewpoint, rangeM, includesHiddenPlaces = false, signal, onProgress } = options;
+  assertRange(rangeM);
+  const job = await startTerrainJob(sources.tileCache, signal);
+  const packs = await sources.packRegistry.getPacksInRange(viewpoint, rangeM);
+  const observer = await loadObserver(job, packs, viewpoint);
+  await job.yieldIfDue();
+
+  const { yieldIfDue } = job;
+  const readNextRing = createRingReader({ packs, center: observer, rangeM, yieldIfDue });
+  const minLabelDistanceM = computeMinLabelDistanceM(viewpoint);
+  const hints: ObstructionHints = new Map();
+  const waterSurvey = createWaterSurvey();
+  let pointPlaces: ScenePlace[] = [];
+  let hiddenPointCount = 0;
+
+  function isListed(sighting: Sighting): boolean {
+    return includesHiddenPlaces || !isHidden(sighting);
+  }
+
+  async function addPlaces(candidates: PackedCandidate[]): Promise<void> {
+    const sighted = await job.mapItems(candidates, (terrain, candidate) => ({
+      candidate,
+      sighting: computeSighting({ terrain, observer, hints }, candidate),
+    }));
+    for (const { candidate, sighting } of sighted) {
+      if (isHidden(sighting)) {
+        hiddenPointCount++;
+      } else if (candidate.distanceM < minLabelDistanceM) {
+        sighting.visibility = 'hidden';
+      }
+    }
+    const listed = sighted.filter(({ sighting }) => isListed(sighting));
+    pointPlaces = pointPlaces.concat(await readScenePlaces(job, listed));
+  }
+
+  async function addWater(candidates: WaterCandidate[]): Promise<void> {
+    const sighted = await job.mapItems(candidates, (terrain, candidate) => ({
+      place: candidate.place,
+      sighting: waterSurvey.computeWaterSighting({ terrain, observer, hints }, candidate),
+    }));
+    for (const { place, sighting } of sighted) {
+      if (sighting) {
+        waterSurvey.recordSighting(place, sighting);
+      }
+    }
+  }
+
+  function assembleScene(isComplete: boolean): Scene {
+    const waterPlaces = waterSurvey.listWaterPlaces();
+    const places = excludeWaterAreas(pointPlaces, waterPlaces)
+      .concat(waterPlaces.filter(isListed))
+      .sort(compareDistances);
+    const hiddenPlaceCount = hiddenPointCount + waterPlaces.filter(isHidden).length;
+    return { observer, rangeM, places, hiddenPlaceCount, isComplete };
+  }
+
+  for (let ring = await readNextRing(); ring; ring = await readNextRing()) {
+    await addPlaces(ring.places);
+    await addWater(ring.waterPoints);
+    await job.yieldIfDue();
+    if (ring.outerRadiusM < rangeM) {
+      onProgress?.({ scene: assembleScene(false), completedRangeM: ring.outerRadiusM });
+    }
+  }
+  return assembleScene(true);
+}

@@ -1,0 +1,20 @@
+import type { AppDatabase } from '@/database/app-database';
+import { writeTerrainTile } from '@/database/terrain-tiles';
+import { cleanElevations } from '@/domain/terrain/clean-elevations';
+import { decodeTerrariumPng } from '@/domain/terrain/terrarium-png';
+import type { TileCoordinates } from '@/domain/terrain/tile-coordinates';
+
+interface DownloadedTile {
+  tile: TileCoordinates;
+  pngBytes: Uint8Array;
+  fetchedAtMs: number;
+}
+
+/** Decodes, cleans and stores a tile. Rejects with InvalidTileError when `pngBytes` is corrupt. */
+export async function storeTerrainTile(
+  database: AppDatabase,
+  { tile, pngBytes, fetchedAtMs }: DownloadedTile,
+): Promise<void> {
+  const elevationsM = cleanElevations(tile, decodeTerrariumPng(pngBytes));
+  await writeTerrainTile(database, { tile, elevationsM, fetchedAtMs });
+}
