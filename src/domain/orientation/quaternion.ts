@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
 
-/** A unit quaternion in the Hamilton convention. */
+/** Hamilton convention. A quaternion that represents a rotation has a norm of 1. */
 export interface Quaternion {
   w: number;
   x: number;
@@ -28,10 +28,41 @@ export function createAxisRotation(axis: 'x' | 'y' | 'z', angleDeg: number): Qua
   return rotation;
 }
 
-export function normalizeQuaternion({ w, x, y, z }: Quaternion): Quaternion {
+export function computeQuaternionNorm({ w, x, y, z }: Quaternion): number {
   'worklet';
-  const norm = Math.hypot(w, x, y, z);
+  return Math.sqrt(w * w + x * x + y * y + z * z);
+}
+
+export function normalizeQuaternion(quaternion: Quaternion): Quaternion {
+  'worklet';
+  const { w, x, y, z } = quaternion;
+  const norm = computeQuaternionNorm(quaternion);
   return { w: w / norm, x: x / norm, y: y / norm, z: z / norm };
+}
+
+export function subtractQuaternions(first: Quaternion, second: Quaternion): Quaternion {
+  'worklet';
+  return {
+    w: first.w - second.w,
+    x: first.x - second.x,
+    y: first.y - second.y,
+    z: first.z - second.z,
+  };
+}
+
+/** Interpolates each component linearly, so the result is not normalized. */
+export function interpolateQuaternions(
+  start: Quaternion,
+  end: Quaternion,
+  weight: number,
+): Quaternion {
+  'worklet';
+  return {
+    w: start.w + (end.w - start.w) * weight,
+    x: start.x + (end.x - start.x) * weight,
+    y: start.y + (end.y - start.y) * weight,
+    z: start.z + (end.z - start.z) * weight,
+  };
 }
 
 /** Returns `sample` or its negation, whichever is nearer to `reference`; both are one rotation. */
