@@ -1,0 +1,103 @@
+import type { Language } from '@camera-place-labeler/contracts/language';
+import { normalizeSearchText } from '@camera-place-labeler/contracts/search-text';
+
+import { cleanText, containsScript, hasVowelMarks, isInScript } from './name-text';
+import type { PackPlace } from './pack-place';
+import type { AlternateName } from '../sources/alternate-names';
+import type { Feature } from '../sources/dump';
+
+export interface NameSources {
+  primary: Feature;
+  alternateNames: AlternateName[];
+  /** The languages spoken where the place is. */
+  localLanguages: string[];
+  texts: PackPlace['texts'];
+}
+
+/** Spellings of Yiddish, and of Persian, Urdu and the other languages in Arabic script. */
+const OTHER_LANGUAGE_PATTERNS = {
+  he: /[\u05f0-\u05f2\u05bf]|א[\u05b7\u05b8]|[א-ת]{3}ע[רן]( |$)/,
+  ar: /[\u0672-\u06d5\u0750-\u077f]/,
+};
+
+/** Removes the disambiguation of "Zug (town)" or "Baden, Switzerland". */
+function getTitleSubject(wikiTitle: string): string {
+  return wikiTitle.replace(/( \(|, ).*$/, '');
+}
+
+function listTaggedNames({ alternateNames }: NameSources, language: Language): AlternateName[] {
+  return alternateNames.filter(({ tag, value }) => tag === language && isInScript(value, language));
+}
+
+/** Returns the name that GeoNames prefers, or else the one that titles the Wikipedia article. */
+function findConfirmedName(sources: NameSources, language: Language): string | undefined {
+  const taggedNames = listTaggedNames(sources, language);
+  const wikiTitle = sources.texts[language].wikiTitle ?? '';
+  const confirmedName =
+    taggedNames.find(({ isPreferred }) => isPreferred) ??
+    taggedNames.find(({ value }) => value === getTitleSubject(wikiTitle));
+  return confirmedName?.value;
+}
+
+/** An untagged name in Hebrew or Arabic script is in that language only where it is spoken. */
+function listUntaggedNames(sources: NameSources, language: 'he' | 'ar'): string[] {
+  const { primary, alternateNames, localLanguages } = sources;
+  if (!localLanguages.includes(language)) {
+    return [];
+  }
+  const taggedValues = alternateNames.filter(({ tag }) => tag !== '').map(({ value }) => value);
+  const names = new Set([
+    primary.name,
+    ...alternateNames.map(({ value }) => value),
+    ...primary.untaggedNames.split(','),
+  ]);
+  return [...names].filter(
+    (name) =>
+      isInScript(name, language) &&
+      !taggedValues.includes(name) &&
+      !OTHER_LANGUAGE_PATTERNS[language].test(name),
+  );
+}
+
+/**
+ * Returns the name that most of the others contain. Old cities have dozens of unflagged poetic
+ * names, and the everyday one is the one that recurs. Pointed Hebrew omits vowel letters, so a name
+ * without marks wins a tie.
+ */
+function findMostRecurrentName(names: string[]): string | undefined {
+  const phrases = names.map((name) => ` ${normalizeSearchText(name)} `);
+
+  function countOccurrences(name: string): number {
+    const namePhrase = ` ${normalizeSearchText(name)} `;
+    return phrases.filter((phrase) => phrase.includes(namePhrase)).length;
+  }
+
+  return [...names].sort(
+    (first, second) =>
+      countOccurrences(second) - countOccurrences(first) ||
+      Number(hasVowelMarks(first)) - Number(hasVowelMarks(second)),
+  )[0];
+}
+
+/** The dump's own name beats an unconfirmed English one, which is often a nickname or a typo. */
+function chooseEnglishName(sources: NameSources): string {
+  const { name, asciiName } = sources.primary;
+  const dumpName = containsScript(name, 'en') || asciiName === '' ? name : asciiName;
+  return cleanText(findConfirmedName(sources, 'en') ?? dumpName);
+}
+
+function chooseTranslatedName(sources: NameSources, language: 'he' | 'ar'): string | null {
+  const name =
+    findConfirmedName(sources, language) ??
+    findMostRecurrentName(listTaggedNames(sources, language).map(({ value }) => value)) ??
+    findMostRecurrentName(listUntaggedNames(sources, language));
+  return name === undefined ? null : cleanText(name);
+}
+
+export function chooseNames(sources: NameSources): PackPlace['names'] {
+  return {
+    en: chooseEnglishName(sources),
+    he: chooseTranslatedName(sources, 'he'),
+    ar: chooseTranslatedName(sources, 'ar'),
+  };
+}

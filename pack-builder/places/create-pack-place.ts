@@ -1,0 +1,82 @@
+import { unescape } from 'node:querystring';
+
+import { type Language, LANGUAGES } from '@camera-place-labeler/contracts/language';
+
+import { chooseNames } from './choose-names';
+import type { SourcePlace } from './collect-places';
+import type { PackPlace, PackText } from './pack-place';
+import type { AlternateName } from '../sources/alternate-names';
+import type { Country } from '../sources/country-info';
+
+interface NameTables {
+  alternateNamesById: Map<number, AlternateName[]>;
+  countries: Map<string, Country>;
+}
+
+// A link with a fragment leads to a section of an article about something else.
+const WIKIPEDIA_URL_PATTERN = /^https?:\/\/([a-z-]+)\.(?:m\.)?wikipedia\.org\/wiki\/([^#?]+)$/;
+
+function parseWikiTitles(alternateNames: AlternateName[]): Map<string, string> {
+  const titlesByEdition = new Map<string, string>();
+  for (const { value } of alternateNames.filter(({ tag }) => tag === 'link')) {
+    const [, edition, encodedTitle] = WIKIPEDIA_URL_PATTERN.exec(value) ?? [];
+    if (edition && encodedTitle && !titlesByEdition.has(edition)) {
+      // Unlike decodeURIComponent, unescape accepts the bare percent signs of unencoded links.
+      titlesByEdition.set(edition, unescape(encodedTitle).replaceAll('_', ' '));
+    }
+  }
+  return titlesByEdition;
+}
+
+function findWikidataId(alternateNames: AlternateName[]): string | null {
+  // One malformed id would fail its whole wbgetentities batch.
+  const idRow = alternateNames.find(
+    ({ tag, value }) => tag === 'wkdt' && /^Q[1-9]\d*$/.test(value),
+  );
+  return idRow?.value ?? null;
+}
+
+function chooseElevationM({ features, waterArea }: SourcePlace): number | null {
+  const listedElevationM = features.find(({ elevationM }) => elevationM !== null)?.elevationM;
+  if (!waterArea) {
+    return listedElevationM ?? null;
+  }
+  return listedElevationM ?? (waterArea.isSea ? 0 : features[0].modelElevationM);
+}
+
+/** Combines the features of `sourcePlace`; a duplicate supplies what the primary one lacks. */
+export function createPackPlace(sourcePlace: SourcePlace, tables: NameTables): PackPlace {
+  const { features, waterArea } = sourcePlace;
+  const [primary] = features;
+  const alternateNames = features.flatMap(({ id }) => tables.alternateNamesById.get(id) ?? []);
+  const localLanguages = tables.countries.get(primary.dumpName)?.languages ?? [...LANGUAGES];
+  const wikiTitles = parseWikiTitles(alternateNames);
+
+  function createText(language: Language): PackText {
+    const wikiTitle = wikiTitles.get(language) ?? null;
+    return { wikiTitle, shortDescription: null, isMachineTranslated: false };
+  }
+  const texts = { en: createText('en'), he: createText('he'), ar: createText('ar') };
+
+  // Untagged names are mostly variant romanizations. For every place they would double the index.
+  const isWellKnown = primary.population !== null || wikiTitles.size > 0;
+  const searchTags = [...LANGUAGES, ...localLanguages, ...(isWellKnown ? [''] : [])];
+  const searchNames = alternateNames
+    .filter(({ tag }) => searchTags.includes(tag))
+    .map(({ value }) => value);
+
+  return {
+    id: primary.id,
+    wikidataId: findWikidataId(alternateNames),
+    category: primary.category,
+    latitudeE5: primary.latitudeE5,
+    longitudeE5: primary.longitudeE5,
+    elevationM: chooseElevationM(sourcePlace),
+    population: primary.population,
+    sitelinkCount: wikiTitles.size,
+    names: chooseNames({ primary, alternateNames, localLanguages, texts }),
+    searchNames: [primary.name, primary.asciiName, ...searchNames],
+    texts,
+    waterSpans: waterArea?.spans ?? null,
+  };
+}
