@@ -28,5 +28,10 @@ export function mergeScenes(previousScene: Scene, progress: SceneProgress): Scen
       placesById.set(previous.place.id, previous);
     }
   }
-  return { ...scene, places: [...placesById.values()].sort(compareDistances) };
+  return {
+    ...scene,
+    places: [...placesById.values()].sort(compareDistances),
+    hiddenPlaceCount: Math.max(scene.hiddenPlaceCount, previousScene.hiddenPlaceCount),
+    isComplete: previousScene.isComplete && previousScene.rangeM >= scene.rangeM,
+  };
 }

@@ -1,0 +1,72 @@
+import simplify from 'simplify-js';
+
+import type { Anchor, Ridgeline, RidgePoint } from '../scene/scene';
+import { type Crest, PROFILE_STEP_DEG } from './horizon-profile';
+import { isSameRidge } from './link-crests';
+import { raiseToSummits } from './ridge-points';
+
+/** Over 360°. The overlay projects the points in view on every frame. */
+export const RIDGELINE_POINT_LIMIT = 900;
+const MIN_CREST_COUNT = 4;
+// About 1 dp on an unzoomed phone screen.
+const SIMPLIFY_TOLERANCE_DEG = 0.08;
+// A labelled summit counts as much as this many crests, so that its anchor has a ridge to sit on.
+const SUMMIT_SCORE = 4;
+
+function getProfileIndex({ bearingDeg }: RidgePoint): number {
+  return Math.floor(bearingDeg / PROFILE_STEP_DEG);
+}
+
+/** A ridge stands out when it is long and the terrain behind it is much farther away. */
+function computeContrastScore(crests: Crest[]): number {
+  return crests.reduce(
+    (score, { hiddenLengthM, distanceM }) => score + Math.min(hiddenLengthM / distanceM, 1),
+    0,
+  );
+}
+
+function createRidgeline(crests: Crest[], summits: Anchor[]): Ridgeline {
+  const vertices = crests.map((crest) => ({ x: crest.bearingDeg, y: crest.elevationAngleDeg }));
+  const points = simplify(vertices, SIMPLIFY_TOLERANCE_DEG, true).map(({ x, y }) => ({
+    bearingDeg: x,
+    elevationAngleDeg: y,
+  }));
+  return {
+    distanceM: crests.reduce((sumM, crest) => sumM + crest.distanceM, 0) / crests.length,
+    points: raiseToSummits(points, summits),
+  };
+}
+
+/** Returns the most distinct of `ridges` that fit in RIDGELINE_POINT_LIMIT, farthest first. */
+export function selectRidgelines(ridges: Crest[][], summits: Anchor[]): Ridgeline[] {
+  const summitsByProfile: Anchor[][] = [];
+  for (const summit of summits) {
+    (summitsByProfile[getProfileIndex(summit)] ??= []).push(summit);
+  }
+
+  const candidates = ridges
+    .filter((crests) => crests.length >= MIN_CREST_COUNT)
+    .map((crests) => {
+      const ridgeSummits = crests.flatMap(
+        (crest) =>
+          summitsByProfile[getProfileIndex(crest)]?.filter((summit) =>
+            isSameRidge(crest, summit),
+          ) ?? [],
+      );
+      const score = computeContrastScore(crests) + SUMMIT_SCORE * ridgeSummits.length;
+      return { crests, ridgeSummits, score };
+    })
+    .sort((first, second) => second.score - first.score);
+
+  const ridgelines: Ridgeline[] = [];
+  let pointCount = 0;
+  for (const { crests, ridgeSummits } of candidates) {
+    const ridgeline = createRidgeline(crests, ridgeSummits);
+    pointCount += ridgeline.points.length;
+    if (pointCount > RIDGELINE_POINT_LIMIT) {
+      break;
+    }
+    ridgelines.push(ridgeline);
+  }
+  return ridgelines.sort((first, second) => second.distanceM - first.distanceM);
+}

@@ -1,0 +1,35 @@
+import type { Scene, Skyline } from '@/domain/scene/scene';
+import { computeHorizonProfile, listProfileBearingsDeg } from '@/domain/skyline/horizon-profile';
+import { linkCrests } from '@/domain/skyline/link-crests';
+import { selectRidgelines } from '@/domain/skyline/ridgelines';
+import { closeProfiles, createSilhouettes } from '@/domain/skyline/silhouettes';
+import { getGroundElevationM } from '@/domain/terrain/terrain';
+
+import type { SceneSources } from './scene-sources';
+import { startTerrainJob } from './terrain-job';
+
+/** Traces the terrain within `rangeM` of the scene's observer, and fits it to the visible summits. */
+export async function loadSkyline(
+  { tileCache }: Pick<SceneSources, 'tileCache'>,
+  { observer, rangeM, places }: Pick<Scene, 'observer' | 'rangeM' | 'places'>,
+  signal?: AbortSignal,
+): Promise<Skyline> {
+  const job = await startTerrainJob(tileCache, signal);
+  if ((await job.computeValue((terrain) => getGroundElevationM(terrain, observer))) === null) {
+    return { outline: [], ridgelines: [], layers: [] };
+  }
+
+  const summits = places
+    .filter(({ place, visibility }) => place.category === 'mountain' && visibility === 'visible')
+    .map(({ anchor }) => anchor);
+  const profiles = closeProfiles(
+    await job.mapItems(listProfileBearingsDeg(), (terrain, bearingDeg) =>
+      computeHorizonProfile(terrain, observer, { bearingDeg, rangeM }),
+    ),
+  );
+  const silhouettes = createSilhouettes(profiles, summits);
+  await job.yieldIfDue();
+  const ridges = linkCrests(profiles);
+  await job.yieldIfDue();
+  return { ...silhouettes, ridgelines: selectRidgelines(ridges, summits) };
+}
