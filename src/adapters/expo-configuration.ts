@@ -14,5 +14,7 @@ const configurationSchema = v.object({
 
 /** Returns the settings that app.config.ts validated and embedded at build time. */
 export function readExpoConfiguration(): Configuration {
-  return v.parse(configurationSchema, Constants.expoConfig?.extra?.configuration);
+  return v.parse(configurationSchema, Constants.expoConfig?.extra?.configuration, {
+    message: 'Incomplete extra.configuration in the app config: build with BACKEND_URL set',
+  });
 }

@@ -3,8 +3,10 @@ import { createStore } from 'jotai';
 import { openAppDatabase } from '@/database/app-database';
 import { parseSettings } from '@/domain/settings/settings';
 import type { Services } from '@/services/services';
+import { loadCalibration } from '@/use-cases/calibration/calibration-storage';
 import { loadSettings } from '@/use-cases/settings/settings-storage';
 
+import { storedCalibrationAtom } from './calibration';
 import { databaseAtom, servicesAtom } from './services';
 import { settingsAtom } from './settings';
 
@@ -18,13 +20,14 @@ export function createAppStore(services: Services): AppStore {
   return store;
 }
 
-/** Opens the database and loads the stored settings into `store`. */
+/** Opens the database and loads the stored settings and calibration into `store`. */
 export async function loadStoredState(store: AppStore): Promise<void> {
   const { openAppConnection, localeService } = store.get(servicesAtom);
   const connection = await openAppConnection();
   try {
     const database = await openAppDatabase(connection);
     store.set(settingsAtom, await loadSettings(database, localeService.getDeviceLanguage()));
+    store.set(storedCalibrationAtom, await loadCalibration(database));
     store.set(databaseAtom, database);
   } catch (error) {
     // Closing rolls back an interrupted migration, whose lock would fail the retry.
