@@ -1,0 +1,79 @@
+import './preview.css';
+
+import { makeMutable } from 'react-native-reanimated';
+
+import { createAppStateLifecycle } from '@/adapters/app-state-lifecycle';
+import { createExpoHttpClient } from '@/adapters/expo-http-client';
+import { createExpoLocaleService } from '@/adapters/expo-locale-service';
+import { openExpoAppConnection } from '@/adapters/expo-sqlite-connection';
+import { createSystemClock } from '@/adapters/system-clock';
+import { openAppDatabase } from '@/database/app-database';
+import { DAY_MS, startTrial } from '@/domain/entitlement/trial';
+import { type CameraPose, createCameraPose } from '@/domain/orientation/camera-pose';
+import type { Services } from '@/services/services';
+import { saveTrial } from '@/use-cases/entitlement/trial-storage';
+
+import { createBrowserCamera } from './browser-camera';
+import { createBrowserPackStorage } from './browser-pack-storage';
+import { createBrowserShareService } from './browser-share-service';
+import { installKeyboardControls } from './keyboard-controls';
+import { parsePreviewParameters } from './preview-parameters';
+import { createFakeDevice } from '../fakes/fake-device';
+import { createLocalConfiguration, createLocalPurchaseService } from '../local-hosts';
+
+function createSimulatedPhone(parameters: ReturnType<typeof parsePreviewParameters>) {
+  const { latitude, longitude, heading, pitch, roll, accuracy, network } = parameters;
+  const position = { latitude, longitude, accuracyM: accuracy };
+  const phone = createFakeDevice({
+    platform: 'ios',
+    clock: createSystemClock(),
+    position,
+    viewAngles: { headingDeg: heading, pitchDeg: pitch, rollDeg: roll },
+    isContinuous: true,
+  });
+  phone.orientation.setSensorBias({ headingDeg: parameters.headingBias, pitchDeg: 0 });
+  phone.permissionService.setPromptResult(parameters.permission);
+  phone.networkMonitor.setStatus({
+    isOnline: network !== 'offline',
+    isMetered: network === 'metered',
+  });
+  return phone;
+}
+
+async function openBackdatedConnection(trialDaysElapsed: number) {
+  const connection = await openExpoAppConnection();
+  if (trialDaysElapsed > 0) {
+    const trial = startTrial(Date.now() - trialDaysElapsed * DAY_MS);
+    await saveTrial(await openAppDatabase(connection), trial);
+  }
+  return connection;
+}
+
+function openBrowserTab(url: string): Promise<void> {
+  window.open(url, '_blank', 'noopener');
+  return Promise.resolve();
+}
+
+export function createBrowserServices(): Services {
+  const parameters = parsePreviewParameters(location.search);
+  const configuration = createLocalConfiguration(location.hostname);
+  const { orientation, ...phoneServices } = createSimulatedPhone(parameters);
+
+  const truePose = makeMutable<CameraPose | null>(createCameraPose(orientation.getViewAngles()));
+  orientation.watchViewAngles((viewAngles) => truePose.set(createCameraPose(viewAngles)));
+  installKeyboardControls(orientation);
+
+  return {
+    ...phoneServices,
+    configuration,
+    appLifecycle: createAppStateLifecycle(),
+    localeService: createExpoLocaleService(),
+    openAppConnection: () => openBackdatedConnection(parameters.trialDaysElapsed),
+    packStorage: createBrowserPackStorage(),
+    httpClient: createExpoHttpClient(),
+    purchaseService: createLocalPurchaseService(configuration, parameters.purchaseOutcome),
+    CameraPreview: createBrowserCamera(truePose),
+    linkService: { openExternalUrl: openBrowserTab, openInAppBrowser: openBrowserTab },
+    shareService: createBrowserShareService(),
+  };
+}
