@@ -26,6 +26,8 @@ export interface ScenePlace {
   areaAnchors?: Anchor[];
   /** Height of a mountain above the terrain around it. */
   reliefM?: number;
+  /** Set when neither the source nor a tile gives an elevation; the anchor is then at eye level. */
+  isElevationAssumed?: boolean;
 }
 
 export interface RidgePoint {

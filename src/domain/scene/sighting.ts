@@ -14,7 +14,7 @@ const UNKNOWN_ELEVATION_ALLOWANCE_M = 3_000;
 const RELIEF_RADIUS_M = 1_500;
 
 /** A ScenePlace without the names, which are read only for the places that are shown. */
-export type Sighting = Pick<ScenePlace, 'anchor' | 'visibility' | 'reliefM'>;
+export type Sighting = Omit<ScenePlace, 'place' | 'areaAnchors'>;
 
 export interface PlaceCandidate {
   point: PlacePoint;
@@ -68,13 +68,14 @@ export function computeSighting(
     elevationM: topElevationM,
   });
 
-  if (visibility === 'hidden') {
-    return { anchor, visibility };
-  }
   if (groundElevationM === null) {
-    return { anchor, visibility: 'unknown' };
+    return {
+      anchor,
+      visibility: visibility === 'hidden' ? 'hidden' : 'unknown',
+      isElevationAssumed: elevationM === null,
+    };
   }
-  return point.category === 'mountain'
+  return point.category === 'mountain' && visibility !== 'hidden'
     ? { anchor, visibility, reliefM: computeReliefM(terrain, anchor) }
     : { anchor, visibility };
 }
