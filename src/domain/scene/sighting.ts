@@ -8,7 +8,7 @@ import { resolvePlaceElevation } from './place-elevation';
 import type { Anchor, Observer, ScenePlace } from './scene';
 
 // Covers terrain error at the place and the height of its buildings.
-const TARGET_TOLERANCE_M = 20;
+export const TARGET_TOLERANCE_M = 20;
 // A place of unknown elevation counts as hidden only if it would be this far above the observer too.
 const UNKNOWN_ELEVATION_ALLOWANCE_M = 3_000;
 const RELIEF_RADIUS_M = 1_500;
