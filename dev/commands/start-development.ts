@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import path from 'node:path';
 
 import { InvalidArgumentError, program } from 'commander';
@@ -43,7 +44,7 @@ async function startDevelopment(options: DevelopmentOptions): Promise<void> {
     outputDirectory: path.join(CACHE_DIRECTORY, String(port)),
   });
   const dataHostPort = port + 1;
-  await once(createDataHost(hostedData).listen(dataHostPort, host), 'listening');
+  await once(createServer(createDataHost(hostedData)).listen(dataHostPort, host), 'listening');
 
   const databaseUrl = process.env.DATABASE_URL;
   const backend = databaseUrl

@@ -1,4 +1,4 @@
-import { createServer, type Server } from 'node:http';
+import type { RequestListener } from 'node:http';
 import path from 'node:path';
 
 import serveStatic from 'serve-static';
@@ -10,12 +10,12 @@ export interface HostedData {
   packDirectory: string;
 }
 
-/** Creates a static server for packs and tiles. Both are at its root: their paths never collide. */
-export function createDataHost({ dataDirectory, packDirectory }: HostedData): Server {
+/** Serves packs and tiles from one root, where their paths never collide. */
+export function createDataHost({ dataDirectory, packDirectory }: HostedData): RequestListener {
   const servePack = serveStatic(packDirectory);
   const serveTile = serveStatic(path.join(dataDirectory, 'terrarium'));
 
-  return createServer((request, response) => {
+  return (request, response) => {
     // The preview's origin is Metro's port.
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader('Access-Control-Allow-Headers', '*');
@@ -26,5 +26,5 @@ export function createDataHost({ dataDirectory, packDirectory }: HostedData): Se
     servePack(request, response, () =>
       serveTile(request, response, () => response.writeHead(404).end()),
     );
-  });
+  };
 }

@@ -7,7 +7,10 @@ import { useDirection } from '@/i18n/direction';
 /** The root of the app and of each modal, which inherits neither gestures nor layout direction. */
 export function RootView({ style, children }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
   return (
-    <GestureHandlerRootView style={[{ flex: 1, direction: useDirection() }, style]}>
+    <GestureHandlerRootView
+      testID="root-view"
+      style={[{ flex: 1, direction: useDirection() }, style]}
+    >
       {children}
     </GestureHandlerRootView>
   );
