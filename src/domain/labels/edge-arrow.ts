@@ -1,0 +1,104 @@
+import { DEGREES_PER_RADIAN, normalizeSignedAngleDeg } from '../geometry/angles';
+import { clampNumber } from '../geometry/clamp';
+import {
+  computeDirectionAngles,
+  computeDotProduct,
+  createDirection,
+  type DirectionAngles,
+} from '../orientation/camera-pose';
+import { projectAnchor, type ScreenPoint } from '../projection/projection';
+import type { CameraView } from './camera-view';
+import { findOverlap, isPointInViewport, type Rect } from './rect';
+
+export const EDGE_ARROW_SIZE_DP = 56;
+const EDGE_GAP_DP = 8;
+const RETREAT_STEP_DP = 2;
+
+/** `x` and `y` are the center of the arrow. */
+export interface EdgeArrow extends ScreenPoint {
+  /** Clockwise from pointing right. */
+  rotationDeg: number;
+}
+
+/**
+ * Returns the direction on screen in which to turn toward a target behind the camera. The shortest
+ * arc may pass overhead or underfoot, but a person turns around sideways.
+ */
+function computeTurnAngleRad(target: DirectionAngles, { pose }: CameraView): number {
+  'worklet';
+  const headingDeg = computeDirectionAngles(pose.forward).bearingDeg;
+  const turnDeg = clampNumber(normalizeSignedAngleDeg(target.bearingDeg - headingDeg), -90, 90);
+  const direction = createDirection({
+    bearingDeg: headingDeg + turnDeg,
+    elevationAngleDeg: target.elevationAngleDeg,
+  });
+  return Math.atan2(
+    -computeDotProduct(direction, pose.up),
+    computeDotProduct(direction, pose.right),
+  );
+}
+
+/** Returns the point farthest from the middle along `angleRad` where the arrow covers no control. */
+function findArrowCenter(angleRad: number, view: CameraView, reservedRects: readonly Rect[]) {
+  'worklet';
+  const { width, height } = view.viewport;
+  const cosine = Math.cos(angleRad);
+  const sine = Math.sin(angleRad);
+  const clearance = EDGE_ARROW_SIZE_DP / 2 + EDGE_GAP_DP;
+  const edgeDistance = Math.min(
+    (width / 2 - clearance) / Math.abs(cosine),
+    (height / 2 - clearance) / Math.abs(sine),
+  );
+  for (let distance = edgeDistance; distance > 0; distance -= RETREAT_STEP_DP) {
+    const x = width / 2 + cosine * distance;
+    const y = height / 2 + sine * distance;
+    if (!findOverlap({ x, y, width: 0, height: 0 }, reservedRects, clearance)) {
+      return { x, y };
+    }
+  }
+  return { x: width / 2, y: height / 2 };
+}
+
+/** Returns the arrow that leads to `target`, or null while `target` is in view and uncovered. */
+export function computeEdgeArrow(
+  target: DirectionAngles,
+  view: CameraView,
+  reservedRects: readonly Rect[],
+): EdgeArrow | null {
+  'worklet';
+  const { pose, viewport } = view;
+  const point = projectAnchor(createDirection(target), pose, viewport);
+  if (
+    point &&
+    isPointInViewport(point, viewport, -EDGE_GAP_DP) &&
+    !findOverlap({ x: point.x, y: point.y, width: 0, height: 0 }, reservedRects, 0)
+  ) {
+    return null;
+  }
+  const angleRad = point
+    ? Math.atan2(point.y - viewport.height / 2, point.x - viewport.width / 2)
+    : computeTurnAngleRad(target, view);
+  const { x, y } = findArrowCenter(angleRad, view, reservedRects);
+  return { x, y, rotationDeg: angleRad * DEGREES_PER_RADIAN };
+}
+
+/** Returns the one of `targets`, such as the points of a sea, that needs the smallest turn. */
+export function findNearestTarget(
+  targets: readonly DirectionAngles[],
+  { pose }: CameraView,
+): DirectionAngles | null {
+  'worklet';
+  const facing = computeDirectionAngles(pose.forward);
+  let nearestTarget: DirectionAngles | null = null;
+  let smallestTurnDeg = Infinity;
+  for (const target of targets) {
+    const turnDeg =
+      Math.abs(normalizeSignedAngleDeg(target.bearingDeg - facing.bearingDeg)) +
+      Math.abs(target.elevationAngleDeg - facing.elevationAngleDeg);
+    if (turnDeg < smallestTurnDeg) {
+      nearestTarget = target;
+      smallestTurnDeg = turnDeg;
+    }
+  }
+  return nearestTarget;
+}

@@ -1,0 +1,36 @@
+import { normalizeSignedAngleDeg } from '../geometry/angles';
+import type { ScenePlace } from '../scene/scene';
+import { type BearingSector, isBearingInSector } from './bearing-sector';
+
+const SIDES = ['ahead', 'right', 'left', 'behind'] as const;
+const BEHIND_TURN_DEG = 135;
+
+type Side = (typeof SIDES)[number];
+
+export interface SideGroup {
+  /** `around` holds every place when the facing direction is unknown. */
+  side: Side | 'around';
+  places: readonly ScenePlace[];
+}
+
+function findSide({ anchor, areaAnchors = [anchor] }: ScenePlace, facing: BearingSector): Side {
+  if (areaAnchors.some(({ bearingDeg }) => isBearingInSector(bearingDeg, facing))) {
+    return 'ahead';
+  }
+  const turnDeg = normalizeSignedAngleDeg(anchor.bearingDeg - facing.headingDeg);
+  if (Math.abs(turnDeg) > BEHIND_TURN_DEG) {
+    return 'behind';
+  }
+  return turnDeg > 0 ? 'right' : 'left';
+}
+
+/** Returns the nonempty groups, the `facing` sector first. Each keeps the order of `places`. */
+export function groupPlacesBySide(
+  places: readonly ScenePlace[],
+  facing: BearingSector | null,
+): SideGroup[] {
+  const sides = places.map((scenePlace) => (facing ? findSide(scenePlace, facing) : 'around'));
+  return [...SIDES, 'around' as const]
+    .map((side) => ({ side, places: places.filter((_, index) => sides[index] === side) }))
+    .filter((group) => group.places.length > 0);
+}

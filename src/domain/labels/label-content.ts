@@ -1,0 +1,118 @@
+import type { Language } from '@camera-place-labeler/contracts/language';
+
+import { clampNumber } from '../geometry/clamp';
+import type { Size } from './rect';
+import { APPEARANCE_GAP_DP } from './sign';
+import { type FontFamily, measureTextWidth } from './text-width';
+
+const MAX_FONT_SCALE = 2;
+const MAX_NAME_WIDTH_DP = 140;
+// Kerning, and the rounding of glyph positions, can make a line wider than its advances.
+const WIDTH_TOLERANCE = 1.02;
+
+export interface LineStyle {
+  fontFamily: FontFamily;
+  fontSize: number;
+  lineHeight: number;
+}
+
+/** The dimensions that both measuring and drawing a sign use. */
+export interface SignStyle {
+  name: LineStyle;
+  detail: LineStyle;
+  tileWidth: number;
+  textPadding: number;
+  maxNameWidth: number;
+}
+
+export interface LabelText {
+  name: string;
+  distanceText: string;
+  /** The second line: the distance, and the elevation of a mountain. */
+  detailText: string;
+}
+
+export interface LabelContent extends LabelText, Size {
+  nameLines: string[];
+}
+
+export interface SignStyleOptions {
+  language: Language;
+  fontScale: number;
+  viewportWidth: number;
+}
+
+export function createSignStyle({
+  language,
+  fontScale,
+  viewportWidth,
+}: SignStyleOptions): SignStyle {
+  const scale = clampNumber(fontScale, 1, MAX_FONT_SCALE);
+  const createLineStyle = (fontFamily: FontFamily, fontSize: number, lineHeight: number) => ({
+    fontFamily,
+    fontSize: fontSize * scale,
+    lineHeight: Math.ceil(lineHeight * scale),
+  });
+  // Rubik is wider than Barlow at the same size, and Arabic letters descend farther than Latin.
+  const isLatin = language === 'en';
+  const tileWidth = Math.round(12 + 10 * scale);
+  const textPadding = 5;
+  const availableWidth = viewportWidth - 2 * APPEARANCE_GAP_DP - tileWidth - 2 * textPadding;
+  return {
+    name: isLatin
+      ? createLineStyle('Barlow_700Bold', 14, 17)
+      : createLineStyle('Rubik_600SemiBold', 13, 18),
+    detail: isLatin
+      ? createLineStyle('Barlow_500Medium', 12, 15)
+      : createLineStyle('Rubik_400Regular', 11, 15),
+    tileWidth,
+    textPadding,
+    maxNameWidth: Math.min(MAX_NAME_WIDTH_DP * scale, availableWidth),
+  };
+}
+
+function measureLineWidth(line: string, lineStyle: LineStyle): number {
+  return Math.ceil(measureTextWidth(line, lineStyle) * WIDTH_TOLERANCE);
+}
+
+/** Breaks `name` after spaces, hyphens and slashes, and inside a word that fills a whole line. */
+function wrapName(name: string, style: SignStyle): string[] {
+  const fitsLine = (text: string) =>
+    measureLineWidth(text.trim(), style.name) <= style.maxNameWidth;
+  if (fitsLine(name)) {
+    return [name];
+  }
+  const words = name.match(/[^ /-]*[ /-]*/g) ?? [];
+  const lines: string[] = [];
+  let line = '';
+  for (const part of words.flatMap((word) => (fitsLine(word) ? word : Array.from(word)))) {
+    if (line && !fitsLine(line + part)) {
+      lines.push(line.trim());
+      line = '';
+    }
+    line += part;
+  }
+  return [...lines, line.trim()];
+}
+
+/** Computes the size of a label without rendering it. A long name wraps and is never cut. */
+export function measureLabelContent(text: LabelText, style: SignStyle): LabelContent {
+  const nameLines = wrapName(text.name, style);
+  const textWidth = Math.max(
+    measureLineWidth(text.detailText, style.detail),
+    ...nameLines.map((line) => measureLineWidth(line, style.name)),
+  );
+  return {
+    ...text,
+    nameLines,
+    width: style.tileWidth + textWidth + 2 * style.textPadding,
+    height: nameLines.length * style.name.lineHeight + style.detail.lineHeight + 2,
+  };
+}
+
+export function measureMarkerSize(text: string, style: SignStyle): Size {
+  return {
+    width: measureLineWidth(text, style.name) + 2 * style.textPadding + 2,
+    height: style.name.lineHeight + style.textPadding,
+  };
+}

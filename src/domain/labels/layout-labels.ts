@@ -1,0 +1,117 @@
+import type { Label, LabelLayout, LayoutOptions } from './label-layout';
+import { createLayoutSpace, type LayoutSpace } from './layout-space';
+import { layoutOverflowMarkers } from './overflow-markers';
+import { isPointInViewport, type Rect } from './rect';
+import { compareNudgeOrder, type PositionedLabel, retainLabels } from './retain-labels';
+import type { ProjectedPlace } from './select-labels';
+import { MAX_LABEL_COUNT, type Sign } from './sign';
+
+const MAX_OFF_SCREEN_LABEL_COUNT = 20;
+// Once this many places have found no room, the screen counts as full. It bounds the work.
+const MAX_FAILURE_COUNT = 50;
+// In a pan, new labels leave this many slots to the ones about to enter. Otherwise the last label
+// would come and go with each one that crosses an edge.
+const SPARE_LABEL_COUNT = 4;
+// Signs stay clear of the anchors of this many leading places, so they do not hide what they name.
+const PROTECTED_ANCHOR_COUNT = 40;
+
+interface Quota {
+  labelCount: number;
+  failureCount: number;
+}
+
+function createLabel(place: ProjectedPlace, rect: Rect, options: LayoutOptions): Label {
+  const { scenePlace, anchor, direction, point } = place;
+  return {
+    key: `label-${scenePlace.place.id}`,
+    direction,
+    offsetX: rect.x - point.x,
+    offsetY: rect.y - point.y,
+    width: rect.width,
+    height: rect.height,
+    scenePlace,
+    anchor,
+    content: options.measurer.measureLabel(scenePlace),
+    isPinned: scenePlace === options.pinnedPlace,
+    isOnScreen: isPointInViewport(point, options.view.viewport),
+  };
+}
+
+function reserveLabelRect(place: ProjectedPlace, space: LayoutSpace, options: LayoutOptions) {
+  const { scenePlace, point } = place;
+  if (scenePlace !== options.pinnedPlace && space.isCoveredBySign(point)) {
+    return null;
+  }
+  const rect = space.findLabelRect(point, options.measurer.measureLabel(scenePlace));
+  if (rect) {
+    space.reserveSign(rect, point);
+    space.reserveAnchor(point);
+  }
+  return rect;
+}
+
+function stackLabels(
+  selection: readonly ProjectedPlace[],
+  space: LayoutSpace,
+  options: LayoutOptions,
+) {
+  const retainedRects = retainLabels(selection, options);
+  for (const [{ point }, rect] of retainedRects) {
+    space.reserveSign(rect, point);
+    space.reserveAnchor(point);
+  }
+  for (const { point } of selection.slice(0, PROTECTED_ANCHOR_COUNT)) {
+    space.reserveAnchor(point);
+  }
+
+  const onScreenQuota: Quota = { labelCount: MAX_LABEL_COUNT, failureCount: MAX_FAILURE_COUNT };
+  const offScreenQuota: Quota = { ...onScreenQuota, labelCount: MAX_OFF_SCREEN_LABEL_COUNT };
+  const spareCount = retainedRects.size > 0 ? SPARE_LABEL_COUNT : 0;
+  const positionedLabels: PositionedLabel[] = [];
+  const unlabeledPlaces: ProjectedPlace[] = [];
+  for (const place of selection) {
+    const isOnScreen = isPointInViewport(place.point, options.view.viewport);
+    const quota = isOnScreen ? onScreenQuota : offScreenQuota;
+    let rect = retainedRects.get(place) ?? null;
+    if (!rect && quota.labelCount > spareCount && quota.failureCount > 0) {
+      rect = reserveLabelRect(place, space, options);
+      quota.failureCount -= rect ? 0 : 1;
+    }
+    if (rect && quota.labelCount > 0) {
+      positionedLabels.push({ label: createLabel(place, rect, options), rect });
+      quota.labelCount -= 1;
+    } else {
+      unlabeledPlaces.push(place);
+    }
+  }
+  return { positionedLabels, unlabeledPlaces };
+}
+
+/** Drops the place and the text, which would otherwise be copied to the UI thread. */
+function extractSign({ key, direction, offsetX, offsetY, width, height }: Sign): Sign {
+  return { key, direction, offsetX, offsetY, width, height };
+}
+
+/**
+ * Gives each place of `selection`, in order, the lowest free position above its anchor. At most
+ * MAX_LABEL_COUNT on screen get one, and "+n" markers count the rest.
+ */
+export function layoutLabels(
+  selection: readonly ProjectedPlace[],
+  options: LayoutOptions,
+): LabelLayout {
+  const { view, reservedRects } = options;
+  const space = createLayoutSpace(view.viewport, reservedRects);
+  const { positionedLabels, unlabeledPlaces } = stackLabels(selection, space, options);
+  const markers = layoutOverflowMarkers(unlabeledPlaces, space, options);
+  return {
+    view,
+    labels: positionedLabels.map(({ label }) => label),
+    markers,
+    signs: {
+      labels: [...positionedLabels].sort(compareNudgeOrder).map(({ label }) => extractSign(label)),
+      markers: markers.map(extractSign),
+      reservedRects,
+    },
+  };
+}

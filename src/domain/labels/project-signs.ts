@@ -1,0 +1,135 @@
+import { projectAnchor, type ScreenPoint } from '../projection/projection';
+import type { CameraView } from './camera-view';
+import { findOverlap, isPointInViewport, type Rect } from './rect';
+import {
+  APPEARANCE_GAP_DP,
+  computeSignRect,
+  isAttachedToPole,
+  isClearOfControls,
+  MAX_LABEL_COUNT,
+  MIN_GAP_DP,
+  nudgeRect,
+  type ScreenArea,
+  type Sign,
+  slideOntoScreen,
+} from './sign';
+
+/** The part of a layout that the UI thread needs. In each list, a sign yields to earlier ones. */
+export interface SignLayout {
+  labels: readonly Sign[];
+  markers: readonly Sign[];
+  reservedRects: readonly Rect[];
+}
+
+export interface SignPosition {
+  anchorPoint: ScreenPoint;
+  rect: Rect;
+}
+
+/** The position of each sign by its key; null while the sign is hidden. */
+export type SignFrame = Partial<Record<string, SignPosition | null>>;
+
+interface FrameContext extends ScreenArea {
+  view: CameraView;
+  previousFrame: SignFrame;
+  frame: SignFrame;
+  occupiedRects: Rect[];
+}
+
+/** A hidden sign needs more space to appear than a shown one needs to stay, so neither blinks. */
+function getRequiredGap(key: string, context: FrameContext): number {
+  'worklet';
+  return context.previousFrame[key] === null ? APPEARANCE_GAP_DP : MIN_GAP_DP;
+}
+
+function showSignIfClear(key: string, position: SignPosition, context: FrameContext): void {
+  'worklet';
+  const { anchorPoint, rect } = position;
+  if (
+    isAttachedToPole(rect, anchorPoint) &&
+    isClearOfControls(rect, context, getRequiredGap(key, context))
+  ) {
+    context.frame[key] = position;
+    context.occupiedRects.push(rect);
+  }
+}
+
+/** A sign that crosses a side edge slides inward along its pole, but pushes no neighbor. */
+function showEdgeSign(key: string, position: SignPosition, context: FrameContext): void {
+  'worklet';
+  const { anchorPoint } = position;
+  const rect = slideOntoScreen(position.rect, context.viewport, MIN_GAP_DP);
+  const requiredRect = slideOntoScreen(rect, context.viewport, getRequiredGap(key, context));
+  if (
+    isAttachedToPole(requiredRect, anchorPoint) &&
+    !findOverlap(rect, context.occupiedRects, MIN_GAP_DP) &&
+    !findOverlap(requiredRect, context.occupiedRects, MIN_GAP_DP)
+  ) {
+    showSignIfClear(key, { anchorPoint, rect }, context);
+  }
+}
+
+function showSigns(signs: readonly Sign[], context: FrameContext): void {
+  'worklet';
+  const { pose, viewport } = context.view;
+  const edgeSigns: { key: string; position: SignPosition }[] = [];
+  for (const sign of signs) {
+    const { key } = sign;
+    context.frame[key] = null;
+    const anchorPoint = projectAnchor(sign.direction, pose, viewport);
+    if (!anchorPoint || !isPointInViewport(anchorPoint, viewport)) {
+      continue;
+    }
+    const rect = nudgeRect(computeSignRect(sign, anchorPoint), context.occupiedRects);
+    if (!rect) {
+      continue;
+    }
+    if (rect.x >= MIN_GAP_DP && rect.x + rect.width <= viewport.width - MIN_GAP_DP) {
+      showSignIfClear(key, { anchorPoint, rect }, context);
+    } else if (context.previousFrame[key]) {
+      edgeSigns.unshift({ key, position: { anchorPoint, rect } });
+    } else {
+      edgeSigns.push({ key, position: { anchorPoint, rect } });
+    }
+  }
+  for (const { key, position } of edgeSigns) {
+    showEdgeSign(key, position, context);
+  }
+}
+
+/** Holds back labels that enter the screen while it already shows MAX_LABEL_COUNT. */
+function hideExcessLabels(labels: readonly Sign[], context: FrameContext): void {
+  'worklet';
+  const { frame, previousFrame, occupiedRects } = context;
+  const excessCount = occupiedRects.length - MAX_LABEL_COUNT;
+  if (excessCount > 0) {
+    const enteringLabels = labels.filter(({ key }) => frame[key] && !previousFrame[key]);
+    for (const { key } of enteringLabels.slice(-excessCount)) {
+      frame[key] = null;
+    }
+  }
+}
+
+/**
+ * Positions each sign for one orientation sample. For any `view`, however far from the one that
+ * `layout` was made for, no shown sign overlaps another, a control or the screen edge.
+ */
+export function projectSigns(
+  layout: SignLayout,
+  view: CameraView,
+  previousFrame: SignFrame = {},
+): SignFrame {
+  'worklet';
+  const context: FrameContext = {
+    view,
+    viewport: view.viewport,
+    reservedRects: layout.reservedRects,
+    previousFrame,
+    frame: {},
+    occupiedRects: [],
+  };
+  showSigns(layout.labels, context);
+  hideExcessLabels(layout.labels, context);
+  showSigns(layout.markers, context);
+  return context.frame;
+}

@@ -1,0 +1,41 @@
+import type { ScreenPoint } from '../projection/projection';
+import type { ViewportSize } from '../projection/viewport';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** `x` and `y` are the top-left corner. */
+export interface Rect extends ScreenPoint, Size {}
+
+/** Returns the first of `obstacles` that is less than `gap` away from `rect` on both axes. */
+export function findOverlap(rect: Rect, obstacles: readonly Rect[], gap: number): Rect | null {
+  'worklet';
+  const left = rect.x - gap;
+  const right = rect.x + rect.width + gap;
+  const top = rect.y - gap;
+  const bottom = rect.y + rect.height + gap;
+  for (const obstacle of obstacles) {
+    if (
+      obstacle.y < bottom &&
+      obstacle.x < right &&
+      obstacle.x + obstacle.width > left &&
+      obstacle.y + obstacle.height > top
+    ) {
+      return obstacle;
+    }
+  }
+  return null;
+}
+
+/** A positive `margin` extends the viewport on every side; a negative one shrinks it. */
+export function isPointInViewport(point: ScreenPoint, viewport: ViewportSize, margin = 0): boolean {
+  'worklet';
+  return (
+    point.x >= -margin &&
+    point.y >= -margin &&
+    point.x <= viewport.width + margin &&
+    point.y <= viewport.height + margin
+  );
+}

@@ -1,0 +1,84 @@
+import { createDirection, type Vector3 } from '../orientation/camera-pose';
+import { projectAnchor, type ScreenPoint } from '../projection/projection';
+import type { Anchor, ScenePlace } from '../scene/scene';
+import { type BearingIndex, queryBearingIndex } from './bearing-index';
+import { type CameraView, computeViewRadiusDp, computeViewSector } from './camera-view';
+import { isPointInViewport } from './rect';
+
+// Places compete for space this far outside the screen, so an important label has its position
+// before a less important neighbor appears there.
+const SELECTION_MARGIN_DP = 140;
+
+export interface ProjectedPlace {
+  scenePlace: ScenePlace;
+  /** The point that the label's pole stands on: one of `areaAnchors` for a water area. */
+  anchor: Anchor;
+  direction: Vector3;
+  point: ScreenPoint;
+}
+
+interface SelectionOptions {
+  view: CameraView;
+  /** Comes first, whether or not the index holds it. */
+  pinnedPlace: ScenePlace | null;
+  /** The labels on screen. A water area among them keeps its anchor while that is in view. */
+  previousLabels: readonly Pick<ProjectedPlace, 'scenePlace' | 'anchor'>[];
+}
+
+/** Anchors a water area on the visible water nearest to the middle of the screen. */
+function projectWaterArea(
+  scenePlace: ScenePlace,
+  { view, previousLabels }: SelectionOptions,
+): ProjectedPlace | null {
+  const { pose, viewport } = view;
+  const previousAnchor = previousLabels.find((label) => label.scenePlace === scenePlace)?.anchor;
+  let bestPlace: ProjectedPlace | null = null;
+  let bestCost = Infinity;
+  for (const anchor of scenePlace.areaAnchors ?? []) {
+    const direction = createDirection(anchor);
+    const point = projectAnchor(direction, pose, viewport);
+    if (!point) {
+      continue;
+    }
+    const isOnScreen = isPointInViewport(point, viewport);
+    if (isOnScreen && anchor === previousAnchor) {
+      return { scenePlace, anchor, direction, point };
+    }
+    const offScreenCost = isOnScreen ? 0 : viewport.width + viewport.height;
+    const cost =
+      offScreenCost + Math.hypot(point.x - viewport.width / 2, point.y - viewport.height / 2);
+    if (cost < bestCost) {
+      bestPlace = { scenePlace, anchor, direction, point };
+      bestCost = cost;
+    }
+  }
+  return bestPlace;
+}
+
+/** Returns the places on the screen or just outside it, in priority order. */
+export function selectLabels(index: BearingIndex, options: SelectionOptions): ProjectedPlace[] {
+  const { view, pinnedPlace } = options;
+  const radiusDp = computeViewRadiusDp(view.viewport) + SELECTION_MARGIN_DP;
+  const entries = queryBearingIndex(index, computeViewSector(view, radiusDp));
+  const orderedEntries = pinnedPlace
+    ? [
+        { scenePlace: pinnedPlace, direction: createDirection(pinnedPlace.anchor) },
+        ...entries.filter(({ scenePlace }) => scenePlace.place.id !== pinnedPlace.place.id),
+      ]
+    : entries;
+
+  const selection: ProjectedPlace[] = [];
+  for (const { scenePlace, direction } of orderedEntries) {
+    const point = projectAnchor(direction, view.pose, view.viewport);
+    const projectedPlace = scenePlace.areaAnchors
+      ? projectWaterArea(scenePlace, options)
+      : point && { scenePlace, anchor: scenePlace.anchor, direction, point };
+    if (
+      projectedPlace &&
+      isPointInViewport(projectedPlace.point, view.viewport, SELECTION_MARGIN_DP)
+    ) {
+      selection.push(projectedPlace);
+    }
+  }
+  return selection;
+}
