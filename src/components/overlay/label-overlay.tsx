@@ -1,0 +1,88 @@
+import { useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { BearingSector } from '@/domain/labels/bearing-sector';
+import type { CameraView } from '@/domain/labels/camera-view';
+import { createSignStyle } from '@/domain/labels/label-content';
+import type { Rect } from '@/domain/labels/rect';
+import type { ScenePlace } from '@/domain/scene/scene';
+import { createSignMeasurer } from '@/i18n/label-text';
+import { useFormatter } from '@/i18n/use-formatter';
+import { languageAtom } from '@/state/settings';
+
+import { OverflowMarkerButton } from './overflow-marker-button';
+import { OverlayLayer, type ViewProps } from './overlay-layer';
+import { PlaceLabel } from './place-label';
+import { useLabelLayout } from './use-label-layout';
+import { useLayoutView } from './use-layout-view';
+import { useSignFrame } from './use-sign-frame';
+
+interface LabelOverlayProps extends ViewProps {
+  /** The places in all directions, in priority order. */
+  places: readonly ScenePlace[];
+  /** Gets a yellow label ahead of all others, whether or not it is one of `places`. */
+  pinnedPlace: ScenePlace | null;
+  /** Controls, banners and safe-area insets, which no label overlaps. */
+  reservedRects: readonly Rect[];
+  onPressPlace: (scenePlace: ScenePlace) => void;
+  onPressOverflow: (sector: BearingSector) => void;
+}
+
+function useSignMeasurer(viewportWidth: number) {
+  const language = useAtomValue(languageAtom);
+  const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
+
+  return useMemo(() => {
+    const signStyle = createSignStyle({ language, fontScale, viewportWidth });
+    return { signStyle, measurer: createSignMeasurer({ language, formatter, style: signStyle }) };
+  }, [language, formatter, fontScale, viewportWidth]);
+}
+
+function Signs(props: LabelOverlayProps & { view: CameraView }) {
+  const { view, places, pinnedPlace, reservedRects, onPressPlace, onPressOverflow } = props;
+  const { signStyle, measurer } = useSignMeasurer(view.viewport.width);
+  const layout = useLabelLayout(places, { view, pinnedPlace, reservedRects, measurer });
+  const frame = useSignFrame(layout.signs, props);
+  // Later siblings are drawn on top, and receive a touch where two targets meet.
+  const labelsInDrawingOrder = [...layout.labels].reverse();
+
+  return (
+    <>
+      {layout.markers.map((marker) => (
+        <OverflowMarkerButton
+          key={marker.key}
+          marker={marker}
+          frame={frame}
+          signStyle={signStyle}
+          onPress={onPressOverflow}
+        />
+      ))}
+      {labelsInDrawingOrder.map((label) => (
+        <PlaceLabel
+          key={label.key}
+          signKey={label.key}
+          frame={frame}
+          scenePlace={label.scenePlace}
+          content={label.content}
+          signStyle={signStyle}
+          poleLength={Math.round(-label.offsetY - label.height)}
+          isPinned={label.isPinned}
+          isOnScreen={label.isOnScreen}
+          onPress={onPressPlace}
+        />
+      ))}
+    </>
+  );
+}
+
+/** Draws the labels and "+n" markers of the places in view. */
+export function LabelOverlay(props: LabelOverlayProps) {
+  const view = useLayoutView(props);
+  return (
+    <OverlayLayer testID="label-overlay" isInteractive>
+      {view && <Signs {...props} view={view} />}
+    </OverlayLayer>
+  );
+}

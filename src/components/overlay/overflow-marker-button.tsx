@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import type { DerivedValue } from 'react-native-reanimated';
+
+import type { BearingSector } from '@/domain/labels/bearing-sector';
+import type { SignStyle } from '@/domain/labels/label-content';
+import type { OverflowMarker } from '@/domain/labels/label-layout';
+import type { SignFrame } from '@/domain/labels/project-signs';
+import { formatMarkerText } from '@/i18n/label-text';
+import { overlayMessages } from '@/i18n/messages/overlay';
+import { useMessages } from '@/i18n/use-messages';
+
+import { DARK_COLORS } from '../theme/tokens';
+import { SignButton } from './sign-button';
+import { SignText } from './sign-text';
+import { useSignStyles } from './use-sign-frame';
+
+interface OverflowMarkerButtonProps {
+  marker: OverflowMarker;
+  frame: DerivedValue<SignFrame>;
+  signStyle: SignStyle;
+  onPress: (sector: BearingSector) => void;
+}
+
+/** The "+n" sign that stands for places whose labels do not fit. */
+export function OverflowMarkerButton(props: OverflowMarkerButtonProps) {
+  const { marker, frame, signStyle, onPress } = props;
+  const { key, width, height, placeCount } = marker;
+  const messages = useMessages(overlayMessages);
+  const { fadeStyle, positionStyle } = useSignStyles(frame, key);
+
+  return (
+    <SignButton
+      testID={key}
+      label={messages.morePlaces(placeCount)}
+      size={marker}
+      isOnScreen={marker.isOnScreen}
+      animatedStyle={[fadeStyle, positionStyle]}
+      onPress={() => onPress(marker.sector)}
+    >
+      <View style={[styles.plate, { width, height }]}>
+        <SignText
+          lineStyle={signStyle.name}
+          color={DARK_COLORS.background}
+          writingDirection="ltr"
+          lines={[formatMarkerText(placeCount)]}
+        />
+      </View>
+    </SignButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: DARK_COLORS.background,
+    backgroundColor: DARK_COLORS.text,
+  },
+});

@@ -1,0 +1,48 @@
+import type { ComponentProps, PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import type { Size } from '@/domain/labels/rect';
+
+import { Touchable } from '../touchable';
+
+const MIN_TARGET_SIZE = 44;
+
+type SignButtonProps = PropsWithChildren<{
+  testID: string;
+  /** Read by screen readers. */
+  label: string;
+  size: Size;
+  isOnScreen: boolean;
+  animatedStyle: ComponentProps<typeof Animated.View>['style'];
+  onPress: () => void;
+}>;
+
+/** Makes a sign pressable, with a transparent margin that brings it up to a thumb's size. */
+export function SignButton(props: SignButtonProps) {
+  const { testID, label, size, isOnScreen, animatedStyle, onPress, children } = props;
+  const paddingHorizontal = Math.max(MIN_TARGET_SIZE - size.width, 0) / 2;
+  const paddingVertical = Math.max(MIN_TARGET_SIZE - size.height, 0) / 2;
+
+  return (
+    <Animated.View
+      testID={testID}
+      aria-hidden={!isOnScreen}
+      style={[styles.sign, { left: -paddingHorizontal, top: -paddingVertical }, animatedStyle]}
+    >
+      <Touchable
+        aria-label={label}
+        onPress={onPress}
+        style={[styles.target, { paddingHorizontal, paddingVertical }]}
+      >
+        {children}
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Every sign is drawn over every pole.
+  sign: { position: 'absolute', zIndex: 1 },
+  target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
+});

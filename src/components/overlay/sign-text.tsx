@@ -1,0 +1,37 @@
+import { Text } from 'react-native';
+
+import type { LineStyle } from '@/domain/labels/label-content';
+import type { Direction } from '@/i18n/direction';
+
+// A text view clips to its box, and accents and Arabic descenders exceed a compact line.
+const OVERHANG_EM = 0.25;
+
+interface SignTextProps {
+  lineStyle: LineStyle;
+  color: string;
+  writingDirection: Direction | 'auto';
+  lines: readonly string[];
+}
+
+/**
+ * Draws text that the layout has measured. `lineStyle` already includes the font scale, since
+ * Android scales text nonlinearly and the result would not match the measurement.
+ */
+export function SignText({ lineStyle, color, writingDirection, lines }: SignTextProps) {
+  const overhang = lineStyle.fontSize * OVERHANG_EM;
+  return (
+    <Text
+      allowFontScaling={false}
+      // The system's bold text setting, or a fallback font, can be wider than measured.
+      adjustsFontSizeToFit
+      numberOfLines={lines.length}
+      style={[
+        lineStyle,
+        { color, writingDirection, textAlign: 'left' },
+        { paddingVertical: overhang, marginVertical: -overhang },
+      ]}
+    >
+      {lines.join('\n')}
+    </Text>
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  type DerivedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { projectSigns, type SignFrame, type SignLayout } from '@/domain/labels/project-signs';
+import type { ScreenPoint } from '@/domain/projection/projection';
+
+import type { ViewProps } from './overlay-layer';
+
+const FADE_IN_DURATION_MS = 160;
+// A transparent view still receives touches on Android, so a hidden sign moves off the screen.
+// Reanimated skips the native update for as long as a style returns this same transform.
+const HIDDEN_TRANSFORM = [{ translateX: -10_000 }, { translateY: -10_000 }];
+
+/** Projects `signs` on the UI thread for each orientation sample. */
+export function useSignFrame(signs: SignLayout, { pose, viewport }: ViewProps) {
+  const history = useSharedValue<{ frame: SignFrame }>({ frame: {} });
+
+  return useDerivedValue((): SignFrame => {
+    const currentPose = pose.get();
+    if (!currentPose) {
+      return {};
+    }
+    const view = { pose: currentPose, viewport: viewport.get() };
+    const frame = projectSigns(signs, view, history.get().frame);
+    // `history` is an input of this worklet, so a forced update would run it again on every frame.
+    history.modify((value) => {
+      'worklet';
+      value.frame = frame;
+      return value;
+    }, false);
+    return frame;
+  });
+}
+
+/** Returns the animated style that moves a view's origin to `point`, or hides the view. */
+export function createTranslationStyle(point: ScreenPoint | undefined) {
+  'worklet';
+  return {
+    transform: point ? [{ translateX: point.x }, { translateY: point.y }] : HIDDEN_TRANSFORM,
+  };
+}
+
+/** Returns the styles of one sign. It fades in, but vanishes at once so that it overlaps nothing. */
+export function useSignStyles(frame: DerivedValue<SignFrame>, key: string) {
+  const isShown = useDerivedValue(() => Boolean(frame.get()[key]));
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: isShown.get() ? withTiming(1, { duration: FADE_IN_DURATION_MS }) : 0,
+  }));
+  const positionStyle = useAnimatedStyle(() => createTranslationStyle(frame.get()[key]?.rect));
+  return { fadeStyle, positionStyle };
+}
