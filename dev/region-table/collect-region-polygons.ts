@@ -1,0 +1,56 @@
+import type { RegionFeature } from '@rapideditor/country-coder';
+
+import type { Ring } from '@/domain/regions/polygon-distance';
+
+// Where GeoNames lists an area's places under another code than the border package gives it.
+// These entries select data and state nothing about sovereignty.
+const REGION_IDS_BY_WIKIDATA_ID: Record<string, string> = {
+  Q1246: 'XK', // Kosovo
+  Q7835: 'UA', // Crimea
+  Q23681: 'CY', // Northern Cyprus
+  Q620634: 'SD', // Bir Tawil
+  Q9143535: 'CY', // Akrotiri
+  Q9206745: 'CY', // Dhekelia
+};
+
+/** Returns the most specific official ISO code: SJ for Svalbard, but ES for Ceuta, whose EA is not. */
+function findRegionId({ properties }: RegionFeature, officialCodes: Map<string, string>): string {
+  const codes = [properties.id, ...properties.groups].flatMap(
+    (featureId) => officialCodes.get(featureId) ?? [],
+  );
+  const regionId =
+    REGION_IDS_BY_WIKIDATA_ID[properties.wikidata] ??
+    codes.find((code) => code !== properties.country) ??
+    codes[0];
+  if (regionId === undefined) {
+    throw new Error(
+      `No GeoNames country code for "${properties.nameEn}": ` +
+        `add ${properties.wikidata} to REGION_IDS_BY_WIKIDATA_ID`,
+    );
+  }
+  return regionId;
+}
+
+/** Groups the polygons of the border package by GeoNames country code. */
+export function collectRegionPolygons(features: RegionFeature[]): Map<string, Ring[][]> {
+  const officialCodes = new Map<string, string>();
+  for (const { properties } of features) {
+    if (properties.isoStatus === 'official' && properties.iso1A2) {
+      officialCodes.set(properties.id, properties.iso1A2);
+    }
+  }
+
+  const polygonsByRegionId = new Map<string, Ring[][]>();
+  for (const feature of features) {
+    // A feature without a geometry only groups other features.
+    if (feature.geometry?.type !== 'MultiPolygon') {
+      continue;
+    }
+    const regionId = findRegionId(feature, officialCodes);
+    const polygons = (feature.geometry.coordinates as Ring[][]).map((rings) =>
+      rings.map((ring): Ring => ring.map(([longitude, latitude]) => [latitude, longitude])),
+    );
+    polygonsByRegionId.set(regionId, [...(polygonsByRegionId.get(regionId) ?? []), ...polygons]);
+  }
+  return polygonsByRegionId;
+}

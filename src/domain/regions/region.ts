@@ -1,0 +1,50 @@
+import type { Coordinates } from '../geometry/coordinates';
+import type { Place } from '../places/place';
+import { getTileKey, listTilesInRange } from '../terrain/tile-coordinates';
+
+export interface InstalledPack {
+  fileName: string;
+  sizeBytes: number;
+  downloadedAtMs: number;
+}
+
+/** The surroundings of a place whose terrain the user keeps, in a region too large to keep whole. */
+export interface TerrainArea extends Coordinates {
+  placeId: number;
+  names: Place['names'];
+  radiusM: number;
+}
+
+/** A region that is on the device, or has been requested. */
+export interface Region {
+  id: string;
+  /** Null until the first pack has been verified and committed. */
+  pack: InstalledPack | null;
+  isUpdateRequested: boolean;
+  areas: TerrainArea[];
+  /** The tiles requested with the whole region, or around a viewer. */
+  requestedTileKeys: ReadonlySet<number>;
+  /** Every tile that the region needs: `requestedTileKeys` and the tiles of `areas`. */
+  tileKeys: readonly number[];
+}
+
+/** Adds a region if it is new, and adds `tileKeys` to its requested tiles. */
+export interface RegionRequest {
+  regionId: string;
+  tileKeys: number[];
+}
+
+export function listAreaTileKeys(area: TerrainArea): number[] {
+  return listTilesInRange(area, area.radiusM).map(getTileKey);
+}
+
+export function createEmptyRegion(regionId: string): Region {
+  return {
+    id: regionId,
+    pack: null,
+    isUpdateRequested: false,
+    areas: [],
+    requestedTileKeys: new Set(),
+    tileKeys: [],
+  };
+}
