@@ -54,3 +54,8 @@ export async function openAppDatabase(connection: SqliteConnection): Promise<App
     (statements: Statement[]) => runExclusively(executeBatch, connection, statements),
   );
 }
+
+/** Shrinks the database files. Deleted pages leave them only when the log is checkpointed. */
+export async function truncateWriteAheadLog(database: AppDatabase): Promise<void> {
+  await database.run('PRAGMA wal_checkpoint(TRUNCATE)');
+}

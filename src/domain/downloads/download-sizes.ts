@@ -1,0 +1,54 @@
+import {
+  createEmptyRegion,
+  listAreaTileKeys,
+  type Region,
+  type TerrainArea,
+} from '../regions/region';
+import { listRegionTileKeys } from '../regions/region-table';
+import { TILE_SIZE_PX } from '../terrain/tile-coordinates';
+import { type DownloadState, findRegion, listMissingTileKeys } from './download-state';
+import { findCatalogEntry, findPendingEntry } from './pack-availability';
+import { ESTIMATED_TILE_BYTES, listRegionTransfers, sumTransferBytes } from './transfer-batches';
+
+const STORED_TILE_BYTES = TILE_SIZE_PX ** 2 * Int16Array.BYTES_PER_ELEMENT;
+
+function listUniqueTileKeys(regions: readonly Region[]): number[] {
+  return [...new Set(regions.flatMap((region) => region.tileKeys))];
+}
+
+/** Returns the space that `regions` take on the device. A shared tile counts once. */
+export function computeStoredBytes(state: DownloadState, regions: readonly Region[]): number {
+  const packBytes = regions.reduce((total, region) => total + (region.pack?.sizeBytes ?? 0), 0);
+  const storedTileKeys = listUniqueTileKeys(regions).filter((key) => state.storedTileKeys.has(key));
+  return packBytes + storedTileKeys.length * STORED_TILE_BYTES;
+}
+
+/** Returns the space that the terrain of `area` takes once it is complete. */
+export function computeAreaBytes(area: TerrainArea): number {
+  return listAreaTileKeys(area).length * STORED_TILE_BYTES;
+}
+
+/** Estimates what downloading the whole region would still transfer; null when it has no pack. */
+export function estimateDownloadBytes(state: DownloadState, regionId: string): number | null {
+  const region = findRegion(state, regionId) ?? createEmptyRegion(regionId);
+  if (!region.pack && !findCatalogEntry(state.catalog, regionId)) {
+    return null;
+  }
+  const tileKeys = listRegionTileKeys(regionId) ?? [];
+  return sumTransferBytes(listRegionTransfers(state, { ...region, tileKeys }));
+}
+
+/** Returns the fraction of the bytes of `regions` that has arrived. */
+export function computeProgress(state: DownloadState, regions: readonly Region[]): number {
+  const tileKeys = listUniqueTileKeys(regions);
+  let totalBytes = tileKeys.length * ESTIMATED_TILE_BYTES;
+  let missingBytes = listMissingTileKeys(state, tileKeys).length * ESTIMATED_TILE_BYTES;
+  for (const region of regions) {
+    const entry = findPendingEntry(state.catalog, region);
+    totalBytes += (entry ?? region.pack)?.sizeBytes ?? 0;
+    if (entry) {
+      missingBytes += entry.sizeBytes - (state.receivedPackBytes.get(entry.fileName) ?? 0);
+    }
+  }
+  return totalBytes === 0 ? 0 : 1 - missingBytes / totalBytes;
+}

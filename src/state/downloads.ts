@@ -1,0 +1,100 @@
+import { atom, useAtomValue, useStore } from 'jotai';
+import { useEffect } from 'react';
+
+import { getAreaStatus } from '@/domain/downloads/area-status';
+import { INITIAL_DOWNLOAD_STATE } from '@/domain/downloads/download-state';
+import { partitionBatchesByConsent } from '@/domain/downloads/metered-consent';
+import { getRegionStatus } from '@/domain/downloads/region-status';
+import { createDownloadManager } from '@/use-cases/downloads/download-manager';
+
+import { dataRevisionAtom, packRegistryAtom } from './packs';
+import { databaseAtom, servicesAtom } from './services';
+import { isInForegroundAtom, networkStatusAtom } from './session';
+import { settingsAtom } from './settings';
+import { viewpointAtom } from './viewpoint';
+
+export const downloadManagerAtom = atom((get) => {
+  const { packStorage, httpClient, clock, configuration } = get(servicesAtom);
+  return createDownloadManager({
+    database: get(databaseAtom),
+    packRegistry: get(packRegistryAtom),
+    packStorage,
+    httpClient,
+    clock,
+    configuration,
+  });
+});
+
+export const downloadStateAtom = atom(INITIAL_DOWNLOAD_STATE);
+
+export const catalogAtom = atom((get) => get(downloadStateAtom).catalog);
+
+/** Null before the first position, and on the open sea. */
+export const currentRegionIdAtom = atom(
+  (get) => get(downloadStateAtom).viewArea?.regionIds[0] ?? null,
+);
+
+const batchesAtom = atom((get) => partitionBatchesByConsent(get(downloadStateAtom)));
+
+/** The state of the data around the viewpoint. */
+export const areaStatusAtom = atom((get) =>
+  getAreaStatus(get(downloadStateAtom), get(batchesAtom)),
+);
+
+export const regionStatusesAtom = atom((get) => {
+  const state = get(downloadStateAtom);
+  const batches = get(batchesAtom);
+  return state.regions.map((region) => ({
+    region,
+    status: getRegionStatus(state, region, batches),
+  }));
+});
+
+const viewAtom = atom((get) => ({
+  center: get(viewpointAtom),
+  rangeM: get(settingsAtom).maxDistanceM,
+}));
+
+/** Runs the download manager, which resumes on launch, on reconnect and in the foreground. */
+export function useDownloadResumption(): void {
+  const store = useStore();
+  const manager = useAtomValue(downloadManagerAtom);
+  const networkStatus = useAtomValue(networkStatusAtom);
+  const isInForeground = useAtomValue(isInForegroundAtom);
+
+  useEffect(() => {
+    manager.startDownloads({
+      onStateChange: (state) => store.set(downloadStateAtom, state),
+      onDataChange: () => store.set(dataRevisionAtom, (revision) => revision + 1),
+    });
+    return manager.stopDownloads;
+  }, [manager, store]);
+
+  useEffect(() => {
+    if (networkStatus) {
+      manager.setNetworkStatus(networkStatus);
+    }
+  }, [manager, networkStatus]);
+
+  useEffect(() => {
+    if (isInForeground) {
+      manager.resumeDownloads();
+    }
+  }, [manager, isInForeground]);
+}
+
+/** Downloads the data around the viewpoint. A position update does not render the caller. */
+export function useAutomaticDownloads(): void {
+  const store = useStore();
+
+  useEffect(() => {
+    function updateView(): void {
+      const { center, rangeM } = store.get(viewAtom);
+      if (center) {
+        store.get(downloadManagerAtom).setView(center, rangeM);
+      }
+    }
+    updateView();
+    return store.sub(viewAtom, updateView);
+  }, [store]);
+}

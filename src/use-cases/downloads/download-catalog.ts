@@ -1,0 +1,20 @@
+import { CATALOG_FILE_NAME, catalogSchema } from '@camera-place-labeler/contracts/catalog';
+import * as v from 'valibot';
+
+import { writeStoredValue } from '@/database/stored-values';
+
+import type { DownloadContext } from './download-context';
+import { CATALOG_KEY } from './download-records';
+import { fetchResource } from './fetch-resource';
+
+/** Replaces the cached catalog. A malformed body, such as a captive portal's page, keeps it. */
+export async function downloadCatalog(
+  context: DownloadContext,
+  signal: AbortSignal,
+): Promise<void> {
+  const url = `${context.configuration.packsUrl}/${CATALOG_FILE_NAME}`;
+  const body = await fetchResource(context, url, signal);
+  const catalog = v.parse(catalogSchema, JSON.parse(new TextDecoder().decode(body)));
+  await writeStoredValue(context.database, CATALOG_KEY, catalog);
+  context.updateState({ catalog, isCatalogCurrent: true, isCatalogRequested: false });
+}

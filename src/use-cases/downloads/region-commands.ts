@@ -1,0 +1,112 @@
+import {
+  deleteRegionAreas,
+  deleteRegionRows,
+  readRegions,
+  withdrawRegionRequests,
+  writeRegionArea,
+  writeRegionRequests,
+  writeUpdateRequest,
+} from '@/database/regions';
+import { writeStoredValue } from '@/database/stored-values';
+import { findRegion, listMissingTileKeys } from '@/domain/downloads/download-state';
+import { listAreaTileKeys, type TerrainArea } from '@/domain/regions/region';
+import { listRegionTileKeys } from '@/domain/regions/region-table';
+
+import type { BackoffTracker } from './backoff-tracker';
+import type { DownloadContext } from './download-context';
+import { DISMISSALS_KEY } from './download-records';
+import { removeUnusedData } from './remove-unused-data';
+
+/** Each command resolves once the request is stored. The transfers follow, also after a relaunch. */
+export interface RegionCommands {
+  /** Requests the pack, and all terrain unless the region is too large. */
+  downloadRegion: (regionId: string) => Promise<void>;
+  updateRegion: (regionId: string) => Promise<void>;
+  /** Keeps what has arrived, unless the region has no pack yet. */
+  cancelDownload: (regionId: string) => Promise<void>;
+  deleteRegion: (regionId: string) => Promise<void>;
+  addTerrainArea: (regionId: string, area: TerrainArea) => Promise<void>;
+  removeTerrainArea: (regionId: string, placeId: number) => Promise<void>;
+}
+
+export function createRegionCommands(
+  context: DownloadContext,
+  backoffTracker: BackoffTracker,
+): RegionCommands {
+  const { database, clock, getState, updateState } = context;
+
+  async function reloadRegions(): Promise<void> {
+    updateState({ regions: await readRegions(database) });
+  }
+
+  async function startRequestedTransfers(): Promise<void> {
+    await reloadRegions();
+    backoffTracker.clearFailures();
+  }
+
+  async function setDismissed(regionId: string, isDismissed: boolean): Promise<void> {
+    const otherEntries = Object.entries(getState().dismissalTimesMs).filter(
+      ([id]) => id !== regionId,
+    );
+    const dismissalTimesMs = Object.fromEntries(otherEntries);
+    if (isDismissed) {
+      dismissalTimesMs[regionId] = clock.getTimeMs();
+    }
+    updateState({ dismissalTimesMs });
+    await writeStoredValue(database, DISMISSALS_KEY, dismissalTimesMs);
+  }
+
+  async function deleteRegion(regionId: string): Promise<void> {
+    await setDismissed(regionId, true);
+    await deleteRegionRows(database, regionId);
+    context.reportDataChange();
+    await reloadRegions();
+    await removeUnusedData(context);
+  }
+
+  async function cancelDownload(regionId: string): Promise<void> {
+    await setDismissed(regionId, true);
+    const state = getState();
+    const region = findRegion(state, regionId);
+    if (!region?.pack) {
+      return deleteRegion(regionId);
+    }
+    const incompleteAreas = region.areas.filter(
+      (area) => listMissingTileKeys(state, listAreaTileKeys(area)).length > 0,
+    );
+    const completeAreas = region.areas.filter((area) => !incompleteAreas.includes(area));
+    const areaTileKeys = new Set(completeAreas.flatMap(listAreaTileKeys));
+    await withdrawRegionRequests(database, {
+      regionId,
+      placeIds: incompleteAreas.map((area) => area.placeId),
+      tileKeys: region.tileKeys
+        .filter((tileKey) => state.storedTileKeys.has(tileKey))
+        .filter((tileKey) => region.requestedTileKeys.has(tileKey) || !areaTileKeys.has(tileKey)),
+    });
+    await reloadRegions();
+  }
+
+  return {
+    async downloadRegion(regionId) {
+      const tileKeys = listRegionTileKeys(regionId) ?? [];
+      await writeRegionRequests(database, [{ regionId, tileKeys }]);
+      await setDismissed(regionId, false);
+      await startRequestedTransfers();
+    },
+    async updateRegion(regionId) {
+      await writeUpdateRequest(database, regionId);
+      await startRequestedTransfers();
+    },
+    cancelDownload,
+    deleteRegion,
+    async addTerrainArea(regionId, area) {
+      await writeRegionArea(database, regionId, area);
+      await startRequestedTransfers();
+    },
+    async removeTerrainArea(regionId, placeId) {
+      await deleteRegionAreas(database, regionId, [placeId]);
+      await reloadRegions();
+      await removeUnusedData(context);
+    },
+  };
+}
