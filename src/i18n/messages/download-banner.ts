@@ -1,0 +1,55 @@
+import { defineMessages } from '../define-messages';
+
+export const downloadBannerMessages = defineMessages({
+  en: {
+    downloading: (percent: string) => `Downloading region ${percent}`,
+    offline: 'No data for this area — connect to download',
+    openSea: 'You’re on the open sea, with no land in range',
+    unavailable: 'There is no data for this area yet',
+    notDownloaded: 'This area isn’t downloaded',
+    needsAppUpdate: 'Update the app to download this area',
+    needsConsent: (size: string) => `This area needs about ${size}. Download on mobile data?`,
+    failed: {
+      transfer: 'This area couldn’t be downloaded',
+      noSpace: 'Not enough space to download this area',
+      terrainRefused: 'Terrain couldn’t be downloaded, so hidden places may show',
+    },
+    download: 'Download',
+    waitForWifi: 'Wait for Wi-Fi',
+    freeSpace: 'Free up space',
+  },
+  he: {
+    downloading: (percent) => `האזור בהורדה ${percent}`,
+    offline: 'אין נתונים לאזור הזה — התחברו לאינטרנט כדי להוריד',
+    openSea: 'אתם בלב ים, ואין יבשה בטווח',
+    unavailable: 'עדיין אין נתונים לאזור הזה',
+    notDownloaded: 'האזור הזה לא הורד',
+    needsAppUpdate: 'עדכנו את האפליקציה כדי להוריד את האזור הזה',
+    needsConsent: (size) => `לאזור הזה נדרשים כ־${size}. להוריד ברשת הסלולרית?`,
+    failed: {
+      transfer: 'הורדת האזור נכשלה',
+      noSpace: 'אין מספיק מקום להורדת האזור',
+      terrainRefused: 'הורדת פני השטח נכשלה, וייתכן שיוצגו מקומות מוסתרים',
+    },
+    download: 'הורדה',
+    waitForWifi: 'המתנה ל־Wi-Fi',
+    freeSpace: 'פינוי מקום',
+  },
+  ar: {
+    downloading: (percent) => `جارٍ تنزيل المنطقة ${percent}`,
+    offline: 'لا توجد بيانات لهذه المنطقة — اتصل بالإنترنت لتنزيلها',
+    openSea: 'أنت في عرض البحر ولا توجد يابسة ضمن النطاق',
+    unavailable: 'لا تتوفر بيانات لهذه المنطقة بعد',
+    notDownloaded: 'لم يتم تنزيل هذه المنطقة',
+    needsAppUpdate: 'حدّث التطبيق لتنزيل هذه المنطقة',
+    needsConsent: (size) => `تحتاج هذه المنطقة إلى نحو ${size}. هل تريد تنزيلها عبر بيانات الجوال؟`,
+    failed: {
+      transfer: 'تعذّر تنزيل هذه المنطقة',
+      noSpace: 'لا توجد مساحة كافية لتنزيل هذه المنطقة',
+      terrainRefused: 'تعذّر تنزيل التضاريس، لذا قد تظهر أماكن محجوبة',
+    },
+    download: 'تنزيل',
+    waitForWifi: 'انتظار Wi-Fi',
+    freeSpace: 'إفراغ مساحة',
+  },
+});
