@@ -4,7 +4,7 @@ const ARABIC_ARTICLE = /(^| )ال/g;
 // The same letter also begins many words, so the index holds them with and without it.
 const HEBREW_ARTICLE = /^ה(?=.{3})/;
 // As in "L'Aquila" and "Cortina d'Ampezzo".
-const ELISION_APOSTROPHE = /['’](?=[A-ZÀ-Þ])/g;
+const WORD_AFTER_ELISION = /['’][A-ZÀ-Þ]\S+/g;
 
 /** English, and the romanizations of the Arabic article, which differ between sources. */
 const LATIN_ARTICLES = new Set(
@@ -26,12 +26,11 @@ function splitWords(text: string): string[] {
 
 /** Returns the distinct terms under which a pack indexes a place that has `names`. */
 export function listIndexTerms(names: string[]): string[] {
-  const text = names.join(' ');
+  const text = [...new Set(names)].join(' ');
+  const elidedWords = text.match(WORD_AFTER_ELISION) ?? [];
   const terms = new Set<string>();
-  for (const spelling of new Set([text, text.replace(ELISION_APOSTROPHE, ' ')])) {
-    for (const word of splitWords(spelling)) {
-      terms.add(word).add(ABBREVIATIONS.get(word) ?? word.replace(HEBREW_ARTICLE, ''));
-    }
+  for (const word of splitWords([text, ...elidedWords].join(' '))) {
+    terms.add(word).add(ABBREVIATIONS.get(word) ?? word.replace(HEBREW_ARTICLE, ''));
   }
   return [...terms];
 }

@@ -2,25 +2,27 @@ import { readFile } from 'node:fs/promises';
 
 import * as v from 'valibot';
 
-import { formatErrorMessage } from './error-message';
+type Schema<Output> = v.GenericSchema<unknown, Output>;
 
-/** Throws a SyntaxError for malformed JSON, and an error that names the field for a wrong shape. */
-export function parseJson<Output>(text: string, schema: v.GenericSchema<unknown, Output>): Output {
-  const result = v.safeParse(schema, JSON.parse(text), { abortEarly: true });
+/** Throws an error that names `sourceName`, and the field if the JSON has the wrong shape. */
+export function parseJson<Output>(
+  text: string,
+  schema: Schema<Output>,
+  sourceName: string,
+): Output {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text, { abortEarly: true });
   if (!result.success) {
     const [issue] = result.issues;
-    throw new Error(`field "${v.getDotPath(issue) ?? ''}": ${issue.message}`);
+    const fieldPath = v.getDotPath(issue);
+    const location = fieldPath === null ? sourceName : `${sourceName}, field ${fieldPath}`;
+    throw new Error(`Cannot read ${location}: ${issue.message}`);
   }
   return result.output;
 }
 
 export async function readJsonFile<Output>(
   filePath: string,
-  schema: v.GenericSchema<unknown, Output>,
+  schema: Schema<Output>,
 ): Promise<Output> {
-  try {
-    return parseJson(new TextDecoder().decode(await readFile(filePath)), schema);
-  } catch (error) {
-    throw new Error(`Cannot read ${filePath}: ${formatErrorMessage(error)}`);
-  }
+  return parseJson(new TextDecoder().decode(await readFile(filePath)), schema, filePath);
 }

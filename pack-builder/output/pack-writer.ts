@@ -15,6 +15,13 @@ export interface PackWriter {
   closeDatabase: () => void;
 }
 
+interface Cell {
+  rowIndex: number;
+  columnIndex: number;
+  firstKey: number;
+  lastKey: number;
+}
+
 /** Point places cell by cell, then the water areas, which the spatial index leaves out. */
 export function compareStorageOrder(firstPlace: SourcePlace, secondPlace: SourcePlace): number {
   const first = firstPlace.features[0];
@@ -32,14 +39,18 @@ function prepareStatements(database: Database.Database) {
     insertPlace: database.prepare('INSERT INTO places VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)'),
     insertText: database.prepare('INSERT INTO place_texts VALUES (?, ?, ?, ?, ?)'),
     insertTerm: database.prepare('INSERT INTO search_terms VALUES (?, ?)'),
-    insertSpan: database.prepare('INSERT INTO water_spans VALUES (?, ?, ?, ?)'),
-    extendCell: database.prepare(
-      'INSERT INTO cells VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE SET last_key = excluded.last_key',
+    insertCell: database.prepare<Cell>(
+      'INSERT INTO cells VALUES (:rowIndex, :columnIndex, :firstKey, :lastKey)',
     ),
+    insertSpan: database.prepare('INSERT INTO water_spans VALUES (?, ?, ?, ?)'),
   };
 }
 
-function insertPlace(statements: ReturnType<typeof prepareStatements>, place: PackPlace): void {
+/** Returns the key of the new row. */
+function insertPlaceRows(
+  statements: ReturnType<typeof prepareStatements>,
+  place: PackPlace,
+): number {
   const { id, latitudeE5, longitudeE5, names } = place;
   const { lastInsertRowid: key } = statements.insertPlace.run(
     id,
@@ -72,12 +83,20 @@ function insertPlace(statements: ReturnType<typeof prepareStatements>, place: Pa
     statements.insertTerm.run(term, key);
   }
 
-  if (place.waterSpans) {
-    for (const { rowIndex, firstColumn, lastColumn } of place.waterSpans) {
-      statements.insertSpan.run(rowIndex, firstColumn, id, lastColumn);
-    }
+  for (const { rowIndex, firstColumn, lastColumn } of place.waterSpans ?? []) {
+    statements.insertSpan.run(rowIndex, firstColumn, id, lastColumn);
+  }
+  return Number(key);
+}
+
+function extendCells(cells: Cell[], place: PackPlace, key: number): void {
+  const rowIndex = getCellIndex(place.latitudeE5);
+  const columnIndex = getCellIndex(place.longitudeE5);
+  const lastCell = cells.at(-1);
+  if (lastCell?.rowIndex === rowIndex && lastCell.columnIndex === columnIndex) {
+    lastCell.lastKey = key;
   } else {
-    statements.extendCell.run(getCellIndex(latitudeE5), getCellIndex(longitudeE5), key, key);
+    cells.push({ rowIndex, columnIndex, firstKey: key, lastKey: key });
   }
 }
 
@@ -87,10 +106,19 @@ export function createPackWriter(regionId: string): PackWriter {
   database.exec(`${PACK_SCHEMA_SQL} PRAGMA user_version = ${PACK_FORMAT_VERSION}; BEGIN;`);
   database.prepare('INSERT INTO region VALUES (?)').run(regionId);
   const statements = prepareStatements(database);
+  const cells: Cell[] = [];
   return {
-    insertPlace: (place) => insertPlace(statements, place),
-    // VACUUM fills the index pages that out-of-order inserts left part empty.
-    serializePack: () => database.exec('COMMIT; VACUUM;').serialize(),
+    insertPlace(place) {
+      const key = insertPlaceRows(statements, place);
+      if (place.waterSpans === null) {
+        extendCells(cells, place, key);
+      }
+    },
+    serializePack() {
+      cells.forEach((cell) => statements.insertCell.run(cell));
+      // VACUUM fills the index pages that out-of-order inserts left part empty.
+      return database.exec('COMMIT; VACUUM;').serialize();
+    },
     closeDatabase: () => void database.close(),
   };
 }

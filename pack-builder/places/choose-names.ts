@@ -1,7 +1,7 @@
 import type { Language } from '@camera-place-labeler/contracts/language';
 import { normalizeSearchText } from '@camera-place-labeler/contracts/search-text';
 
-import { cleanText, containsScript, hasVowelMarks, isInScript } from './name-text';
+import { cleanText, containsScript, getTitleSubject, hasVowelMarks, isInScript } from './name-text';
 import type { PackPlace } from './pack-place';
 import type { AlternateName } from '../sources/alternate-names';
 import type { Feature } from '../sources/dump';
@@ -20,23 +20,23 @@ const OTHER_LANGUAGE_PATTERNS = {
   ar: /[\u0672-\u06d5\u0750-\u077f]/,
 };
 
-/** Removes the disambiguation of "Zug (town)" or "Baden, Switzerland". */
-function getTitleSubject(wikiTitle: string): string {
-  return wikiTitle.replace(/( \(|, ).*$/, '');
-}
-
 function listTaggedNames({ alternateNames }: NameSources, language: Language): AlternateName[] {
   return alternateNames.filter(({ tag, value }) => tag === language && isInScript(value, language));
 }
 
-/** Returns the name that GeoNames prefers, or else the one that titles the Wikipedia article. */
+/**
+ * Returns the name that titles the Wikipedia article, or else the one that GeoNames prefers. The
+ * title alone is not enough, because a hamlet often links to the article on its municipality.
+ */
 function findConfirmedName(sources: NameSources, language: Language): string | undefined {
   const taggedNames = listTaggedNames(sources, language);
-  const wikiTitle = sources.texts[language].wikiTitle ?? '';
-  const confirmedName =
-    taggedNames.find(({ isPreferred }) => isPreferred) ??
-    taggedNames.find(({ value }) => value === getTitleSubject(wikiTitle));
-  return confirmedName?.value;
+  const { wikiTitle } = sources.texts[language];
+  const subject = wikiTitle === null ? undefined : getTitleSubject(wikiTitle);
+  const isDumpName = language === 'en' && subject === sources.primary.name;
+  if (isDumpName || taggedNames.some(({ value }) => value === subject)) {
+    return subject;
+  }
+  return taggedNames.find(({ isPreferred }) => isPreferred)?.value;
 }
 
 /** An untagged name in Hebrew or Arabic script is in that language only where it is spoken. */
@@ -65,18 +65,18 @@ function listUntaggedNames(sources: NameSources, language: 'he' | 'ar'): string[
  * without marks wins a tie.
  */
 function findMostRecurrentName(names: string[]): string | undefined {
-  const phrases = names.map((name) => ` ${normalizeSearchText(name)} `);
-
-  function countOccurrences(name: string): number {
-    const namePhrase = ` ${normalizeSearchText(name)} `;
-    return phrases.filter((phrase) => phrase.includes(namePhrase)).length;
-  }
-
-  return [...names].sort(
-    (first, second) =>
-      countOccurrences(second) - countOccurrences(first) ||
-      Number(hasVowelMarks(first)) - Number(hasVowelMarks(second)),
-  )[0];
+  const spellings = names.map((name) => ({ name, phrase: ` ${normalizeSearchText(name)} ` }));
+  const [mostRecurrent] = spellings
+    .map(({ name, phrase }) => ({
+      name,
+      occurrenceCount: spellings.filter((other) => other.phrase.includes(phrase)).length,
+    }))
+    .sort(
+      (first, second) =>
+        second.occurrenceCount - first.occurrenceCount ||
+        Number(hasVowelMarks(first.name)) - Number(hasVowelMarks(second.name)),
+    );
+  return mostRecurrent?.name;
 }
 
 /** The dump's own name beats an unconfirmed English one, which is often a nickname or a typo. */

@@ -1,6 +1,6 @@
 import { unescape } from 'node:querystring';
 
-import { type Language, LANGUAGES } from '@camera-place-labeler/contracts/language';
+import { LANGUAGES } from '@camera-place-labeler/contracts/language';
 
 import { chooseNames } from './choose-names';
 import type { SourcePlace } from './collect-places';
@@ -28,6 +28,10 @@ function parseWikiTitles(alternateNames: AlternateName[]): Map<string, string> {
   return titlesByEdition;
 }
 
+function createText(wikiTitle: string | undefined): PackText {
+  return { wikiTitle: wikiTitle ?? null, shortDescription: null, isMachineTranslated: false };
+}
+
 function findWikidataId(alternateNames: AlternateName[]): string | null {
   // One malformed id would fail its whole wbgetentities batch.
   const idRow = alternateNames.find(
@@ -41,7 +45,11 @@ function chooseElevationM({ features, waterArea }: SourcePlace): number | null {
   if (!waterArea) {
     return listedElevationM ?? null;
   }
-  return listedElevationM ?? (waterArea.isSea ? 0 : features[0].modelElevationM);
+  const { modelElevationM } = features[0];
+  // The Caspian Sea is below sea level; a sea that reads higher has its point on an island.
+  return (
+    listedElevationM ?? (waterArea.isSea ? Math.min(modelElevationM ?? 0, 0) : modelElevationM)
+  );
 }
 
 /** Combines the features of `sourcePlace`; a duplicate supplies what the primary one lacks. */
@@ -51,12 +59,11 @@ export function createPackPlace(sourcePlace: SourcePlace, tables: NameTables): P
   const alternateNames = features.flatMap(({ id }) => tables.alternateNamesById.get(id) ?? []);
   const localLanguages = tables.countries.get(primary.dumpName)?.languages ?? [...LANGUAGES];
   const wikiTitles = parseWikiTitles(alternateNames);
-
-  function createText(language: Language): PackText {
-    const wikiTitle = wikiTitles.get(language) ?? null;
-    return { wikiTitle, shortDescription: null, isMachineTranslated: false };
-  }
-  const texts = { en: createText('en'), he: createText('he'), ar: createText('ar') };
+  const texts = {
+    en: createText(wikiTitles.get('en')),
+    he: createText(wikiTitles.get('he')),
+    ar: createText(wikiTitles.get('ar')),
+  };
 
   // Untagged names are mostly variant romanizations. For every place they would double the index.
   const isWellKnown = primary.population !== null || wikiTitles.size > 0;

@@ -43,14 +43,19 @@ function isWithinMergeDistance(first: Feature, second: Feature): boolean {
 }
 
 /** Measures from the primary feature, so a chain of near neighbors does not become one place. */
+function findNearbyGroup(feature: Feature, groups?: FeatureGroup[]): FeatureGroup | undefined {
+  return groups?.find(([primary]) => isWithinMergeDistance(primary, feature));
+}
+
 function groupByDistance(namesakes: Feature[]): FeatureGroup[] {
   const groupsByBand = new Map<number, FeatureGroup[]>();
   const groups: FeatureGroup[] = [];
   for (const feature of namesakes.sort(compareFeatures)) {
     const band = Math.floor(feature.latitudeE5 / BAND_HEIGHT_E5);
-    const nearbyGroup = [band, band - 1, band + 1]
-      .flatMap((nearbyBand) => groupsByBand.get(nearbyBand) ?? [])
-      .find(([primary]) => isWithinMergeDistance(primary, feature));
+    const nearbyGroup =
+      findNearbyGroup(feature, groupsByBand.get(band)) ??
+      findNearbyGroup(feature, groupsByBand.get(band - 1)) ??
+      findNearbyGroup(feature, groupsByBand.get(band + 1));
     if (nearbyGroup) {
       nearbyGroup.push(feature);
     } else {

@@ -21,6 +21,11 @@ export function cleanText(text: string): string {
     .trim();
 }
 
+/** Removes the disambiguation from a title such as "Zug (town)" or "Baden, Switzerland". */
+export function getTitleSubject(wikiTitle: string): string {
+  return wikiTitle.replace(/( \(|, ).*$/, '');
+}
+
 export function hasVowelMarks(text: string): boolean {
   return text.search(VOWEL_MARKS) !== -1;
 }

@@ -30,25 +30,21 @@ export function parseLanguageTag(text: string): string {
   return language === 'iw' ? 'he' : language;
 }
 
-/** Reads the alternate names of `features` from the file that belongs to each one's dump. */
+/** Reads the alternate names of `features` from the files that accompany their dumps. */
 export async function readAlternateNames(
   dataDirectory: string,
   features: Feature[],
 ): Promise<Map<number, AlternateName[]>> {
-  const dumpNameById = new Map<number, string>();
-  for (const { id, dumpName } of features) {
-    dumpNameById.set(id, dumpName);
-  }
-
+  const featureIds = new Set(features.map((feature) => feature.id));
   const namesByFeatureId = new Map<number, AlternateName[]>();
-  for (const dumpName of new Set(dumpNameById.values())) {
+  for (const dumpName of new Set(features.map((feature) => feature.dumpName))) {
     const filePath = findAlternateNamesFile(dataDirectory, dumpName);
     if (!filePath) {
       continue;
     }
     await readTable(filePath, LAYOUT, (row) => {
       const featureId = row.getInteger(COLUMNS.featureId);
-      if (dumpNameById.get(featureId) !== dumpName) {
+      if (!featureIds.has(featureId)) {
         return;
       }
       const isNonstandard =

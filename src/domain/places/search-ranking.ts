@@ -27,11 +27,14 @@ const WHOLE_NAME_BONUS = 1.5;
 // Shorter whole words are mostly particles ("am", "b.") that the user is still typing past.
 const MIN_WHOLE_WORD_QUERY_LENGTH = 3;
 
+// "Hermon" is the whole name of Mount Hermon.
+const GENERIC_FIRST_WORD = /^(mt|mont|monte|piz|har|jabal|lake|lac|lago|הר|אגמ|جبل|بحيره) /;
+
 function computeMatchScore({ place, isWholeWordMatch }: SearchCandidate, query: string): number {
   const names = Object.values(place.names)
     .filter((name) => name !== null)
     .map((name) => listQueryTerms(name).join(' '));
-  if (names.includes(query)) {
+  if (names.some((name) => name === query || name.replace(GENERIC_FIRST_WORD, '') === query)) {
     return WHOLE_WORD_BONUS + WHOLE_NAME_BONUS;
   }
   const hasWordBonus = isWholeWordMatch && query.length >= MIN_WHOLE_WORD_QUERY_LENGTH;
