@@ -15,10 +15,12 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode;
+  /** Set on a row that shows and hides the content under it. */
+  isExpanded?: boolean;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps) {
+export function ListRow({ title, subtitle, leading, trailing, isExpanded, onPress }: ListRowProps) {
   const rowStyle = [styles.row, { borderColor: useColors().border }];
   const chevron = useDirection() === 'ltr' ? 'chevron-right' : 'chevron-left';
   const content = (
@@ -37,7 +39,7 @@ export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRow
   );
 
   return onPress ? (
-    <Touchable onPress={onPress} style={rowStyle}>
+    <Touchable aria-expanded={isExpanded} onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   ) : (

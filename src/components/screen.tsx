@@ -1,12 +1,18 @@
 import { Stack } from 'expo-router';
 import { useHeaderHeight } from 'expo-router/react-navigation';
-import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from './theme/tokens';
 
 type ScreenProps = PropsWithChildren<{ title: string }>;
+
+interface ScrollScreenProps extends ScreenProps {
+  /** Stays visible under the scrolling children. */
+  footer?: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
+}
 
 /** Returns the style of a centered column of content that stays inside the safe area. */
 export function useContentStyle(): ViewStyle {
@@ -38,20 +44,24 @@ export function Screen({ title, children }: ScreenProps) {
 }
 
 /** A `Screen` whose children form one scrolling column. */
-export function ScrollScreen({ title, children }: ScreenProps) {
+export function ScrollScreen({ title, footer, scrollViewRef, children }: ScrollScreenProps) {
+  const contentStyle = useContentStyle();
   return (
     <Screen title={title}>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[useContentStyle(), styles.column]}
+        contentContainerStyle={[contentStyle, styles.column]}
       >
         {children}
       </ScrollView>
+      {footer && <View style={[contentStyle, styles.footer]}>{footer}</View>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  footer: { paddingTop: SPACING.sm },
   column: { gap: SPACING.xl },
 });

@@ -19,6 +19,7 @@ const LANDSCAPE_WIDTH_DP = 440;
 
 interface SheetProps {
   title: string;
+  subtitle?: string;
   leading?: ReactNode;
   /** Stays visible under the scrolling children. */
   footer?: ReactNode;
@@ -27,7 +28,7 @@ interface SheetProps {
 
 /** A panel over Live View. In landscape it takes one side, so the horizon stays in view. */
 export function Sheet(props: PropsWithChildren<SheetProps>) {
-  const { title, leading, footer, onClose, children } = props;
+  const { title, subtitle, leading, footer, onClose, children } = props;
   const messages = useMessages(commonMessages);
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -67,9 +68,16 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
               {leading}
-              <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
-                {title}
-              </AppText>
+              <View style={styles.titles}>
+                <AppText role="heading" variant="title" numberOfLines={3}>
+                  {title}
+                </AppText>
+                {subtitle !== undefined && (
+                  <AppText variant="caption" color="secondaryText">
+                    {subtitle}
+                  </AppText>
+                )}
+              </View>
               <IconButton
                 icon="close"
                 label={messages.close}
@@ -98,7 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  title: { flex: 1 },
+  titles: { flex: 1 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
