@@ -1,6 +1,7 @@
 import type { Language } from '@camera-place-labeler/contracts/language';
 
 import { normalizeBearingDeg } from '@/domain/geometry/angles';
+import type { Coordinates } from '@/domain/geometry/coordinates';
 import type { DistanceUnit } from '@/domain/settings/settings';
 import { METERS_PER_FOOT, MILES_PER_KILOMETER } from '@/domain/settings/units';
 
@@ -57,6 +58,12 @@ export function createFormatter(language: Language, unit: DistanceUnit) {
     return `${degrees} ${formatCompassPoint(bearingDeg)}`;
   }
 
+  function formatCoordinates({ latitude, longitude }: Coordinates): string {
+    const latitudeText = `${Math.abs(latitude).toFixed(5)}° ${latitude < 0 ? 'S' : 'N'}`;
+    const longitudeText = `${Math.abs(longitude).toFixed(5)}° ${longitude < 0 ? 'W' : 'E'}`;
+    return isolateNumber(`${latitudeText}, ${longitudeText}`);
+  }
+
   function formatByteSize(sizeBytes: number): string {
     const sizeMb = sizeBytes > 0 ? Math.max(sizeBytes / 1e6, 0.1) : 0;
     return Math.round(sizeMb) < 1000
@@ -78,6 +85,7 @@ export function createFormatter(language: Language, unit: DistanceUnit) {
     formatLength,
     formatCompassPoint,
     formatBearing,
+    formatCoordinates,
     formatByteSize,
     formatDate,
   };
