@@ -44,7 +44,8 @@ export function moveDistanceBound(
   range: DistanceRange,
   { bound, distanceM, unit }: { bound: DistanceBound; distanceM: number; unit: DistanceUnit },
 ): DistanceRange {
-  const { minDistanceM, maxDistanceM } = { ...range, [bound]: distanceM };
+  const minDistanceM = bound === 'minDistanceM' ? distanceM : range.minDistanceM;
+  const maxDistanceM = bound === 'maxDistanceM' ? distanceM : range.maxDistanceM;
   if (minDistanceM < maxDistanceM) {
     return { minDistanceM, maxDistanceM };
   }
