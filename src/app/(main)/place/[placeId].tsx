@@ -1,0 +1,1 @@
+export { PlaceDetailsScreen as default } from '@/features/place-details/place-details-screen';
