@@ -1,0 +1,1 @@
+export { ViewpointScreen as default } from '@/features/viewpoint/viewpoint-screen';
