@@ -46,7 +46,7 @@ interface AlignmentTarget {
 }
 
 /** Returns the calibration under which `direction` projects to `point`. */
-function alignDirection(direction: Vector3, target: AlignmentTarget): Calibration {
+export function alignDirection(direction: Vector3, target: AlignmentTarget): Calibration {
   'worklet';
   const { point, sensorPose, viewport } = target;
   const { rollDeg } = computeViewAngles(sensorPose);
