@@ -2,11 +2,8 @@ import { defineMessages } from '../define-messages';
 
 export const bannerMessages = defineMessages({
   en: {
-    noCompass: 'This device has no compass',
-    noCompassExplanation:
-      'Labels can’t follow the camera without one. You can still explore the view from any place you choose.',
     cameraFailed: 'The camera didn’t start. Close other apps that use it.',
-    orientationFailed: 'The motion sensors aren’t responding.',
+    calibrationNotSaved: 'The calibration works now, but couldn’t be saved for next time.',
     freezeFailed: 'The picture couldn’t be frozen.',
     shareFailed: 'This view couldn’t be shared.',
     sceneFailed: 'The places around you couldn’t be loaded.',
@@ -30,11 +27,8 @@ export const bannerMessages = defineMessages({
     },
   },
   he: {
-    noCompass: 'במכשיר הזה אין מצפן',
-    noCompassExplanation:
-      'בלי מצפן התוויות לא יכולות לעקוב אחרי המצלמה. עדיין אפשר לצפות בנוף מכל מקום שתבחרו.',
     cameraFailed: 'המצלמה לא הופעלה. סגרו אפליקציות אחרות שמשתמשות בה.',
-    orientationFailed: 'חיישני התנועה אינם מגיבים.',
+    calibrationNotSaved: 'הכיול פעיל, אבל לא הצלחנו לשמור אותו לפעם הבאה.',
     freezeFailed: 'לא הצלחנו להקפיא את התמונה.',
     shareFailed: 'לא הצלחנו לשתף את הנוף.',
     sceneFailed: 'לא הצלחנו לטעון את המקומות שסביבכם.',
@@ -58,11 +52,8 @@ export const bannerMessages = defineMessages({
     },
   },
   ar: {
-    noCompass: 'لا توجد بوصلة في هذا الجهاز',
-    noCompassExplanation:
-      'من دون بوصلة لا تستطيع التسميات تتبّع الكاميرا. ما زال بإمكانك استكشاف المشهد من أي مكان تختاره.',
     cameraFailed: 'تعذّر تشغيل الكاميرا. أغلق التطبيقات الأخرى التي تستخدمها.',
-    orientationFailed: 'مستشعرات الحركة لا تستجيب.',
+    calibrationNotSaved: 'المعايرة مفعّلة الآن، لكن تعذّر حفظها للمرة القادمة.',
     freezeFailed: 'تعذّر تجميد الصورة.',
     shareFailed: 'تعذّرت مشاركة هذا المشهد.',
     sceneFailed: 'تعذّر تحميل الأماكن من حولك.',

@@ -19,8 +19,11 @@ export const liveViewMessages = defineMessages({
     backToGps: 'Back to GPS',
     behindTerrain: 'Hidden behind terrain',
     outOfRange: 'Out of range',
-    stopGuiding: 'Stop guiding',
+    stopGuiding: 'Stop',
     shareTitle: 'Share this view',
+    noCompass: 'This device has no compass',
+    noCompassExplanation:
+      'Labels can’t follow the camera without one. You can still explore the view from any place you choose.',
   },
   he: {
     filter: 'סינון',
@@ -40,8 +43,11 @@ export const liveViewMessages = defineMessages({
     backToGps: 'חזרה ל־GPS',
     behindTerrain: 'מוסתר מאחורי פני השטח',
     outOfRange: 'מחוץ לטווח',
-    stopGuiding: 'הפסקת ההכוונה',
+    stopGuiding: 'סיום',
     shareTitle: 'שיתוף הנוף',
+    noCompass: 'במכשיר הזה אין מצפן',
+    noCompassExplanation:
+      'בלי מצפן התוויות לא יכולות לעקוב אחרי המצלמה. עדיין אפשר לצפות בנוף מכל מקום שתבחרו.',
   },
   ar: {
     filter: 'تصفية',
@@ -61,7 +67,10 @@ export const liveViewMessages = defineMessages({
     backToGps: 'العودة إلى GPS',
     behindTerrain: 'محجوب خلف التضاريس',
     outOfRange: 'خارج النطاق',
-    stopGuiding: 'إيقاف التوجيه',
+    stopGuiding: 'إيقاف',
     shareTitle: 'مشاركة هذا المشهد',
+    noCompass: 'لا توجد بوصلة في هذا الجهاز',
+    noCompassExplanation:
+      'من دون بوصلة لا تستطيع التسميات تتبّع الكاميرا. ما زال بإمكانك استكشاف المشهد من أي مكان تختاره.',
   },
 });

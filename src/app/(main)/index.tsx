@@ -1,0 +1,1 @@
+export { LiveViewScreen as default } from '@/features/live-view/live-view-screen';

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/components/theme/tokens';
+
+const MAX_COLUMN_WIDTH_DP = 420;
+const LANDSCAPE_INDICATOR_WIDTH_DP = 360;
+
+interface ControlsLayoutProps {
+  /** Hides the controls from screen readers while a menu or a sheet is above them. */
+  isCovered: boolean;
+  compass: ReactNode;
+  banners: ReactNode;
+  indicators?: ReactNode;
+  /** Within reach of the thumb: at the bottom in portrait, at the trailing side in landscape. */
+  actions: ReactNode;
+}
+
+export function useIsLandscape(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width > height;
+}
+
+export function useControlsPadding(): ViewStyle {
+  const insets = useSafeAreaInsets();
+  return {
+    paddingTop: insets.top + SPACING.sm,
+    paddingBottom: insets.bottom + SPACING.sm,
+    paddingHorizontal: Math.max(insets.left, insets.right, SPACING.sm),
+  };
+}
+
+/** Arranges the controls inside the safe area. Touches between them reach the labels. */
+export function ControlsLayout(props: ControlsLayoutProps) {
+  const { isCovered, compass, banners, indicators, actions } = props;
+  const orientedStyles = useIsLandscape() ? landscapeStyles : portraitStyles;
+  const padding = useControlsPadding();
+
+  return (
+    <View
+      aria-hidden={isCovered}
+      style={[StyleSheet.absoluteFill, styles.group, orientedStyles.root, padding]}
+    >
+      <View style={[styles.group, styles.main]}>
+        <View style={[styles.group, styles.header, orientedStyles.header]}>
+          {compass}
+          <View style={[styles.group, styles.banners, orientedStyles.banners]}>{banners}</View>
+        </View>
+        <View style={[styles.group, orientedStyles.indicators]}>{indicators}</View>
+      </View>
+      <View style={[styles.group, orientedStyles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.xs, pointerEvents: 'box-none' },
+  main: { flex: 1, justifyContent: 'space-between' },
+  header: { flexShrink: 1 },
+  banners: { flexShrink: 1, maxWidth: MAX_COLUMN_WIDTH_DP },
+});
+
+const portraitStyles = StyleSheet.create({
+  root: { flexDirection: 'column' },
+  header: { alignItems: 'center' },
+  banners: { width: '100%' },
+  indicators: { alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH_DP },
+  actions: { alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH_DP },
+});
+
+const landscapeStyles = StyleSheet.create({
+  root: { flexDirection: 'row' },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  banners: { flex: 1, alignSelf: 'stretch' },
+  indicators: { maxWidth: LANDSCAPE_INDICATOR_WIDTH_DP },
+  actions: { flexDirection: 'row', alignItems: 'flex-end' },
+});
