@@ -1,0 +1,111 @@
+import { interpolateAngleDeg } from '@/domain/skyline/ridge-points';
+import { RIDGELINE_POINT_LIMIT } from '@/domain/skyline/ridgelines';
+import {
+  createConeLandscape,
+  createRidgeLandscape,
+  type Landscape,
+  offsetOrigin,
+  VIEWPOINT,
+} from '@/domain/terrain/test-support/landscape';
+
+import { loadScene } from './load-scene';
+import { loadSkyline } from './load-skyline';
+import { createSceneFixture, type FixturePlace } from './test-support/scene-fixture';
+
+const PLATEAU: Landscape = ({ eastM }) => (eastM > 10_000 ? 1_500 : 0);
+// atan((1,500 - 1.7 - 6.8 of curvature) / 10,000), less up to 0.2° for a pixel and a sample step.
+const PLATEAU_ANGLE_DEG = 8.48;
+const HILL = createConeLandscape({ eastM: 4_000, northM: 10, heightM: 300, slope: 0.4 });
+const HILL_AND_PLATEAU: Landscape = (offset) => HILL(offset) + PLATEAU(offset);
+const SUMMIT: FixturePlace = {
+  id: 1,
+  name: 'Summit',
+  category: 'mountain',
+  elevationM: 340,
+  ...offsetOrigin({ eastM: 4_000, northM: 10 }),
+};
+// atan((340 - 1.7 - 1.1 of curvature) / 4,000).
+const SUMMIT_POINT = {
+  bearingDeg: expect.closeTo(89.85, 1),
+  elevationAngleDeg: expect.closeTo(4.82, 2),
+};
+
+async function traceSkyline(landscape: Landscape | undefined, places: FixturePlace[] = []) {
+  const sources = await createSceneFixture({ places, landscape });
+  return loadSkyline(sources, await loadScene(sources, { viewpoint: VIEWPOINT, rangeM: 15_000 }));
+}
+
+test('a plain has a level outline all around, and no ridgeline', async () => {
+  const { outline, ridgelines } = await traceSkyline(() => 100);
+
+  expect(outline).toEqual(
+    Array.from({ length: 720 }, (_, index) => ({
+      bearingDeg: index / 2,
+      elevationAngleDeg: expect.closeTo(-0.04, 1),
+    })),
+  );
+  expect(ridgelines).toEqual([]);
+});
+
+test('the outline follows the terrain with the highest angle', async () => {
+  const { outline } = await traceSkyline(HILL_AND_PLATEAU);
+
+  expect(Math.abs(interpolateAngleDeg(outline, 90) - PLATEAU_ANGLE_DEG)).toBeLessThan(0.2);
+});
+
+test('a bump beside the viewer, within the terrain error, does not become the outline', async () => {
+  const { outline } = await traceSkyline(createRidgeLandscape({ eastM: 350, heightM: 10 }));
+
+  expect(interpolateAngleDeg(outline, 90)).toBeLessThan(0);
+});
+
+test('a hill in front of the outline is one ridgeline', async () => {
+  const { ridgelines } = await traceSkyline(HILL_AND_PLATEAU);
+
+  expect(ridgelines).toMatchObject([{ distanceM: expect.closeTo(4_000, -3) }]);
+  // atan(300 / 4,000) = 4.3°, less the top that the pixels cut off.
+  expect(interpolateAngleDeg(ridgelines[0].points, 90)).toBeCloseTo(4.1, 0);
+});
+
+test('the outline rises to the listed elevation of a summit', async () => {
+  const { outline } = await traceSkyline(HILL, [SUMMIT]);
+
+  expect(outline).toContainEqual(SUMMIT_POINT);
+});
+
+test('a ridgeline rises to the listed elevation of a summit', async () => {
+  const { ridgelines } = await traceSkyline(HILL_AND_PLATEAU, [SUMMIT]);
+
+  expect(ridgelines[0].points).toContainEqual(SUMMIT_POINT);
+});
+
+test('a layer shows only the terrain within its distance', async () => {
+  const { outline, layers } = await traceSkyline(HILL_AND_PLATEAU);
+  const eastIndex = outline.findIndex(({ bearingDeg }) => bearingDeg === 90);
+
+  const anglesByDistance = Object.fromEntries(
+    layers.map((layer) => [layer.distanceM, layer.elevationAnglesDeg[eastIndex]]),
+  );
+
+  expect(anglesByDistance).toMatchObject({
+    1_800: expect.closeTo(0, 0),
+    5_500: expect.closeTo(4.1, 0),
+    14_000: expect.closeTo(PLATEAU_ANGLE_DEG, 0),
+  });
+});
+
+test('the ridgelines of rugged terrain fill, but do not exceed, the point limit', async () => {
+  const { ridgelines } = await traceSkyline(({ eastM, northM }) => {
+    const bowlM = (eastM ** 2 + northM ** 2) / 100_000;
+    return Math.min(bowlM * (1 + 0.5 * Math.sin(eastM / 170) * Math.sin(northM / 170)), 8_000);
+  });
+
+  const pointCount = ridgelines.flatMap(({ points }) => points).length;
+
+  expect(pointCount).toBeGreaterThan(RIDGELINE_POINT_LIMIT * 0.9);
+  expect(pointCount).toBeLessThanOrEqual(RIDGELINE_POINT_LIMIT);
+});
+
+test('the skyline is empty when no tile is stored', async () => {
+  expect(await traceSkyline(undefined)).toEqual({ outline: [], ridgelines: [], layers: [] });
+});

@@ -1,0 +1,60 @@
+import { listStoredTiles } from '@/database/terrain-tiles';
+import { InvalidTileError } from '@/domain/terrain/terrarium-png';
+import {
+  offsetOrigin,
+  ORIGIN,
+  renderLandscapeTile,
+  VIEWPOINT,
+} from '@/domain/terrain/test-support/landscape';
+import { getTileAt, listTilesInBox, projectToWorldPixel } from '@/domain/terrain/tile-coordinates';
+
+import { loadScene } from './load-scene';
+import { storeTerrainTile } from './store-terrain-tile';
+import { createSceneFixture } from './test-support/scene-fixture';
+import { encodeTerrariumPng } from '../../../dev/terrain/render-tile';
+
+test.each([21_845, 1_453])('a place behind one pixel of %d m stays visible', async (spikeM) => {
+  const sources = await createSceneFixture({
+    places: [{ id: 1, name: 'Town', ...offsetOrigin({ eastM: 4_000 }) }],
+  });
+  const { pixelX, pixelY } = projectToWorldPixel(offsetOrigin({ eastM: 2_000 }));
+  const elevationsM = new Int16Array(256 * 256).fill(29);
+  elevationsM[(Math.floor(pixelY) % 256) * 256 + (Math.floor(pixelX) % 256)] = spikeM;
+  const pngBytes = encodeTerrariumPng(elevationsM);
+
+  await storeTerrainTile(sources.database, { tile: getTileAt(ORIGIN), pngBytes, fetchedAtMs: 0 });
+
+  const scene = await loadScene(sources, { viewpoint: VIEWPOINT, rangeM: 5_000 });
+  expect(scene.places).toMatchObject([{ visibility: 'visible' }]);
+});
+
+test('the curved sea, not its floor, lies between a beach and an islet 80 km away', async () => {
+  const beach = { eastM: -40_000 };
+  const islet = { eastM: -120_000 };
+  const sources = await createSceneFixture({
+    places: [{ id: 1, name: 'Islet', elevationM: 100, ...offsetOrigin(islet) }],
+  });
+
+  for (const tile of listTilesInBox({ west: 34, south: 32.7, east: 35, north: 32.7 })) {
+    const elevationsM = renderLandscapeTile(tile, ({ eastM }) => {
+      if (eastM > beach.eastM - 200) {
+        return 2;
+      }
+      return eastM < islet.eastM + 200 ? 100 : -1_000;
+    });
+    const pngBytes = encodeTerrariumPng(elevationsM);
+    await storeTerrainTile(sources.database, { tile, pngBytes, fetchedAtMs: 0 });
+  }
+
+  const viewpoint = { ...VIEWPOINT, ...offsetOrigin(beach) };
+  const scene = await loadScene(sources, { viewpoint, rangeM: 100_000 });
+  expect(scene).toMatchObject({ places: [], hiddenPlaceCount: 1 });
+});
+
+test('a corrupt tile is rejected and not stored', async () => {
+  const { database } = await createSceneFixture({ places: [] });
+  const download = { tile: getTileAt(ORIGIN), pngBytes: new Uint8Array(100), fetchedAtMs: 0 };
+
+  await expect(storeTerrainTile(database, download)).rejects.toThrow(InvalidTileError);
+  expect(await listStoredTiles(database)).toEqual([]);
+});
