@@ -12,7 +12,7 @@ export const ENTITLEMENT_CHECK_PATH = '/v1/entitlements/check';
 export const purchaseProofSchema = v.object({
   store: v.picklist(['apple', 'google']),
   /** Apple's signed transaction (a JWS), or Google Play's purchase token. */
-  purchaseToken: v.pipe(v.string(), v.nonEmpty()),
+  purchaseToken: v.pipe(v.string(), v.regex(/^[!-~]+$/, 'Expected printable ASCII text')),
 });
 
 export const purchaseVerdictSchema = v.variant('status', [

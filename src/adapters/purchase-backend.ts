@@ -8,6 +8,7 @@ import {
 import * as v from 'valibot';
 
 import type { HttpClient } from '@/services/http-client';
+import { runWithTimeout } from '@/services/run-with-timeout';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -19,8 +20,10 @@ export function createPurchaseBackend(httpClient: HttpClient, backendUrl: string
     verdictSchema: v.GenericSchema<Verdict>,
   ): Promise<Verdict | null> {
     try {
-      const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-      const response = await httpClient.postJson({ url: backendUrl + path, body, signal });
+      const response = await runWithTimeout(
+        (signal) => httpClient.postJson({ url: backendUrl + path, body, signal }),
+        { timeoutMs: REQUEST_TIMEOUT_MS },
+      );
       return response.status === 200
         ? v.parse(verdictSchema, JSON.parse(new TextDecoder().decode(response.body)))
         : null;

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { AppDatabase } from '@/database/app-database';
 import { readStoredValue, writeStoredValue } from '@/database/stored-values';
+import { runWithTimeout } from '@/services/run-with-timeout';
 import type { SecureStorage } from '@/services/secure-storage';
 
 const PURCHASE_RECORD_KEY = 'entitlement.purchase';
@@ -32,13 +33,9 @@ export function createPurchaseStorage(database: AppDatabase, secureStorage: Secu
   }
 
   function readToken(): Promise<string | null> {
-    return new Promise((resolve) => {
-      const timeout = setTimeout(() => resolve(null), TOKEN_READ_TIMEOUT_MS);
-      secureStorage
-        .readSecret(ENTITLEMENT_TOKEN_KEY)
-        .then(resolve, () => resolve(null))
-        .finally(() => clearTimeout(timeout));
-    });
+    return runWithTimeout(() => secureStorage.readSecret(ENTITLEMENT_TOKEN_KEY), {
+      timeoutMs: TOKEN_READ_TIMEOUT_MS,
+    }).catch(() => null);
   }
 
   async function savePurchase(entitlementToken: string, checkedAtMs: number): Promise<void> {

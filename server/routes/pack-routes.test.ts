@@ -1,0 +1,75 @@
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createNodeHttpClient } from '../../dev/node/node-http-client';
+import { createTestBackend, type TestBackend } from '../test-support/test-backend';
+
+const PACK_FILE_NAME = 'IL-0123abcd.sqlite';
+
+let backend: TestBackend;
+let serverUrl: string;
+let temporaryDirectory: string;
+
+beforeAll(async () => {
+  temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'pack-routes-'));
+  const packDirectory = path.join(temporaryDirectory, '.packs');
+  await mkdir(packDirectory);
+  await writeFile(path.join(packDirectory, PACK_FILE_NAME), '0123456789');
+  await writeFile(path.join(packDirectory, 'catalog.json'), '{"packs":[]}');
+  await writeFile(path.join(packDirectory, 'service-account.json'), 'secret');
+  await writeFile(path.join(temporaryDirectory, 'XX-00.sqlite'), 'secret');
+  backend = await createTestBackend();
+  serverUrl = (await backend.startInstance({ packDirectory })).url;
+});
+
+afterAll(async () => {
+  await backend?.destroyBackend();
+  await rm(temporaryDirectory, { recursive: true });
+});
+
+async function getFile(fileName: string, headers?: Record<string, string>) {
+  const url = `${serverUrl}/packs/${fileName}`;
+  const response = await createNodeHttpClient().getResource({ url, headers });
+  return { ...response, text: Buffer.from(response.body).toString() };
+}
+
+test('a pack is served as immutable for a year', async () => {
+  const response = await getFile(PACK_FILE_NAME);
+
+  expect(response.text).toBe('0123456789');
+  expect(response.getHeader('cache-control')).toBe('public, max-age=31536000, immutable');
+});
+
+test('the catalog must be revalidated', async () => {
+  const response = await getFile('catalog.json');
+
+  expect(response.text).toBe('{"packs":[]}');
+  expect(response.getHeader('cache-control')).toBe('no-cache');
+});
+
+test.each([PACK_FILE_NAME, 'catalog.json'])('%s answers its ETag with 304', async (fileName) => {
+  const entityTag = (await getFile(fileName)).getHeader('etag') ?? '';
+
+  expect((await getFile(fileName, { 'if-none-match': entityTag })).status).toBe(304);
+});
+
+test('a range request returns the rest of a pack', async () => {
+  const response = await getFile(PACK_FILE_NAME, { range: 'bytes=8-' });
+
+  expect([response.status, response.text]).toEqual([206, '89']);
+});
+
+test('a range beyond the end is answered with 416', async () => {
+  expect((await getFile(PACK_FILE_NAME, { range: 'bytes=50-' })).status).toBe(416);
+});
+
+test('the 404 of a missing pack is not marked immutable', async () => {
+  const response = await getFile('IL-ffff.sqlite');
+
+  expect([response.status, response.getHeader('cache-control')]).toEqual([404, null]);
+});
+
+test.each(['service-account.json', '..%2FXX-00.sqlite', ''])('"%s" is not served', async (name) => {
+  expect((await getFile(name)).status).toBe(404);
+});

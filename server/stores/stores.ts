@@ -1,0 +1,7 @@
+import type { AppStore } from './app-store';
+import type { PlayStore } from './play-store';
+
+export interface Stores {
+  apple: AppStore;
+  google: PlayStore;
+}
