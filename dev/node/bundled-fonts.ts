@@ -1,4 +1,6 @@
-import { type Font, openSync } from 'fontkit';
+import { readFileSync } from 'node:fs';
+
+import { create, type Font } from 'fontkit';
 
 const FONT_DIRECTORIES = {
   Barlow_500Medium: '@expo-google-fonts/barlow/500Medium',
@@ -13,5 +15,6 @@ export const BUNDLED_FONT_FAMILIES = Object.keys(FONT_DIRECTORIES) as BundledFon
 
 /** Opens the font file that the app ships for `fontFamily`. */
 export function openBundledFont(fontFamily: BundledFontFamily): Font {
-  return openSync(require.resolve(`${FONT_DIRECTORIES[fontFamily]}/${fontFamily}.ttf`)) as Font;
+  const fontPath = require.resolve(`${FONT_DIRECTORIES[fontFamily]}/${fontFamily}.ttf`);
+  return create(readFileSync(fontPath)) as Font;
 }

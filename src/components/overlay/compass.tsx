@@ -14,7 +14,7 @@ import { languageAtom } from '@/state/settings';
 
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
-import { DARK_COLORS, OVERLAY_COLORS, SPACING } from '../theme/tokens';
+import { DARK_COLORS, OVERLAY_COLORS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { FONT_FAMILIES } from '../theme/typography';
 import { Touchable } from '../touchable';
 import { CompassDial } from './compass-dial';
@@ -28,7 +28,8 @@ const MAX_FONT_SCALE = 2;
 interface CompassProps extends Pick<ViewProps, 'pose'> {
   /** The calibration's heading offset; null while the view is not calibrated. */
   headingOffsetDeg: number | null;
-  onPress: () => void;
+  /** Without it the compass is not a button. */
+  onPress?: () => void;
 }
 
 /** Returns a text style whose box fits the widest of `texts`. */
@@ -78,12 +79,8 @@ export function Compass({ pose, headingOffsetDeg, onPress }: CompassProps) {
   const degreesFont = { fontFamily: fonts.bold, fontSize: 18 * fontScale };
   const pointFont = { fontFamily: fonts.regular, fontSize: 13 * fontScale };
 
-  return (
-    <Touchable
-      aria-label={offsetText ? messages.calibratedCompass(offsetText) : messages.compass}
-      onPress={onPress}
-      style={[styles.compass, { direction: 'ltr' }]}
-    >
+  const plate = (
+    <View testID="compass" style={[styles.compass, { direction: 'ltr' }]}>
       <View style={styles.reading}>
         <CompassDial headingDeg={headingDeg} />
         <View>
@@ -107,12 +104,25 @@ export function Compass({ pose, headingOffsetDeg, onPress }: CompassProps) {
           </AppText>
         </View>
       )}
+    </View>
+  );
+
+  const label = offsetText ? messages.calibratedCompass(offsetText) : messages.compass;
+  return onPress ? (
+    <Touchable aria-label={label} onPress={onPress}>
+      {plate}
     </Touchable>
+  ) : (
+    plate
   );
 }
 
 const styles = StyleSheet.create({
-  compass: { flexDirection: 'row', backgroundColor: OVERLAY_COLORS.plate },
+  compass: {
+    flexDirection: 'row',
+    minHeight: TOUCH_TARGET_SIZE,
+    backgroundColor: OVERLAY_COLORS.plate,
+  },
   reading: {
     flexDirection: 'row',
     alignItems: 'center',

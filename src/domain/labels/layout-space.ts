@@ -6,6 +6,9 @@ import { APPEARANCE_GAP_DP, isAttachedToPole, MIN_GAP_DP, slideOntoScreen } from
 export const MIN_POLE_LENGTH_DP = 18;
 const SIGN_GAP_DP = 7;
 const POLE_INSET_DP = 11;
+// A hand sways by about 2° in pitch. A sign placed nearer to the top edge, or to a control above
+// it, would be hidden by every sway.
+const HEADROOM_DP = 24;
 
 interface Obstacle extends Rect {
   gap: number;
@@ -85,6 +88,11 @@ export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Re
     return findOverlap({ ...point, width: 0, height: 0 }, signRects, MIN_GAP_DP) !== null;
   }
 
+  function hasHeadroom(rect: Rect): boolean {
+    const y = rect.y - HEADROOM_DP;
+    return y >= 0 && !findOverlap({ ...rect, y }, reservedRects, 0);
+  }
+
   /** Returns the lowest free position above `anchorPoint`, or null when the column is full. */
   function findLabelRect(anchorPoint: ScreenPoint, { width, height }: Size): Rect | null {
     const driftDp = computeDriftDp(anchorPoint);
@@ -95,7 +103,7 @@ export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Re
       const slidRect = slideOntoScreen(alignedRect, viewport, APPEARANCE_GAP_DP);
       const startRect = isAttachedToPole(slidRect, anchorPoint) ? slidRect : alignedRect;
       const rect = raiseRect(startRect, driftDp, obstacles);
-      if (rect.y >= APPEARANCE_GAP_DP && (!bestRect || rect.y > bestRect.y)) {
+      if (hasHeadroom(rect) && (!bestRect || rect.y > bestRect.y)) {
         bestRect = rect;
       }
     }

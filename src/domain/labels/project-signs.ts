@@ -54,17 +54,27 @@ function showSignIfClear(key: string, position: SignPosition, context: FrameCont
   }
 }
 
-/** A sign that crosses a side edge slides inward along its pole, but pushes no neighbor. */
+function isBetweenSideEdges(rect: Rect, { viewport }: FrameContext): boolean {
+  'worklet';
+  return rect.x >= MIN_GAP_DP && rect.x <= viewport.width - MIN_GAP_DP - rect.width;
+}
+
+/** A sign that crosses a side edge slides inward on its pole, for as long as it has room. */
 function showEdgeSign(key: string, position: SignPosition, context: FrameContext): void {
   'worklet';
+  const { viewport, occupiedRects, previousFrame } = context;
   const { anchorPoint } = position;
-  const rect = slideOntoScreen(position.rect, context.viewport, MIN_GAP_DP);
-  const requiredRect = slideOntoScreen(rect, context.viewport, getRequiredGap(key, context));
-  if (
-    isAttachedToPole(requiredRect, anchorPoint) &&
-    !findOverlap(rect, context.occupiedRects, MIN_GAP_DP) &&
-    !findOverlap(requiredRect, context.occupiedRects, MIN_GAP_DP)
-  ) {
+  if (previousFrame[key] === null) {
+    const requiredRect = slideOntoScreen(position.rect, viewport, APPEARANCE_GAP_DP);
+    if (
+      !isAttachedToPole(requiredRect, anchorPoint) ||
+      findOverlap(requiredRect, occupiedRects, MIN_GAP_DP)
+    ) {
+      return;
+    }
+  }
+  const rect = nudgeRect(slideOntoScreen(position.rect, viewport, MIN_GAP_DP), occupiedRects);
+  if (rect && isBetweenSideEdges(rect, context)) {
     showSignIfClear(key, { anchorPoint, rect }, context);
   }
 }
@@ -72,7 +82,8 @@ function showEdgeSign(key: string, position: SignPosition, context: FrameContext
 function showSigns(signs: readonly Sign[], context: FrameContext): void {
   'worklet';
   const { pose, viewport } = context.view;
-  const edgeSigns: { key: string; position: SignPosition }[] = [];
+  const shownEdgeSigns: { key: string; position: SignPosition }[] = [];
+  const hiddenEdgeSigns: typeof shownEdgeSigns = [];
   for (const sign of signs) {
     const { key } = sign;
     context.frame[key] = null;
@@ -84,15 +95,14 @@ function showSigns(signs: readonly Sign[], context: FrameContext): void {
     if (!rect) {
       continue;
     }
-    if (rect.x >= MIN_GAP_DP && rect.x + rect.width <= viewport.width - MIN_GAP_DP) {
+    if (isBetweenSideEdges(rect, context)) {
       showSignIfClear(key, { anchorPoint, rect }, context);
-    } else if (context.previousFrame[key]) {
-      edgeSigns.unshift({ key, position: { anchorPoint, rect } });
     } else {
+      const edgeSigns = context.previousFrame[key] ? shownEdgeSigns : hiddenEdgeSigns;
       edgeSigns.push({ key, position: { anchorPoint, rect } });
     }
   }
-  for (const { key, position } of edgeSigns) {
+  for (const { key, position } of shownEdgeSigns.concat(hiddenEdgeSigns)) {
     showEdgeSign(key, position, context);
   }
 }

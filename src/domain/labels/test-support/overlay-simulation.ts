@@ -1,0 +1,96 @@
+import { createFormatter } from '@/i18n/formatter';
+import { createSignMeasurer } from '@/i18n/label-text';
+
+import { createCameraPose, type ViewAngles } from '../../orientation/camera-pose';
+import { createCenteredViewport, type Viewport } from '../../projection/viewport';
+import type { ScenePlace } from '../../scene/scene';
+import { createBearingIndex } from '../bearing-index';
+import { type CameraView, hasViewChanged } from '../camera-view';
+import { computeLabelLayout } from '../compute-label-layout';
+import { createSignStyle } from '../label-content';
+import type { LabelLayout } from '../label-layout';
+import { projectSigns, type SignFrame } from '../project-signs';
+import type { Rect } from '../rect';
+import type { Sign } from '../sign';
+
+// 67° across the long side: 422 / tan(33.5°).
+const FOCAL_LENGTH_DP = 637.6;
+export const PORTRAIT = createCenteredViewport({ width: 390, height: 844 }, FOCAL_LENGTH_DP);
+export const LANDSCAPE = createCenteredViewport({ width: 844, height: 390 }, FOCAL_LENGTH_DP);
+
+export function createView(angles: Partial<ViewAngles>, viewport = PORTRAIT): CameraView {
+  return {
+    pose: createCameraPose({ headingDeg: 0, pitchDeg: 0, rollDeg: 0, ...angles }),
+    viewport,
+  };
+}
+
+interface SimulationOptions {
+  viewport?: Viewport;
+  reservedRects?: Rect[];
+  pinnedPlace?: ScenePlace;
+  fontScale?: number;
+}
+
+/** Runs layout and projection at the overlay's rates, and reports the signs that each frame shows. */
+export function createOverlaySimulation(places: ScenePlace[], options: SimulationOptions = {}) {
+  const { viewport = PORTRAIT, reservedRects = [], pinnedPlace = null, fontScale = 1 } = options;
+  const index = createBearingIndex(places);
+  const measurer = createSignMeasurer({
+    language: 'en',
+    formatter: createFormatter('en', 'km'),
+    style: createSignStyle({ language: 'en', fontScale, viewportWidth: viewport.width }),
+  });
+  let layout: LabelLayout | null = null;
+  let frame: SignFrame = {};
+
+  function listShown<Kind extends Sign>(signs: Kind[]) {
+    return signs.flatMap((sign) => {
+      const position = frame[sign.key];
+      return position ? [{ ...sign, ...position }] : [];
+    });
+  }
+
+  function showFrame(angles: Partial<ViewAngles> = {}) {
+    const view = createView(angles, viewport);
+    if (!layout || hasViewChanged(view, layout.view)) {
+      const previousLayout = layout;
+      layout = computeLabelLayout(index, {
+        view,
+        reservedRects,
+        measurer,
+        pinnedPlace,
+        previousLayout,
+      });
+    }
+    frame = projectSigns(layout.signs, view, frame);
+    const labels = listShown(layout.labels);
+    const markers = listShown(layout.markers);
+    return {
+      labels,
+      markers,
+      placeIds: labels.map(({ scenePlace }) => scenePlace.place.id),
+      rects: [...labels, ...markers].map(({ rect }) => rect),
+    };
+  }
+
+  return { showFrame };
+}
+
+export function doRectsIntersect(first: Rect, second: Rect): boolean {
+  const right = Math.min(first.x + first.width, second.x + second.width);
+  const bottom = Math.min(first.y + first.height, second.y + second.height);
+  return right >= Math.max(first.x, second.x) && bottom >= Math.max(first.y, second.y);
+}
+
+/** Returns each of `rects` that touches another, one of `reservedRects` or the viewport's edge. */
+export function listCollidingRects(rects: Rect[], viewport: Viewport, reservedRects: Rect[] = []) {
+  return rects.filter(
+    (rect) =>
+      rect.x < 0 ||
+      rect.y < 0 ||
+      rect.x + rect.width > viewport.width ||
+      rect.y + rect.height > viewport.height ||
+      [...rects, ...reservedRects].some((other) => other !== rect && doRectsIntersect(rect, other)),
+  );
+}
