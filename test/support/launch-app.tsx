@@ -17,7 +17,11 @@ export function setWindowSize({ width = 390, height = 844, fontScale = 1 } = {})
   act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
 }
 
-beforeEach(() => setWindowSize());
+beforeEach(() => {
+  // Real sockets and timers update state between a test's steps, where no act() can wrap them.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  setWindowSize();
+});
 afterEach(() => jest.useRealTimers());
 
 /** Cold-starts the real routes on `phone`, with real timers. `unmount()` force-closes the app. */
