@@ -2,7 +2,7 @@ import { md5 } from '@noble/hashes/legacy';
 import { bytesToHex } from '@noble/hashes/utils';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
-import { createExpoSqliteConnection, SQLITE_OPEN_OPTIONS } from '@/adapters/expo-sqlite-connection';
+import { createExpoSqliteConnection } from '@/adapters/expo-sqlite-connection';
 import type { PackStorage } from '@/services/pack-storage';
 
 function openCache(): Promise<Cache> {
@@ -60,9 +60,7 @@ export function createBrowserPackStorage(): PackStorage {
       return quota - usage;
     },
     async openConnection(fileName) {
-      return createExpoSqliteConnection(
-        await deserializeDatabaseAsync(await readFile(fileName), SQLITE_OPEN_OPTIONS),
-      );
+      return createExpoSqliteConnection(await deserializeDatabaseAsync(await readFile(fileName)));
     },
   };
 }

@@ -5,11 +5,10 @@ import {
   getInfoAsync,
   readDirectoryAsync,
 } from 'expo-file-system/legacy';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { PackStorage } from '@/services/pack-storage';
 
-import { createExpoSqliteConnection, SQLITE_OPEN_OPTIONS } from './expo-sqlite-connection';
+import { openExpoSqliteConnection } from './expo-sqlite-connection';
 
 // The system may purge the cache directory, which would leave a traveler without data.
 function getPackDirectory(): Directory {
@@ -48,13 +47,11 @@ export function createExpoPackStorage(): PackStorage {
     },
     getFreeBytes: getFreeDiskStorageAsync,
     async openConnection(fileName) {
-      // openDatabaseAsync would create an empty database.
+      // expo-sqlite would create an empty database.
       if (!getFile(fileName).exists) {
         throw new Error(`Cannot open fileName "${fileName}": file does not exist`);
       }
-      return createExpoSqliteConnection(
-        await openDatabaseAsync(fileName, SQLITE_OPEN_OPTIONS, getPackDirectory().uri),
-      );
+      return openExpoSqliteConnection(fileName, getPackDirectory().uri);
     },
   };
 }

@@ -5,13 +5,6 @@ import type { SqliteConnection, SqlValue } from '@/services/sqlite-connection';
 
 const APP_DATABASE_FILE_NAME = 'app.sqlite';
 
-export const SQLITE_OPEN_OPTIONS = {
-  // By default, connections to one path share a native handle.
-  useNewConnection: true,
-  // The default also finalizes the internal statements of FTS5, which SQLite then frees again.
-  finalizeUnusedStatementsBeforeClosing: false,
-};
-
 async function queryRows(database: SQLiteDatabase, sql: string, parameters: SqlValue[]) {
   const statement = await database.prepareAsync(sql);
   try {
@@ -32,8 +25,16 @@ export function createExpoSqliteConnection(database: SQLiteDatabase): SqliteConn
   };
 }
 
-export async function openExpoAppConnection(): Promise<SqliteConnection> {
-  return createExpoSqliteConnection(
-    await openDatabaseAsync(APP_DATABASE_FILE_NAME, SQLITE_OPEN_OPTIONS),
-  );
+/** Creates the file if it does not exist. `directoryUri` defaults to expo-sqlite's directory. */
+export async function openExpoSqliteConnection(
+  fileName: string,
+  directoryUri?: string,
+): Promise<SqliteConnection> {
+  // By default, connections to one path share a native handle, even after the file is replaced.
+  const options = { useNewConnection: true };
+  return createExpoSqliteConnection(await openDatabaseAsync(fileName, options, directoryUri));
+}
+
+export function openExpoAppConnection(): Promise<SqliteConnection> {
+  return openExpoSqliteConnection(APP_DATABASE_FILE_NAME);
 }

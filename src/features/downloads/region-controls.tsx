@@ -84,12 +84,12 @@ export function RegionControls({ regionId, canDelete }: RegionControlsProps) {
         <Notice icon="delete" text={messages.confirmDeletion(isolateText(name))} />
       )}
       <View style={styles.buttons}>
-        {actions.map(({ label, onPress, variant = 'secondary' }) => (
+        {actions.map(({ label, onPress, variant }) => (
           <Button
             key={label}
             label={label}
             accessibilityLabel={`${label}, ${name}`}
-            variant={variant}
+            variant={variant ?? 'secondary'}
             onPress={onPress}
             style={styles.button}
           />
