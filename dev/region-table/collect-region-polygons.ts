@@ -13,6 +13,13 @@ const REGION_IDS_BY_WIKIDATA_ID: Record<string, string> = {
   Q9206745: 'CY', // Dhekelia
 };
 
+// GeoNames lists this whole area under EH, which the border package has only east of the berm.
+// prettier-ignore
+const WESTERN_SAHARA_RING: Ring = [
+  [27.667, -14], [27.667, -8.667], [26, -8.667], [26, -12], [23.45, -12],
+  [22.8, -13.1], [21.333, -13], [21.333, -17.3], [24, -16.6], [27.667, -14],
+];
+
 /** Returns the most specific official ISO code: SJ for Svalbard, but ES for Ceuta, whose EA is not. */
 function findRegionId({ properties }: RegionFeature, officialCodes: Map<string, string>): string {
   const codes = [properties.id, ...properties.groups].flatMap(
@@ -40,7 +47,7 @@ export function collectRegionPolygons(features: RegionFeature[]): Map<string, Ri
     }
   }
 
-  const polygonsByRegionId = new Map<string, Ring[][]>();
+  const polygonsByRegionId = new Map<string, Ring[][]>([['EH', [[WESTERN_SAHARA_RING]]]]);
   for (const feature of features) {
     // A feature without a geometry only groups other features.
     if (feature.geometry?.type !== 'MultiPolygon') {

@@ -6,9 +6,12 @@ import { listRegionsInRange } from '@/domain/regions/find-regions';
 import type { PackStorage } from '@/services/pack-storage';
 import type { SqliteConnection } from '@/services/sqlite-connection';
 
+// GeoNames lists some places of disputed areas under a neighbor, tens of kilometers from its border.
+const MIN_SEARCH_RANGE_M = 50_000;
+
 /** Opens each committed pack once, on first use. A partial download is never visible here. */
 export interface PackRegistry {
-  /** Returns the packs of the regions within `rangeM`, nearest first. */
+  /** Returns the packs that can have places within `rangeM`, nearest first. */
   getPacksInRange: (center: Coordinates, rangeM: number) => Promise<Pack[]>;
   getAllPacks: () => Promise<Pack[]>;
   /** Must precede the deletion of the file. Later queries of the pack reject. */
@@ -64,7 +67,7 @@ export function createPackRegistry(dependencies: {
     async getPacksInRange(center, rangeM) {
       const packFiles = await listInstalledPacks(database);
       return openPacks(
-        listRegionsInRange(center, rangeM).flatMap(
+        listRegionsInRange(center, Math.max(rangeM, MIN_SEARCH_RANGE_M)).flatMap(
           (regionId) => packFiles.find((packFile) => packFile.regionId === regionId) ?? [],
         ),
       );
