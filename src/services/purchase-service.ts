@@ -21,6 +21,8 @@ export type PurchaseFailure =
 export type PurchaseOutcome =
   { status: 'purchased'; entitlementToken: string } | { status: PurchaseFailure };
 
+export type PurchaseStatus = PurchaseOutcome['status'];
+
 /** No method rejects: every failure is a return value. */
 export interface PurchaseService {
   /** Returns the store's localized price, or null when the store cannot be reached. */

@@ -1,21 +1,15 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 
-import { createPurchaseManager, type PurchaseStatus } from '@/use-cases/purchase/purchase-manager';
+import { getNextPaymentProblem, type PaymentProblem } from '@/use-cases/purchase/payment-problem';
+import { createPurchaseManager } from '@/use-cases/purchase/purchase-manager';
 
 import { databaseAtom, servicesAtom, useServices } from './services';
 import { isInForegroundAtom, isOnlineAtom } from './session';
 
 const PAYMENT_RETRY_INTERVAL_MS = 30_000;
 
-export type PurchaseAction = 'buyUnlock' | 'restorePurchase';
-
-/** Why an earlier payment does not unlock the app. */
-type PaymentProblem = 'pending' | 'unrecorded' | 'refunded';
-
-export function isPaymentProblem(status: PurchaseStatus): status is PaymentProblem {
-  return status === 'pending' || status === 'unrecorded' || status === 'refunded';
-}
+type PurchaseAction = 'buyUnlock' | 'restorePurchase' | 'reconcilePurchase' | 'recoverPurchase';
 
 /** Null until local storage has been read. */
 export const isPurchasedAtom = atom<boolean | null>(null);
@@ -26,35 +20,23 @@ const purchaseManagerAtom = atom((get) =>
   createPurchaseManager(get(databaseAtom), get(servicesAtom)),
 );
 
-const applyPurchaseStatusAtom = atom(null, (_get, set, status: PurchaseStatus) => {
-  if (status === 'purchased') {
-    set(isPurchasedAtom, true);
-  }
-  if (isPaymentProblem(status)) {
-    set(paymentProblemAtom, status);
-  } else if (status !== 'unreachable') {
-    set(paymentProblemAtom, null);
-  }
-});
-
-export const runPurchaseActionAtom = atom(null, async (get, set, action: PurchaseAction) => {
-  const status = await get(purchaseManagerAtom)[action]();
-  set(applyPurchaseStatusAtom, status);
-  return status;
-});
-
 const loadPurchaseAtom = atom(null, async (get, set) => {
   const isPurchased = await get(purchaseManagerAtom).loadIsPurchased();
   // A purchase that completed during a slow read is newer than the result of that read.
   set(isPurchasedAtom, (currentValue) => currentValue ?? isPurchased);
 });
 
-const reconcilePurchaseAtom = atom(null, async (get, set) => {
-  const status = await get(purchaseManagerAtom).reconcilePurchase();
-  set(applyPurchaseStatusAtom, status);
-  if (status === 'refunded') {
-    set(isPurchasedAtom, false);
+export const runPurchaseActionAtom = atom(null, async (get, set, action: PurchaseAction) => {
+  const purchaseManager = get(purchaseManagerAtom);
+  const status = await purchaseManager[action]();
+  set(paymentProblemAtom, (problem) => getNextPaymentProblem(problem, status));
+  if (status === 'purchased') {
+    set(isPurchasedAtom, true);
+  } else if (status === 'refunded') {
+    // The refund may concern an earlier payment than the stored one, so storage decides.
+    set(isPurchasedAtom, await purchaseManager.loadIsPurchased());
   }
+  return status;
 });
 
 /** Loads the stored purchase, then reconciles it whenever the result may have changed. */
@@ -64,26 +46,29 @@ export function usePurchaseTracking(): void {
   const isOnline = useAtomValue(isOnlineAtom);
   const paymentProblem = useAtomValue(paymentProblemAtom);
   const loadPurchase = useSetAtom(loadPurchaseAtom);
-  const reconcilePurchase = useSetAtom(reconcilePurchaseAtom);
+  const runAction = useSetAtom(runPurchaseActionAtom);
   const isPaymentIncomplete = paymentProblem === 'pending' || paymentProblem === 'unrecorded';
 
   useEffect(() => {
     void loadPurchase();
-    return purchaseService.watchTransactions(() => void reconcilePurchase());
-  }, [loadPurchase, purchaseService, reconcilePurchase]);
+    return purchaseService.watchTransactions(() => void runAction('recoverPurchase'));
+  }, [loadPurchase, purchaseService, runAction]);
 
   // This runs offline too, because the store's local list reveals an unrecorded payment.
   useEffect(() => {
     if (isInForeground) {
-      void reconcilePurchase();
+      void runAction('reconcilePurchase');
     }
-  }, [isInForeground, isOnline, reconcilePurchase]);
+  }, [isInForeground, isOnline, runAction]);
 
   useEffect(() => {
     if (!isInForeground || !isPaymentIncomplete) {
       return;
     }
-    const interval = setInterval(() => void reconcilePurchase(), PAYMENT_RETRY_INTERVAL_MS);
+    const interval = setInterval(
+      () => void runAction('recoverPurchase'),
+      PAYMENT_RETRY_INTERVAL_MS,
+    );
     return () => clearInterval(interval);
-  }, [isInForeground, isPaymentIncomplete, reconcilePurchase]);
+  }, [isInForeground, isPaymentIncomplete, runAction]);
 }

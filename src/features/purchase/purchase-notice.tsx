@@ -1,7 +1,7 @@
 import { Notice } from '@/components/notice';
 import { purchaseMessages } from '@/i18n/messages/purchase';
 import { useMessages } from '@/i18n/use-messages';
-import type { PurchaseStatus } from '@/use-cases/purchase/purchase-manager';
+import type { PurchaseStatus } from '@/services/purchase-service';
 
 const APPEARANCES = {
   purchased: { icon: 'check-bold' },

@@ -1,22 +1,20 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useState } from 'react';
 
-import {
-  isPaymentProblem,
-  paymentProblemAtom,
-  type PurchaseAction,
-  runPurchaseActionAtom,
-} from '@/state/purchase';
+import type { PurchaseStatus } from '@/services/purchase-service';
+import { paymentProblemAtom, runPurchaseActionAtom } from '@/state/purchase';
 import { useServices } from '@/state/services';
 import { isInForegroundAtom, isOnlineAtom } from '@/state/session';
-import type { PurchaseStatus } from '@/use-cases/purchase/purchase-manager';
+import { isPaymentProblem } from '@/use-cases/purchase/payment-problem';
+
+type UserAction = 'buyUnlock' | 'restorePurchase';
 
 export interface PurchaseFlow {
   price: string | null;
-  runningAction: PurchaseAction | null;
+  runningAction: UserAction | null;
   /** The result of the user's last action, or else the state of an earlier payment. */
   status: PurchaseStatus | null;
-  runAction: (action: PurchaseAction) => Promise<void>;
+  runAction: (action: UserAction) => Promise<void>;
 }
 
 /** Returns null until the store answers, and asks again after a reconnection. */
@@ -41,10 +39,10 @@ export function usePurchaseFlow(): PurchaseFlow {
   const price = usePrice();
   const paymentProblem = useAtomValue(paymentProblemAtom);
   const runPurchaseAction = useSetAtom(runPurchaseActionAtom);
-  const [runningAction, setRunningAction] = useState<PurchaseAction | null>(null);
+  const [runningAction, setRunningAction] = useState<UserAction | null>(null);
   const [actionStatus, setActionStatus] = useState<PurchaseStatus | null>(null);
 
-  async function runAction(action: PurchaseAction) {
+  async function runAction(action: UserAction) {
     setRunningAction(action);
     const status = await runPurchaseAction(action);
     // The background check keeps a payment problem current, so a copy here would become stale.

@@ -2,14 +2,12 @@ import pLimit from 'p-limit';
 
 import type { AppDatabase } from '@/database/app-database';
 import { DAY_MS } from '@/domain/entitlement/trial';
-import type { PurchaseOutcome } from '@/services/purchase-service';
+import type { PurchaseOutcome, PurchaseStatus } from '@/services/purchase-service';
 import type { Services } from '@/services/services';
 
 import { createPurchaseStorage } from './purchase-storage';
 
 const REFUND_CHECK_INTERVAL_MS = DAY_MS;
-
-export type PurchaseStatus = PurchaseOutcome['status'];
 
 /** No method rejects. */
 export interface PurchaseManager {
@@ -22,6 +20,8 @@ export interface PurchaseManager {
    * one it returns `purchased`, unless the backend says that it was refunded.
    */
   reconcilePurchase: () => Promise<PurchaseStatus>;
+  /** Records and finishes a transaction that the store delivered, also after the unlock. */
+  recoverPurchase: () => Promise<PurchaseStatus>;
 }
 
 export function createPurchaseManager(
@@ -100,5 +100,6 @@ export function createPurchaseManager(
     buyUnlock: () => purchaseService.buyUnlock().then(saveOutcome),
     restorePurchase: () => purchaseService.restorePurchase().then(saveOutcome),
     reconcilePurchase: () => runExclusively(reconcilePurchase),
+    recoverPurchase: () => runExclusively(recoverPurchase),
   };
 }
