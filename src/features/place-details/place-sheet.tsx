@@ -68,7 +68,7 @@ export function PlaceSheet({ place }: { place: PlaceDetails }) {
       {shortDescription !== null && (
         <Paragraph language={summaryLanguage}>{capitalizeSentence(shortDescription)}</Paragraph>
       )}
-      <PlaceFacts scenePlace={scenePlace} />
+      <PlaceFacts place={place} scenePlace={scenePlace} />
       {place.texts[language].isMachineTranslated && (
         <PlaceNote icon="translate" text={messages.machineTranslated} />
       )}
