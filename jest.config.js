@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   'fast-png',
   'iobuffer',
+  'make-plural',
   'p-limit',
   'yocto-queue',
   'quick-lru',

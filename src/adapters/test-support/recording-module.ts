@@ -4,7 +4,11 @@ export const recordedCalls: string[] = [];
 /** Returns a module whose every export, at any depth, records its calls and never settles. */
 export function createRecordingModule(memberPath: string) {
   return new Proxy(() => undefined, {
-    get: (_target, name) => createRecordingModule(`${memberPath}.${String(name)}`),
+    // Symbol.toPrimitive lets an enum member serve as an object key.
+    get: (_target, name) =>
+      name === Symbol.toPrimitive
+        ? () => memberPath
+        : createRecordingModule(`${memberPath}.${String(name)}`),
     apply() {
       recordedCalls.push(memberPath);
       return new Promise(() => undefined);

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { FONT_FAMILIES } from '@/components/theme/typography';
 import { useColors } from '@/components/theme/use-colors';
+import { useEntitlementRedirect } from '@/features/purchase/use-entitlement-redirect';
 import { useDownloadResumption } from '@/state/downloads';
 import { entitlementStatusAtom, useEntitlementTracking } from '@/state/entitlement';
 import { useServices } from '@/state/services';
@@ -27,6 +28,7 @@ export function MainLayout() {
 
   useNetworkTracking();
   useEntitlementTracking();
+  useEntitlementRedirect();
   useDownloadResumption();
   useEffect(() => {
     void shareService.deleteLeftoverImages();

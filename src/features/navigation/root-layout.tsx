@@ -34,7 +34,7 @@ export function RootLayout() {
   );
 }
 
-/** Exactly one route exists at a time, so no link or back gesture can pass a gate. */
+/** While a gate is closed its route is the only one, so no link or back gesture can pass it. */
 function GateStack() {
   useForegroundTracking();
   usePermissionTracking();
@@ -53,6 +53,7 @@ function GateStack() {
       </Stack.Protected>
       <Stack.Protected guard={gate === null}>
         <Stack.Screen name="(main)" />
+        <Stack.Screen name="+not-found" />
       </Stack.Protected>
     </Stack>
   );
