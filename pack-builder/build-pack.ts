@@ -1,7 +1,7 @@
 import { splitIntoBatches } from './batches';
 import type { Enricher } from './enrichment/enricher';
 import type { BuiltPack } from './output/output-directory';
-import { compareStorageOrder, createPackWriter } from './output/pack-writer';
+import { createPackWriter, sortForStorage } from './output/pack-writer';
 import { collectPlaces } from './places/collect-places';
 import { createPackPlace } from './places/create-pack-place';
 import { readAlternateNames } from './sources/alternate-names';
@@ -32,8 +32,9 @@ function listNeighborIds(regionId: string, { dataDirectory, countries }: BuildCo
 export async function buildPack(regionId: string, context: BuildContext): Promise<BuiltPack> {
   const { dataDirectory, countries, waterIndex, enrichers, reportProgress } = context;
   const neighborIds = listNeighborIds(regionId, context);
-  const sourcePlaces = await collectPlaces({ dataDirectory, regionId, neighborIds, waterIndex });
-  sourcePlaces.sort(compareStorageOrder);
+  const sourcePlaces = sortForStorage(
+    await collectPlaces({ dataDirectory, regionId, neighborIds, waterIndex }),
+  );
   const alternateNamesById = await readAlternateNames(
     dataDirectory,
     sourcePlaces.flatMap(({ features }) => features),

@@ -1,6 +1,10 @@
 import { CATEGORIES } from '@camera-place-labeler/contracts/category';
 import { LANGUAGES } from '@camera-place-labeler/contracts/language';
-import { getCellIndex, PACK_FORMAT_VERSION } from '@camera-place-labeler/contracts/pack-format';
+import {
+  encodeDegrees,
+  getCellIndex,
+  PACK_FORMAT_VERSION,
+} from '@camera-place-labeler/contracts/pack-format';
 import { PACK_SCHEMA_SQL } from '@camera-place-labeler/contracts/pack-schema';
 import { listIndexTerms } from '@camera-place-labeler/contracts/search-terms';
 import Database from 'better-sqlite3';
@@ -9,7 +13,7 @@ import type { SourcePlace } from '../places/collect-places';
 import type { PackPlace } from '../places/pack-place';
 
 export interface PackWriter {
-  /** Places must arrive in the order of compareStorageOrder. */
+  /** Places must arrive in the order of sortForStorage. */
   insertPlace: (place: PackPlace) => void;
   serializePack: () => Buffer;
   closeDatabase: () => void;
@@ -22,16 +26,23 @@ interface Cell {
   lastKey: number;
 }
 
+const ROW_INDEX_PAST_POLE = getCellIndex(encodeDegrees(90)) + 1;
+
 /** Point places cell by cell, then the water areas, which the spatial index leaves out. */
-export function compareStorageOrder(firstPlace: SourcePlace, secondPlace: SourcePlace): number {
-  const first = firstPlace.features[0];
-  const second = secondPlace.features[0];
-  return (
-    Number(firstPlace.waterArea !== undefined) - Number(secondPlace.waterArea !== undefined) ||
-    getCellIndex(first.latitudeE5) - getCellIndex(second.latitudeE5) ||
-    getCellIndex(first.longitudeE5) - getCellIndex(second.longitudeE5) ||
-    first.id - second.id
-  );
+export function sortForStorage(places: SourcePlace[]): SourcePlace[] {
+  return places
+    .map((place) => {
+      const { id, latitudeE5, longitudeE5 } = place.features[0];
+      const rowIndex = place.waterArea ? ROW_INDEX_PAST_POLE : getCellIndex(latitudeE5);
+      return { place, rowIndex, columnIndex: getCellIndex(longitudeE5), id };
+    })
+    .sort(
+      (first, second) =>
+        first.rowIndex - second.rowIndex ||
+        first.columnIndex - second.columnIndex ||
+        first.id - second.id,
+    )
+    .map(({ place }) => place);
 }
 
 function prepareStatements(database: Database.Database) {
@@ -100,9 +111,10 @@ function extendCells(cells: Cell[], place: PackPlace, key: number): void {
   }
 }
 
-/** Builds a pack in memory. The same places give the same bytes. */
+/** The same places give the same bytes. */
 export function createPackWriter(regionId: string): PackWriter {
-  const database = new Database(':memory:');
+  // An empty file name opens a temporary file, which SQLite deletes on close.
+  const database = new Database('');
   database.exec(`${PACK_SCHEMA_SQL} PRAGMA user_version = ${PACK_FORMAT_VERSION}; BEGIN;`);
   database.prepare('INSERT INTO region VALUES (?)').run(regionId);
   const statements = prepareStatements(database);

@@ -60,7 +60,8 @@ function parseFeature(row: TableRow, dumpName: string): Feature | null {
   if (!category) {
     return null;
   }
-  if (row.getText(COLUMNS.name) === '') {
+  const name = row.copyText(COLUMNS.name);
+  if (name === '') {
     throw row.createError(COLUMNS.name, 'a name');
   }
   return {
@@ -68,8 +69,8 @@ function parseFeature(row: TableRow, dumpName: string): Feature | null {
     dumpName,
     category,
     requiresOutline: requiresOutline(featureCode),
-    name: row.copyText(COLUMNS.name),
-    asciiName: row.copyText(COLUMNS.asciiName),
+    name,
+    asciiName: row.getText(COLUMNS.asciiName) === name ? name : row.copyText(COLUMNS.asciiName),
     untaggedNames: row.copyText(COLUMNS.untaggedNames),
     otherCountryCodes: row.copyText(COLUMNS.otherCountryCodes),
     latitudeE5: encodeDegrees(latitude),

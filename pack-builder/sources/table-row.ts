@@ -20,7 +20,8 @@ export class TableRow {
 
   /** For text that is retained: a V8 substring keeps the whole chunk that it was cut from alive. */
   copyText(column: Column): string {
-    return Buffer.from(this.getText(column)).toString();
+    const text = this.getText(column);
+    return text === '' ? '' : Buffer.from(text).toString();
   }
 
   getInteger(column: Column): number {

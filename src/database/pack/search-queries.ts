@@ -28,13 +28,11 @@ const FAME_SQL = `(${BASE_POPULATION} + ifnull(population, 0) + ${POPULATION_PER
 
 /** Selects the keys that have a term in every range. Each range filters the ones before it. */
 function buildKeysQuery(termRanges: TermRange[]): SqlFragment {
-  const rangeSql = 'SELECT place_key FROM search_terms WHERE';
-  const sql = termRanges.reduce(
-    (innerSql) =>
-      // The unary plus stops SQLite from probing the index once for each inner key.
-      `${rangeSql} ${innerSql && `+place_key IN (${innerSql}) AND`} term BETWEEN ? AND ?`,
-    '',
-  );
+  let sql = 'SELECT place_key FROM search_terms WHERE term BETWEEN ? AND ?';
+  for (let rangeIndex = 1; rangeIndex < termRanges.length; rangeIndex++) {
+    // The unary plus stops SQLite from probing the index once for each inner key.
+    sql = `SELECT place_key FROM search_terms WHERE +place_key IN (${sql}) AND term BETWEEN ? AND ?`;
+  }
   return { sql, parameters: termRanges.flat() };
 }
 
@@ -43,10 +41,11 @@ function buildRelevance(origin: Coordinates | null): SqlFragment {
   if (!origin) {
     return { sql: FAME_SQL, parameters: [] };
   }
-  const northSql = '(latitude_e5 - ?)';
+  const northSql = 'abs(latitude_e5 - ?)';
+  // The shorter way around, scaled by the cosine of the latitude.
   const eastSql = `(${HALF_TURN_E5} - abs(${HALF_TURN_E5} - abs(longitude_e5 - ?))) * ?`;
   return {
-    sql: `${FAME_SQL} / max(${NEARBY_DISTANCE_E5}.0, abs${northSql} + ${eastSql})`,
+    sql: `${FAME_SQL} / max(${NEARBY_DISTANCE_E5}.0, ${northSql} + ${eastSql})`,
     parameters: [
       encodeDegrees(origin.latitude),
       encodeDegrees(origin.longitude),
@@ -64,22 +63,29 @@ export async function querySearchCandidates(
   { terms, origin, limit }: SearchCriteria & { limit: number },
 ): Promise<SearchCandidate[]> {
   const relevance = buildRelevance(origin);
-  const termsByLength = [...terms].sort((first, second) => second.length - first.length);
+  const termsByLength = [...new Set(terms)].sort((first, second) => second.length - first.length);
 
-  async function queryPlaceIds(termSuffix: string): Promise<number[]> {
-    const keys = buildKeysQuery(termsByLength.map((term) => [term, term + termSuffix]));
+  async function queryPlaceIds(termRanges: TermRange[], orderSql: string): Promise<number[]> {
+    const keys = buildKeysQuery(termRanges);
     const rows = await pack.connection.queryRows(
-      `SELECT id FROM places WHERE key IN (${keys.sql}) ORDER BY ${relevance.sql} DESC LIMIT ?`,
+      `SELECT id FROM places WHERE key IN (${keys.sql}) ORDER BY ${orderSql} DESC LIMIT ?`,
       [...keys.parameters, ...relevance.parameters, limit],
     );
     return rows.map(([id]) => Number(id));
   }
 
-  const prefixIds = await queryPlaceIds(LAST_CODE_POINT);
+  const prefixIds = await queryPlaceIds(
+    termsByLength.map((term) => [term, term + LAST_CODE_POINT]),
+    relevance.sql,
+  );
   if (prefixIds.length === 0) {
     return [];
   }
-  const wholeWordIds = await queryPlaceIds('');
+  // The shorter a name, the likelier it is that the query is the whole name, which ranks highest.
+  const wholeWordIds = await queryPlaceIds(
+    termsByLength.map((term) => [term, term]),
+    `${relevance.sql} / pow(length(name_en), 2)`,
+  );
   const places = await queryPlaces(pack, [...wholeWordIds, ...prefixIds]);
   return places.map((place) => ({ place, isWholeWordMatch: wholeWordIds.includes(place.id) }));
 }

@@ -1,0 +1,19 @@
+import { computeFameScore } from './fame';
+
+test('a place with no population and no article scores zero', () => {
+  expect(computeFameScore({ population: null, sitelinkCount: 0 })).toBe(0);
+});
+
+test('ten times the population adds one', () => {
+  const townScore = computeFameScore({ population: 100_000, sitelinkCount: 0 });
+  const cityScore = computeFameScore({ population: 1_000_000, sitelinkCount: 0 });
+
+  expect(cityScore - townScore).toBeCloseTo(1, 2);
+});
+
+test('a summit with many articles is better known than the village below it', () => {
+  const summitScore = computeFameScore({ population: null, sitelinkCount: 80 });
+  const villageScore = computeFameScore({ population: 5_800, sitelinkCount: 40 });
+
+  expect(summitScore).toBeGreaterThan(villageScore);
+});
