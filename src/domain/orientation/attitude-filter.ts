@@ -1,5 +1,3 @@
-import { DEGREES_PER_RADIAN } from '../geometry/angles';
-import { clampNumber } from '../geometry/clamp';
 import type { OrientationSample } from './orientation-sample';
 import {
   alignQuaternionSign,
@@ -9,6 +7,7 @@ import {
   type Quaternion,
   subtractQuaternions,
 } from './quaternion';
+import { DEGREES_PER_RADIAN } from '../geometry/angles';
 
 // Divides white noise by six at 60 Hz.
 const RESTING_TIME_CONSTANT_MS = 300;
@@ -16,19 +15,20 @@ const RESTING_TIME_CONSTANT_MS = 300;
 const LAG_TIME_CONSTANT_MS = 70;
 const NOISE_TIME_CONSTANT_MS = 1000;
 
-// A lag above the motion threshold is taken as real movement. The threshold follows the sensor's
-// noise, from the size of a hand's tremor up to the lag that is acceptable in a slow pan.
-const MOTION_THRESHOLD_PER_NOISE = 1.5;
-const MIN_MOTION_THRESHOLD_DEG = 0.2;
-const MAX_MOTION_THRESHOLD_DEG = 0.6;
+// A lag above the motion threshold is taken as real movement. The threshold starts at the size of a
+// hand's tremor and grows with the sensor's noise, so a quiet sensor is followed closely.
+const MIN_MOTION_THRESHOLD_DEG = 0.25;
+const MOTION_THRESHOLD_PER_NOISE = 0.7;
+// Without this limit, one jump of the compass would count as noise and slow the filter for seconds.
+const MAX_NOISE_PER_MOTION_THRESHOLD = 4;
 
 export interface AttitudeFilterState {
   /** The filter's output. */
   attitude: Quaternion;
   /** The recent mean of sample minus output, in which noise cancels and lag remains. */
   meanResidual: Quaternion;
-  /** The variance of the residual about `meanResidual`, in square degrees. */
-  noiseVariance: number;
+  /** The mean deviation of the residual from `meanResidual`. */
+  noiseDeg: number;
   timestampMs: number;
 }
 
@@ -44,17 +44,6 @@ function computeDifferenceDeg(difference: Quaternion): number {
   return 2 * computeQuaternionNorm(difference) * DEGREES_PER_RADIAN;
 }
 
-function computeTimeConstantMs(meanResidual: Quaternion, noiseVariance: number): number {
-  'worklet';
-  const motionThresholdDeg = clampNumber(
-    Math.sqrt(noiseVariance) * MOTION_THRESHOLD_PER_NOISE,
-    MIN_MOTION_THRESHOLD_DEG,
-    MAX_MOTION_THRESHOLD_DEG,
-  );
-  const relativeLag = computeDifferenceDeg(meanResidual) / motionThresholdDeg;
-  return RESTING_TIME_CONSTANT_MS / (1 + relativeLag ** 4);
-}
-
 /**
  * A low-pass filter whose time constant falls as its output lags behind the samples. It adapts to
  * lag, not to speed, because samples can arrive in bursts whose timestamps imply any speed.
@@ -67,7 +56,7 @@ export function smoothAttitude(
   const { timestampMs } = sample;
   if (!state) {
     const meanResidual = { w: 0, x: 0, y: 0, z: 0 };
-    return { attitude: sample.attitude, meanResidual, noiseVariance: 0, timestampMs };
+    return { attitude: sample.attitude, meanResidual, noiseDeg: 0, timestampMs };
   }
   const elapsedMs = timestampMs - state.timestampMs;
 
@@ -77,11 +66,17 @@ export function smoothAttitude(
   const lagWeight = computeWeight(elapsedMs, LAG_TIME_CONSTANT_MS);
   const meanResidual = interpolateQuaternions(state.meanResidual, residual, lagWeight);
 
-  const noiseDeg = computeDifferenceDeg(subtractQuaternions(residual, meanResidual));
-  const noiseWeight = computeWeight(elapsedMs, NOISE_TIME_CONSTANT_MS);
-  const noiseVariance = state.noiseVariance + (noiseDeg ** 2 - state.noiseVariance) * noiseWeight;
-
-  const weight = computeWeight(elapsedMs, computeTimeConstantMs(meanResidual, noiseVariance));
+  const motionThresholdDeg = MIN_MOTION_THRESHOLD_DEG + state.noiseDeg * MOTION_THRESHOLD_PER_NOISE;
+  const relativeLag = computeDifferenceDeg(meanResidual) / motionThresholdDeg;
+  const weight = computeWeight(elapsedMs, RESTING_TIME_CONSTANT_MS / (1 + relativeLag ** 4));
   const attitude = normalizeQuaternion(interpolateQuaternions(state.attitude, target, weight));
-  return { attitude, meanResidual, noiseVariance, timestampMs };
+
+  const deviationDeg = Math.min(
+    computeDifferenceDeg(subtractQuaternions(residual, meanResidual)),
+    motionThresholdDeg * MAX_NOISE_PER_MOTION_THRESHOLD,
+  );
+  const noiseWeight = computeWeight(elapsedMs, NOISE_TIME_CONSTANT_MS);
+  const noiseDeg = state.noiseDeg + (deviationDeg - state.noiseDeg) * noiseWeight;
+
+  return { attitude, meanResidual, noiseDeg, timestampMs };
 }
