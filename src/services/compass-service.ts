@@ -6,6 +6,6 @@ import type { Unsubscribe } from './subscription';
 export interface CompassService {
   hasCompass: () => Promise<boolean>;
   watchAccuracy: (listener: (accuracy: CompassAccuracy) => void) => Unsubscribe;
-  /** Reports the calibrated field's magnitude, or nothing on a platform that does not expose it. */
+  /** Reports the magnitude of the field, without the phone's own magnetic bias. */
   watchFieldStrength: (listener: (strengthMicrotesla: number) => void) => Unsubscribe;
 }
