@@ -1,3 +1,4 @@
+import { alignLandmark, applyCalibration, type Calibration } from './calibration';
 import { DEGREES_PER_RADIAN } from '../geometry/angles';
 import { clampNumber } from '../geometry/clamp';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../orientation/camera-pose';
 import { type ScreenPoint, unprojectPoint } from '../projection/projection';
 import type { Viewport } from '../projection/viewport';
-import { alignLandmark, applyCalibration, type Calibration } from './calibration';
 
 // The range covers main cameras of 17.5 to 37.5 mm equivalent.
 export const MIN_FOCAL_CORRECTION = 0.7;

@@ -1,6 +1,6 @@
+import type { Calibration } from './calibration';
 import type { Coordinates } from '../geometry/coordinates';
 import { computeDistanceM } from '../geometry/great-circle';
-import type { Calibration } from './calibration';
 
 const MAX_AGE_MS = 24 * 60 * 60 * 1000;
 const MAX_DISTANCE_M = 2000;

@@ -1,5 +1,5 @@
-import { DEGREES_PER_RADIAN } from '../geometry/angles';
 import { createAxisRotation, multiplyQuaternions, type Quaternion } from './quaternion';
+import { DEGREES_PER_RADIAN } from '../geometry/angles';
 
 // Removes hand tremor, which the accelerometer cannot tell from a tilt.
 const TIME_CONSTANT_MS = 120;

@@ -1,5 +1,5 @@
-import { computeDistanceM } from '../geometry/great-circle';
 import type { PositionFix } from './position';
+import { computeDistanceM } from '../geometry/great-circle';
 
 // Multipath and a change of provider move a fix by hundreds of meters at any reported accuracy.
 const MIN_JUMP_DISTANCE_M = 2000;

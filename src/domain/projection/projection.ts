@@ -1,5 +1,5 @@
-import { type CameraPose, computeDotProduct, type Vector3 } from '../orientation/camera-pose';
 import type { Viewport } from './viewport';
+import { type CameraPose, computeDotProduct, type Vector3 } from '../orientation/camera-pose';
 
 // Coordinates grow without bound as a direction approaches 90° from the camera axis.
 const MIN_DEPTH = 1e-6;

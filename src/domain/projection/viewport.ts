@@ -22,7 +22,6 @@ export interface Viewport extends ViewportSize {
 export interface FieldOfView {
   horizontalDeg: number;
   verticalDeg: number;
-  diagonalDeg: number;
 }
 
 interface CameraViewportOptions extends ViewportSize {
@@ -74,6 +73,5 @@ export function computeFieldOfView({ width, height, focalLengthDp }: Viewport): 
   return {
     horizontalDeg: computeSpanDeg(width, focalLengthDp),
     verticalDeg: computeSpanDeg(height, focalLengthDp),
-    diagonalDeg: computeSpanDeg(Math.hypot(width, height), focalLengthDp),
   };
 }
