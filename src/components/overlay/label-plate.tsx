@@ -31,7 +31,7 @@ interface LabelPlateProps {
   isPinned: boolean;
 }
 
-/** The face of a label. It is opaque, because the poles of higher labels pass behind it. */
+/** The face of a label, in reading order. It is opaque, because other poles pass behind it. */
 export function LabelPlate({ scenePlace, content, signStyle, isPinned }: LabelPlateProps) {
   const { id, category } = scenePlace.place;
   const { width, height, nameLines, detailText } = content;
@@ -40,11 +40,13 @@ export function LabelPlate({ scenePlace, content, signStyle, isPinned }: LabelPl
   const direction = useDirection();
 
   return (
-    <View style={[styles.plate, { width, height, backgroundColor: colors.plate }]}>
+    <View style={[styles.plate, { width, height, direction }]}>
       <View style={[styles.tile, { width: tileWidth, backgroundColor: CATEGORY_COLORS[category] }]}>
-        <Icon name={CATEGORY_ICONS[category]} size={tileWidth - 6} color="onAccent" />
+        <Icon name={CATEGORY_ICONS[category]} size={tileWidth - 4} color="onAccent" />
       </View>
-      <View style={[styles.texts, { paddingLeft: textPadding }]}>
+      <View
+        style={[styles.texts, { paddingHorizontal: textPadding, backgroundColor: colors.plate }]}
+      >
         <SignText
           lineStyle={signStyle.name}
           color={colors.name}
@@ -71,6 +73,6 @@ export function LabelPlate({ scenePlace, content, signStyle, isPinned }: LabelPl
 const styles = StyleSheet.create({
   plate: { flexDirection: 'row' },
   tile: { alignItems: 'center', justifyContent: 'center' },
-  texts: { flex: 1, justifyContent: 'center' },
+  texts: { flex: 1, alignItems: 'flex-start', justifyContent: 'center' },
   dashes: { borderWidth: 1.5, borderStyle: 'dashed' },
 });

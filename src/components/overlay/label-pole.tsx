@@ -5,8 +5,9 @@ import { MAX_NUDGE_DP } from '@/domain/labels/sign';
 import { DARK_COLORS, OVERLAY_COLORS } from '../theme/tokens';
 import { getPlateColors } from './label-plate';
 
-const POLE_WIDTH = 3;
-const FOOT_SIZE = 8;
+// One dp of white beside one of ink: one of the two contrasts with any background.
+const POLE_WIDTH = 2;
+const FOOT_SIZE = 7;
 const BRACKET_SIZE = 8;
 
 /**
@@ -37,7 +38,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: -POLE_WIDTH / 2,
     width: POLE_WIDTH,
-    borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: OVERLAY_COLORS.lineOutline,
   },
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     width: FOOT_SIZE,
     height: FOOT_SIZE,
     borderRadius: FOOT_SIZE / 2,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderColor: DARK_COLORS.background,
   },
 });

@@ -15,6 +15,12 @@ import type { ViewProps } from './overlay-layer';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const EMPTY_PATH = 'M0 0';
 
+export interface Stroke {
+  color: string;
+  width: number;
+  opacity: number;
+}
+
 interface ShapeProps extends ViewProps {
   mesh: RidgeMesh;
 }
@@ -39,14 +45,15 @@ function usePathProps({ mesh, pose, viewport }: ShapeProps, buildPath: typeof bu
 }
 
 /** Draws the lines of `mesh` once with each of `strokes`, which share one path. */
-export function RidgeLines(props: ShapeProps & { strokes: { color: string; width: number }[] }) {
+export function RidgeLines(props: ShapeProps & { strokes: Stroke[] }) {
   const pathProps = usePathProps(props, buildStrokePath);
-  return props.strokes.map(({ color, width }, strokeIndex) => (
+  return props.strokes.map(({ color, width, opacity }, strokeIndex) => (
     <AnimatedPath
       key={strokeIndex}
       animatedProps={pathProps}
       fill="none"
       stroke={color}
+      strokeOpacity={opacity}
       strokeWidth={width * PATH_UNITS_PER_DP}
       strokeLinecap="round"
       strokeLinejoin="round"

@@ -27,7 +27,7 @@ export function SignText({ lineStyle, color, writingDirection, lines }: SignText
       numberOfLines={lines.length}
       style={[
         lineStyle,
-        { color, writingDirection, textAlign: 'left' },
+        { color, writingDirection },
         { paddingVertical: overhang, marginVertical: -overhang },
       ]}
     >

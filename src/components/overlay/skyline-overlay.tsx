@@ -5,10 +5,10 @@ import type { Skyline } from '@/domain/scene/scene';
 
 import { DARK_COLORS, OVERLAY_COLORS } from '../theme/tokens';
 import { OverlayLayer, type ViewProps } from './overlay-layer';
-import { RidgeCanvas, RidgeLines } from './ridge-shapes';
+import { RidgeCanvas, RidgeLines, type Stroke } from './ridge-shapes';
 
-const OUTLINE_WIDTH = 1.6;
-const RIDGELINE_WIDTH = 0.9;
+const OUTLINE_STYLE = { width: 1.5, opacity: 1 };
+const RIDGELINE_STYLE = { width: 0.8, opacity: 0.55 };
 const HIGHLIGHT_WIDTH_FACTOR = 1.6;
 const CASING_WIDTH = 0.5;
 
@@ -19,12 +19,12 @@ interface SkylineOverlayProps extends ViewProps {
 }
 
 /** A light line on a dark casing shows on snow, sky and rock. */
-function createStrokes(baseWidth: number, isHighlighted: boolean) {
-  const width = isHighlighted ? baseWidth * HIGHLIGHT_WIDTH_FACTOR : baseWidth;
-  return [
-    { color: OVERLAY_COLORS.lineOutline, width: width + 2 * CASING_WIDTH },
-    { color: isHighlighted ? DARK_COLORS.accent : OVERLAY_COLORS.line, width },
-  ];
+function createStrokes(style: Omit<Stroke, 'color'>, isHighlighted: boolean): Stroke[] {
+  const line = isHighlighted
+    ? { color: DARK_COLORS.accent, width: style.width * HIGHLIGHT_WIDTH_FACTOR, opacity: 1 }
+    : { color: OVERLAY_COLORS.line, ...style };
+  const casingWidth = line.width + 2 * CASING_WIDTH;
+  return [{ ...line, color: OVERLAY_COLORS.lineOutline, width: casingWidth }, line];
 }
 
 /** Draws the outline of the terrain and its main ridgelines. */
@@ -43,12 +43,12 @@ export function SkylineOverlay({ skyline, isHighlighted = false, ...view }: Skyl
         <RidgeLines
           {...view}
           mesh={meshes.ridgelines}
-          strokes={createStrokes(RIDGELINE_WIDTH, isHighlighted)}
+          strokes={createStrokes(RIDGELINE_STYLE, isHighlighted)}
         />
         <RidgeLines
           {...view}
           mesh={meshes.outline}
-          strokes={createStrokes(OUTLINE_WIDTH, isHighlighted)}
+          strokes={createStrokes(OUTLINE_STYLE, isHighlighted)}
         />
       </RidgeCanvas>
     </OverlayLayer>

@@ -1,13 +1,25 @@
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { interpolateColor } from 'react-native-reanimated';
 
 import { createGroundMeshes } from '@/domain/ridge-drawing/ground-meshes';
 import type { Skyline } from '@/domain/scene/scene';
 
 import { TERRAIN_COLORS } from '../theme/terrain-colors';
+import { HorizonGradient } from './horizon-gradient';
 import { OverlayLayer, type ViewProps } from './overlay-layer';
 import { Ground, RidgeCanvas } from './ridge-shapes';
-import { Sky } from './sky';
+
+const SKY_STOPS = [
+  { offset: 0, color: TERRAIN_COLORS.zenith, opacity: 1 },
+  { offset: 0.3, color: TERRAIN_COLORS.sky, opacity: 1 },
+  { offset: 0.5, color: TERRAIN_COLORS.horizon, opacity: 1 },
+];
+const HAZE_STOPS = [
+  { offset: 0.3, color: TERRAIN_COLORS.haze, opacity: 0 },
+  { offset: 0.54, color: TERRAIN_COLORS.haze, opacity: 0.24 },
+  { offset: 1, color: TERRAIN_COLORS.haze, opacity: 0 },
+];
 
 /** Spreads the ridge colors over `layerCount` layers, so a short range has depth too. */
 function getLayerColor(layerIndex: number, layerCount: number): string {
@@ -22,7 +34,8 @@ export function TerrainBackground({ skyline, ...view }: ViewProps & { skyline: S
 
   return (
     <OverlayLayer testID="terrain-background">
-      <Sky {...view} />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: TERRAIN_COLORS.zenith }]} />
+      <HorizonGradient {...view} stops={SKY_STOPS} />
       <RidgeCanvas>
         {meshes.map((mesh, layerIndex) => (
           <Ground
@@ -33,6 +46,7 @@ export function TerrainBackground({ skyline, ...view }: ViewProps & { skyline: S
           />
         ))}
       </RidgeCanvas>
+      <HorizonGradient {...view} stops={HAZE_STOPS} />
     </OverlayLayer>
   );
 }

@@ -1,29 +1,35 @@
 import { useMemo, useState } from 'react';
 
 import { type BearingIndex, createBearingIndex } from '@/domain/labels/bearing-index';
-import { computeLabelLayout } from '@/domain/labels/compute-label-layout';
+import { carryOverLayout, computeLabelLayout } from '@/domain/labels/compute-label-layout';
 import type { LabelLayout, LayoutOptions } from '@/domain/labels/label-layout';
 import type { ScenePlace } from '@/domain/scene/scene';
 
 type LayoutInputs = Omit<LayoutOptions, 'previousLayout'> & { index: BearingIndex };
 
-function hasSameContent(first: LayoutInputs, second: LayoutInputs): boolean {
-  return (
-    first.index === second.index &&
-    first.measurer === second.measurer &&
-    first.pinnedPlace === second.pinnedPlace &&
-    JSON.stringify(first.reservedRects) === JSON.stringify(second.reservedRects)
-  );
+interface LayoutState {
+  inputs: LayoutInputs;
+  layout: LabelLayout;
 }
 
-function createLayoutState(inputs: LayoutInputs, previousLayout: LabelLayout | null) {
+function createLayoutState(inputs: LayoutInputs, previousLayout: LabelLayout | null): LayoutState {
   return { inputs, layout: computeLabelLayout(inputs.index, { ...inputs, previousLayout }) };
 }
 
-/**
- * Lays out `places`. When only the view changes, the labels on screen keep their positions. Any
- * other change starts afresh, so that a more important place is never left without room.
- */
+/** Returns `state` itself when `inputs` are unchanged. */
+function updateLayoutState(state: LayoutState, inputs: LayoutInputs): LayoutState {
+  const { measurer, index, pinnedPlace, view, reservedRects } = state.inputs;
+  if (inputs.measurer !== measurer) {
+    return createLayoutState(inputs, null);
+  }
+  if (inputs.index !== index || inputs.pinnedPlace !== pinnedPlace) {
+    return createLayoutState(inputs, carryOverLayout(state.layout, inputs));
+  }
+  const hasSameControls = JSON.stringify(inputs.reservedRects) === JSON.stringify(reservedRects);
+  return inputs.view === view && hasSameControls ? state : createLayoutState(inputs, state.layout);
+}
+
+/** Lays out `places`, starting each time from the layout on screen. */
 export function useLabelLayout(
   places: readonly ScenePlace[],
   options: Omit<LayoutOptions, 'previousLayout'>,
@@ -32,11 +38,9 @@ export function useLabelLayout(
   const inputs = { ...options, index };
   const [state, setState] = useState(() => createLayoutState(inputs, null));
 
-  const isSameContent = hasSameContent(inputs, state.inputs);
-  if (isSameContent && inputs.view === state.inputs.view) {
-    return state.layout;
+  const nextState = updateLayoutState(state, inputs);
+  if (nextState !== state) {
+    setState(nextState);
   }
-  const nextState = createLayoutState(inputs, isSameContent ? state.layout : null);
-  setState(nextState);
   return nextState.layout;
 }

@@ -13,6 +13,8 @@ import { findOverlap, isPointInViewport, type Rect } from './rect';
 export const EDGE_ARROW_SIZE_DP = 56;
 const EDGE_GAP_DP = 8;
 const RETREAT_STEP_DP = 2;
+// The target counts as in view once its label has this much room above it.
+const LABEL_CLEARANCE_DP = 64;
 
 /** `x` and `y` are the center of the arrow. */
 export interface EdgeArrow extends ScreenPoint {
@@ -59,6 +61,12 @@ function findArrowCenter(angleRad: number, view: CameraView, reservedRects: read
   return { x: width / 2, y: height / 2 };
 }
 
+function hasRoomForLabel({ x, y }: ScreenPoint, reservedRects: readonly Rect[]): boolean {
+  'worklet';
+  const pole = { x, y: y - LABEL_CLEARANCE_DP, width: 0, height: LABEL_CLEARANCE_DP };
+  return pole.y >= 0 && !findOverlap(pole, reservedRects, 0);
+}
+
 /** Returns the arrow that leads to `target`, or null while `target` is in view and uncovered. */
 export function computeEdgeArrow(
   target: DirectionAngles,
@@ -71,7 +79,7 @@ export function computeEdgeArrow(
   if (
     point &&
     isPointInViewport(point, viewport, -EDGE_GAP_DP) &&
-    !findOverlap({ x: point.x, y: point.y, width: 0, height: 0 }, reservedRects, 0)
+    hasRoomForLabel(point, reservedRects)
   ) {
     return null;
   }

@@ -8,7 +8,7 @@ import { type FontFamily, measureTextWidth } from './text-width';
 const MAX_FONT_SCALE = 2;
 const MAX_NAME_WIDTH_DP = 140;
 // Kerning, and the rounding of glyph positions, can make a line wider than its advances.
-const WIDTH_TOLERANCE = 1.02;
+const WIDTH_TOLERANCE = 1.01;
 
 export interface LineStyle {
   fontFamily: FontFamily;
@@ -22,7 +22,9 @@ export interface SignStyle {
   detail: LineStyle;
   tileWidth: number;
   textPadding: number;
+  /** A name wraps between words at `maxNameWidth`, and inside a word only at `maxWordWidth`. */
   maxNameWidth: number;
+  maxWordWidth: number;
 }
 
 export interface LabelText {
@@ -55,7 +57,7 @@ export function createSignStyle({
   });
   // Rubik is wider than Barlow at the same size, and Arabic letters descend farther than Latin.
   const isLatin = language === 'en';
-  const tileWidth = Math.round(12 + 10 * scale);
+  const tileWidth = Math.round(10 + 10 * scale);
   const textPadding = 5;
   const availableWidth = viewportWidth - 2 * APPEARANCE_GAP_DP - tileWidth - 2 * textPadding;
   return {
@@ -68,6 +70,7 @@ export function createSignStyle({
     tileWidth,
     textPadding,
     maxNameWidth: Math.min(MAX_NAME_WIDTH_DP * scale, availableWidth),
+    maxWordWidth: availableWidth,
   };
 }
 
@@ -75,18 +78,19 @@ function measureLineWidth(line: string, lineStyle: LineStyle): number {
   return Math.ceil(measureTextWidth(line, lineStyle) * WIDTH_TOLERANCE);
 }
 
-/** Breaks `name` after spaces, hyphens and slashes, and inside a word that fills a whole line. */
+/** Breaks `name` after spaces, hyphens and slashes, and inside a word wider than the screen. */
 function wrapName(name: string, style: SignStyle): string[] {
-  const fitsLine = (text: string) =>
-    measureLineWidth(text.trim(), style.name) <= style.maxNameWidth;
-  if (fitsLine(name)) {
+  const measureWidth = (text: string) => measureLineWidth(text.trim(), style.name);
+  if (measureWidth(name) <= style.maxNameWidth) {
     return [name];
   }
-  const words = name.match(/[^ /-]*[ /-]*/g) ?? [];
+  const parts = (name.match(/[^ /-]+[ /-]*|[ /-]+/g) ?? []).flatMap((word) =>
+    measureWidth(word) <= style.maxWordWidth ? word : Array.from(word),
+  );
   const lines: string[] = [];
   let line = '';
-  for (const part of words.flatMap((word) => (fitsLine(word) ? word : Array.from(word)))) {
-    if (line && !fitsLine(line + part)) {
+  for (const part of parts) {
+    if (line && measureWidth(line + part) > style.maxNameWidth) {
       lines.push(line.trim());
       line = '';
     }

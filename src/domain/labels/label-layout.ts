@@ -4,6 +4,7 @@ import type { CameraView } from './camera-view';
 import type { LabelContent } from './label-content';
 import type { SignLayout } from './project-signs';
 import type { Rect, Size } from './rect';
+import type { ProjectedPlace } from './select-labels';
 import type { Sign } from './sign';
 
 export interface Label extends Sign {
@@ -24,6 +25,7 @@ export interface OverflowMarker extends Sign {
 
 export interface LabelLayout {
   view: CameraView;
+  selection: readonly ProjectedPlace[];
   /** In priority order. */
   labels: Label[];
   markers: OverflowMarker[];

@@ -1,3 +1,4 @@
+import type { ScreenPoint } from '../projection/projection';
 import type { Label, LabelLayout, LayoutOptions } from './label-layout';
 import { createLayoutSpace, type LayoutSpace } from './layout-space';
 import { layoutOverflowMarkers } from './overflow-markers';
@@ -14,6 +15,7 @@ const MAX_FAILURE_COUNT = 50;
 const SPARE_LABEL_COUNT = 4;
 // Signs stay clear of the anchors of this many leading places, so they do not hide what they name.
 const PROTECTED_ANCHOR_COUNT = 40;
+const HORIZON_COLUMN_WIDTH_DP = 40;
 
 interface Quota {
   labelCount: number;
@@ -50,29 +52,56 @@ function reserveLabelRect(place: ProjectedPlace, space: LayoutSpace, options: La
   return rect;
 }
 
-function stackLabels(
+/** Lists the leading anchors, and the highest in each column, which together trace the horizon. */
+function listProtectedPoints(selection: readonly ProjectedPlace[]): ScreenPoint[] {
+  const highestPoints = new Map<number, ScreenPoint>();
+  for (const { point } of selection) {
+    const columnIndex = Math.floor(point.x / HORIZON_COLUMN_WIDTH_DP);
+    if (point.y < (highestPoints.get(columnIndex)?.y ?? Infinity)) {
+      highestPoints.set(columnIndex, point);
+    }
+  }
+  const leadingPoints = selection.slice(0, PROTECTED_ANCHOR_COUNT).map(({ point }) => point);
+  return [...new Set([...leadingPoints, ...highestPoints.values()])];
+}
+
+/** Reserves the labels that yield to nothing: those already on screen, and the pinned one. */
+function reserveFixedLabels(
   selection: readonly ProjectedPlace[],
   space: LayoutSpace,
   options: LayoutOptions,
-) {
+): Map<ProjectedPlace, Rect | null> {
   const retainedRects = retainLabels(selection, options);
   for (const [{ point }, rect] of retainedRects) {
     space.reserveSign(rect, point);
     space.reserveAnchor(point);
   }
-  for (const { point } of selection.slice(0, PROTECTED_ANCHOR_COUNT)) {
+  const [firstPlace] = selection;
+  return firstPlace?.scenePlace === options.pinnedPlace && !retainedRects.has(firstPlace)
+    ? new Map([...retainedRects, [firstPlace, reserveLabelRect(firstPlace, space, options)]])
+    : retainedRects;
+}
+
+function stackLabels(
+  selection: readonly ProjectedPlace[],
+  space: LayoutSpace,
+  options: LayoutOptions,
+) {
+  const fixedRects = reserveFixedLabels(selection, space, options);
+  for (const point of listProtectedPoints(selection)) {
     space.reserveAnchor(point);
   }
 
   const onScreenQuota: Quota = { labelCount: MAX_LABEL_COUNT, failureCount: MAX_FAILURE_COUNT };
   const offScreenQuota: Quota = { ...onScreenQuota, labelCount: MAX_OFF_SCREEN_LABEL_COUNT };
-  const spareCount = retainedRects.size > 0 ? SPARE_LABEL_COUNT : 0;
+  const isTurning = options.previousLayout && options.previousLayout.view !== options.view;
+  const spareCount = isTurning ? SPARE_LABEL_COUNT : 0;
   const positionedLabels: PositionedLabel[] = [];
   const unlabeledPlaces: ProjectedPlace[] = [];
   for (const place of selection) {
     const isOnScreen = isPointInViewport(place.point, options.view.viewport);
     const quota = isOnScreen ? onScreenQuota : offScreenQuota;
-    let rect = retainedRects.get(place) ?? null;
+    let rect = fixedRects.get(place) ?? null;
     if (!rect && quota.labelCount > spareCount && quota.failureCount > 0) {
       rect = reserveLabelRect(place, space, options);
       quota.failureCount -= rect ? 0 : 1;
@@ -106,6 +135,7 @@ export function layoutLabels(
   const markers = layoutOverflowMarkers(unlabeledPlaces, space, options);
   return {
     view,
+    selection,
     labels: positionedLabels.map(({ label }) => label),
     markers,
     signs: {

@@ -6,7 +6,7 @@ import { APPEARANCE_GAP_DP, isAttachedToPole, MIN_GAP_DP, slideOntoScreen } from
 export const MIN_POLE_LENGTH_DP = 18;
 const SIGN_GAP_DP = 7;
 const POLE_INSET_DP = 11;
-// A hand sways by about 2° in pitch. A sign placed nearer to the top edge, or to a control above
+// A hand sways by about 2° in pitch. A sign raised nearer to the top edge, or to a control above
 // it, would be hidden by every sway.
 const HEADROOM_DP = 24;
 
@@ -103,7 +103,8 @@ export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Re
       const slidRect = slideOntoScreen(alignedRect, viewport, APPEARANCE_GAP_DP);
       const startRect = isAttachedToPole(slidRect, anchorPoint) ? slidRect : alignedRect;
       const rect = raiseRect(startRect, driftDp, obstacles);
-      if (hasHeadroom(rect) && (!bestRect || rect.y > bestRect.y)) {
+      const hasRoom = rect.y === y ? y >= APPEARANCE_GAP_DP : hasHeadroom(rect);
+      if (hasRoom && (!bestRect || rect.y > bestRect.y)) {
         bestRect = rect;
       }
     }

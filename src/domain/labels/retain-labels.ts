@@ -1,7 +1,7 @@
 import type { Label, LayoutOptions } from './label-layout';
 import { MIN_POLE_LENGTH_DP } from './layout-space';
 import { isPointInViewport, type Rect } from './rect';
-import type { ProjectedPlace } from './select-labels';
+import { isSameAnchor, type ProjectedPlace } from './select-labels';
 import {
   computeSignRect,
   isAttachedToPole,
@@ -13,6 +13,18 @@ import {
 
 // The view keeps turning while a layout renders, so a label this near the screen may be showing.
 const RETENTION_MARGIN_DP = 24;
+
+export interface PositionedLabel {
+  label: Label;
+  rect: Rect;
+}
+
+/** Puts the pinned label first and the rest from the bottom up, so that a stack yields upward. */
+export function compareNudgeOrder(first: PositionedLabel, second: PositionedLabel): number {
+  return (
+    Number(second.label.isPinned) - Number(first.label.isPinned) || second.rect.y - first.rect.y
+  );
+}
 
 /**
  * A label that passes behind a corner control keeps its position and reappears. One that a pan
@@ -34,12 +46,16 @@ export function retainLabels(
   options: LayoutOptions,
 ): Map<ProjectedPlace, Rect> {
   const previousLabels = new Map(
-    options.previousLayout?.labels.map((label) => [label.anchor, label]),
+    options.previousLayout?.labels.map((label) => [label.scenePlace.place.id, label]),
   );
-  const candidates: { place: ProjectedPlace; label: Label; rect: Rect }[] = [];
+  const candidates: (PositionedLabel & { place: ProjectedPlace })[] = [];
   for (const place of selection) {
-    const label = previousLabels.get(place.anchor);
-    if (label && isPointInViewport(place.point, options.view.viewport, RETENTION_MARGIN_DP)) {
+    const label = previousLabels.get(place.scenePlace.place.id);
+    if (
+      label &&
+      isSameAnchor(label.anchor, place.anchor) &&
+      isPointInViewport(place.point, options.view.viewport, RETENTION_MARGIN_DP)
+    ) {
       candidates.push({ place, label, rect: computeSignRect(label, place.point) });
     }
   }
@@ -57,16 +73,4 @@ export function retainLabels(
     }
   }
   return retainedRects;
-}
-
-export interface PositionedLabel {
-  label: Label;
-  rect: Rect;
-}
-
-/** Puts the pinned label first and the rest from the bottom up, so that a stack yields upward. */
-export function compareNudgeOrder(first: PositionedLabel, second: PositionedLabel): number {
-  return (
-    Number(second.label.isPinned) - Number(first.label.isPinned) || second.rect.y - first.rect.y
-  );
 }

@@ -25,13 +25,20 @@ interface SelectionOptions {
   previousLabels: readonly Pick<ProjectedPlace, 'scenePlace' | 'anchor'>[];
 }
 
+/** Compares by position, since a reloaded scene has new objects for the same points. */
+export function isSameAnchor(first: Anchor, second: Anchor | undefined): boolean {
+  return first.latitude === second?.latitude && first.longitude === second.longitude;
+}
+
 /** Anchors a water area on the visible water nearest to the middle of the screen. */
 function projectWaterArea(
   scenePlace: ScenePlace,
   { view, previousLabels }: SelectionOptions,
 ): ProjectedPlace | null {
   const { pose, viewport } = view;
-  const previousAnchor = previousLabels.find((label) => label.scenePlace === scenePlace)?.anchor;
+  const previousAnchor = previousLabels.find(
+    (label) => label.scenePlace.place.id === scenePlace.place.id,
+  )?.anchor;
   let bestPlace: ProjectedPlace | null = null;
   let bestCost = Infinity;
   for (const anchor of scenePlace.areaAnchors ?? []) {
@@ -41,7 +48,7 @@ function projectWaterArea(
       continue;
     }
     const isOnScreen = isPointInViewport(point, viewport);
-    if (isOnScreen && anchor === previousAnchor) {
+    if (isOnScreen && isSameAnchor(anchor, previousAnchor)) {
       return { scenePlace, anchor, direction, point };
     }
     const offScreenCost = isOnScreen ? 0 : viewport.width + viewport.height;

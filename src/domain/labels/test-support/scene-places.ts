@@ -1,3 +1,4 @@
+import { computeDestination } from '../../geometry/great-circle';
 import type { Place } from '../../places/place';
 import type { Anchor, ScenePlace } from '../../scene/scene';
 
@@ -11,8 +12,7 @@ type ScenePlaceOptions = Partial<Anchor> &
 export function createAnchor(options: Partial<Anchor>): Anchor {
   const { bearingDeg = 0, elevationAngleDeg = 0, distanceM = 8000, elevationM = 575 } = options;
   return {
-    latitude: 0,
-    longitude: 0,
+    ...computeDestination({ latitude: 0, longitude: 0 }, { bearingDeg, distanceM }),
     bearingDeg: (bearingDeg + 360) % 360,
     elevationAngleDeg,
     distanceM,
