@@ -8,6 +8,9 @@ import type { Viewpoint } from './viewpoint';
 
 /** A viewer this close to a listed summit stands on it. Covers the GPS and the listing error. */
 const SUMMIT_RADIUS_M = 100;
+// A tile pixel averages about 100 m of ground, trees and roofs, so without a tolerance the pixels
+// beside the observer would hide much of the view.
+const OBSERVER_TOLERANCE_M = 15;
 
 /**
  * Places the eye above the terrain, or above the listed summit that the viewer stands on. GPS
@@ -34,5 +37,8 @@ export function locateObserver(
     terrainM === null
       ? (summitM ?? altitudeM ?? listedPlaces[0]?.elevationM ?? SEA_LEVEL_M)
       : Math.max(terrainM, summitM ?? terrainM);
-  return { latitude, longitude, elevationM: groundM + eyeHeightM };
+  // Rising to a listed summit corrects the same terrain error, so it counts toward the tolerance.
+  const correctionM = groundM - (terrainM ?? groundM);
+  const toleranceM = Math.max(OBSERVER_TOLERANCE_M - correctionM, 0);
+  return { latitude, longitude, elevationM: groundM + eyeHeightM, toleranceM };
 }

@@ -7,6 +7,8 @@ export type Visibility = 'visible' | 'hidden' | 'unknown';
 export interface Observer extends Coordinates {
   /** Elevation of the eye above sea level. */
   elevationM: number;
+  /** Added to `elevationM` to decide what is visible, never to compute an angle. */
+  toleranceM: number;
 }
 
 /** A point on the ground, and its direction from the observer. */

@@ -4,11 +4,11 @@ import { computeBearingDeg } from '../geometry/great-circle';
 import type { PlacePoint } from '../places/place';
 import { sampleCircleM, type Terrain } from '../terrain/terrain';
 import { computeVisibility, type SightTarget, type Surroundings } from './line-of-sight';
-import { resolvePlaceElevation } from './place-elevation';
+import { type PlaceElevation, resolvePlaceElevation } from './place-elevation';
 import type { Anchor, Observer, ScenePlace } from './scene';
 
 // Covers terrain error at the place and the height of its buildings.
-export const TARGET_TOLERANCE_M = 20;
+const TARGET_TOLERANCE_M = 20;
 // A place of unknown elevation counts as hidden only if it would be this far above the observer too.
 const UNKNOWN_ELEVATION_ALLOWANCE_M = 3_000;
 const RELIEF_RADIUS_M = 1_500;
@@ -34,6 +34,19 @@ export function createAnchor(
   return { latitude, longitude, elevationM, distanceM, bearingDeg, elevationAngleDeg };
 }
 
+/** Returns the elevation that the line of sight to a place must reach. */
+export function computeTargetElevationM(
+  observer: Observer,
+  placeElevation: PlaceElevation,
+): number {
+  const { elevationM, groundElevationM } = placeElevation;
+  if (elevationM === null) {
+    return observer.elevationM + UNKNOWN_ELEVATION_ALLOWANCE_M;
+  }
+  // The tolerance belongs to the tile. On top of a listed summit it would reveal hidden peaks.
+  return Math.max(elevationM, (groundElevationM ?? elevationM) + TARGET_TOLERANCE_M);
+}
+
 function computeReliefM(terrain: Terrain, summit: Anchor): number {
   const elevationsM = sampleCircleM(terrain, summit, RELIEF_RADIUS_M);
   if (elevationsM.length === 0) {
@@ -50,22 +63,18 @@ export function computeSighting(
 ): Sighting {
   const { terrain, observer } = surroundings;
   const bearingDeg = computeBearingDeg(observer, point);
-  const { elevationM, groundElevationM } = resolvePlaceElevation(terrain, point);
+  const placeElevation = resolvePlaceElevation(terrain, point);
+  const { elevationM, groundElevationM } = placeElevation;
   const anchor = createAnchor(observer, point, {
     bearingDeg,
     distanceM,
     elevationM: elevationM ?? observer.elevationM,
   });
 
-  // A place that is listed below the modeled ground must not be hidden by its own pixel.
-  const topElevationM =
-    elevationM === null
-      ? observer.elevationM + UNKNOWN_ELEVATION_ALLOWANCE_M
-      : Math.max(elevationM, groundElevationM ?? elevationM) + TARGET_TOLERANCE_M;
   const visibility = computeVisibility(surroundings, {
     bearingDeg,
     distanceM,
-    elevationM: topElevationM,
+    elevationM: computeTargetElevationM(observer, placeElevation),
   });
 
   if (groundElevationM === null) {

@@ -1,8 +1,6 @@
 import { DEGREES_PER_RADIAN } from '../geometry/angles';
-import { CURVATURE_DROP_FACTOR } from '../geometry/elevation-angle';
-import { OBSERVER_TOLERANCE_M } from '../scene/line-of-sight';
 import type { Observer, RidgePoint } from '../scene/scene';
-import { SAMPLE_SPACING_M, traverseRay } from '../terrain/ray';
+import { SAMPLE_SPACING_M, traceRay } from '../terrain/ray';
 import type { Terrain } from '../terrain/terrain';
 
 export const PROFILE_STEP_DEG = 0.5;
@@ -40,7 +38,7 @@ export function computeHorizonProfile(
   observer: Observer,
   { bearingDeg, rangeM }: { bearingDeg: number; rangeM: number },
 ): HorizonProfile {
-  const raisedEyeM = observer.elevationM + OBSERVER_TOLERANCE_M;
+  const eyeElevationM = observer.elevationM + observer.toleranceM;
   const layerDistancesM = LAYER_DISTANCES_M.filter((distanceM) => distanceM < rangeM);
   const crests: Crest[] = [];
   const layerAnglesDeg: number[] = [];
@@ -48,7 +46,7 @@ export function computeHorizonProfile(
   let highestDistanceM = SAMPLE_SPACING_M;
 
   function createHighestCrest(hiddenLengthM: number): Crest {
-    const parallax = OBSERVER_TOLERANCE_M / Math.max(highestDistanceM, FOREGROUND_DISTANCE_M);
+    const parallax = observer.toleranceM / Math.max(highestDistanceM, FOREGROUND_DISTANCE_M);
     const elevationAngleDeg = Math.atan(highestSlope + parallax) * DEGREES_PER_RADIAN;
     return { bearingDeg, elevationAngleDeg, distanceM: highestDistanceM, hiddenLengthM };
   }
@@ -59,20 +57,20 @@ export function computeHorizonProfile(
     }
   }
 
-  traverseRay(terrain, { origin: observer, bearingDeg, lengthM: rangeM }, (distanceM, groundM) => {
-    const slope =
-      ((groundM ?? -Infinity) - raisedEyeM) / distanceM - CURVATURE_DROP_FACTOR * distanceM;
-    if (slope > highestSlope) {
-      closeLayersBefore(distanceM);
-      const hiddenLengthM = distanceM - highestDistanceM;
-      if (hiddenLengthM > MIN_HIDDEN_LENGTH_M + MIN_HIDDEN_LENGTH_RATIO * highestDistanceM) {
-        crests.push(createHighestCrest(hiddenLengthM));
-      }
-      highestSlope = slope;
-      highestDistanceM = distanceM;
+  function recordRise(distanceM: number, slope: number): void {
+    closeLayersBefore(distanceM);
+    const hiddenLengthM = distanceM - highestDistanceM;
+    const isCrest =
+      hiddenLengthM > MIN_HIDDEN_LENGTH_M + MIN_HIDDEN_LENGTH_RATIO * highestDistanceM;
+    if (isCrest && highestSlope > -Infinity) {
+      crests.push(createHighestCrest(hiddenLengthM));
     }
-    return false;
-  });
+    highestSlope = slope;
+    highestDistanceM = distanceM;
+  }
+
+  const ray = { origin: observer, eyeElevationM, bearingDeg, lengthM: rangeM };
+  traceRay(terrain, ray, { minSlope: -Infinity, onRise: recordRise });
   closeLayersBefore(rangeM);
   return { horizon: createHighestCrest(Infinity), crests, layerAnglesDeg };
 }

@@ -1,22 +1,43 @@
 import { normalizeSignedAngleDeg } from '../geometry/angles';
 import type { Coordinates } from '../geometry/coordinates';
+import { CURVATURE_DROP_FACTOR } from '../geometry/elevation-angle';
 import { computeDestination } from '../geometry/great-circle';
 import type { Terrain } from './terrain';
 import { projectToWorldPixel, type WorldPixel } from './tile-coordinates';
 
 export const SAMPLE_SPACING_M = 90;
-// Between waypoints, a straight Mercator line leaves the great circle by 2 m at 47° and 8 m at 78°.
-const SAMPLES_PER_SEGMENT = 100;
+// A parabola through three waypoints follows this much of a great circle to within a few meters.
+const SEGMENT_LENGTH_M = 1_000 * SAMPLE_SPACING_M;
+// Averaged into tile pixels, a ridge does not rise by more than this (60°) from sample to sample.
+// The samples at which it cannot yet have reached the line of sight are skipped.
+const MAX_RISE_PER_SAMPLE_M = 156;
+const UNKNOWN_TERRAIN_STEP_M = 10 * SAMPLE_SPACING_M;
 
 /** The first `lengthM` of the great circle that leaves `origin` at `bearingDeg`. */
 export interface Ray {
   origin: Coordinates;
+  eyeElevationM: number;
   bearingDeg: number;
   lengthM: number;
 }
 
-/** Returns true to end the traversal. `elevationM` is null where no elevation is stored. */
-type SampleVisitor = (distanceM: number, elevationM: number | null) => boolean;
+interface TraceOptions {
+  /** Samples that appear below this slope are ignored. */
+  minSlope: number;
+  /** Receives each sample that appears above every nearer one. */
+  onRise?: (distanceM: number, slope: number) => void;
+}
+
+interface RayTrace {
+  /** Null when every sample appears below `minSlope`. */
+  highestDistanceM: number | null;
+  hasUnknownTerrain: boolean;
+}
+
+/** Returns the tangent of the apparent elevation angle of a point on `ray`. */
+export function computeSlope(ray: Ray, distanceM: number, elevationM: number): number {
+  return (elevationM - ray.eyeElevationM) / distanceM - CURVATURE_DROP_FACTOR * distanceM;
+}
 
 /** The result continues past the antimeridian instead of wrapping, so it can be interpolated. */
 export function computeRayPixel({ origin, bearingDeg }: Ray, distanceM: number): WorldPixel {
@@ -27,23 +48,49 @@ export function computeRayPixel({ origin, bearingDeg }: Ray, distanceM: number):
   });
 }
 
-/** Visits the terrain every SAMPLE_SPACING_M along `ray`, excluding both of its ends. */
-export function traverseRay(terrain: Terrain, ray: Ray, visitSample: SampleVisitor): void {
+/** Finds the sample of `ray`, between its ends, that appears highest. */
+export function traceRay(terrain: Terrain, ray: Ray, { minSlope, onRise }: TraceOptions): RayTrace {
   const { sampleElevationM } = terrain;
-  const sampleCount = Math.ceil(ray.lengthM / SAMPLE_SPACING_M) - 1;
-  let { pixelX, pixelY } = projectToWorldPixel(ray.origin);
+  const { eyeElevationM, lengthM } = ray;
+  let highestSlope = minSlope;
+  let highestDistanceM = null;
+  let hasUnknownTerrain = false;
+  let distanceM = SAMPLE_SPACING_M;
+  let start = projectToWorldPixel(ray.origin);
 
-  for (let startIndex = 0; startIndex < sampleCount; startIndex += SAMPLES_PER_SEGMENT) {
-    const endIndex = Math.min(startIndex + SAMPLES_PER_SEGMENT, sampleCount);
-    const waypoint = computeRayPixel(ray, endIndex * SAMPLE_SPACING_M);
-    const stepX = (waypoint.pixelX - pixelX) / (endIndex - startIndex);
-    const stepY = (waypoint.pixelY - pixelY) / (endIndex - startIndex);
-    for (let sampleIndex = startIndex + 1; sampleIndex <= endIndex; sampleIndex++) {
-      pixelX += stepX;
-      pixelY += stepY;
-      if (visitSample(sampleIndex * SAMPLE_SPACING_M, sampleElevationM(pixelX, pixelY))) {
-        return;
+  for (let startM = 0; distanceM < lengthM; startM += SEGMENT_LENGTH_M) {
+    const endM = Math.min(startM + SEGMENT_LENGTH_M, lengthM);
+    const middle = computeRayPixel(ray, (startM + endM) / 2);
+    const end = computeRayPixel(ray, endM);
+    const { pixelX: startX, pixelY: startY } = start;
+    const quadraticX = 2 * (startX + end.pixelX - 2 * middle.pixelX);
+    const quadraticY = 2 * (startY + end.pixelY - 2 * middle.pixelY);
+    const linearX = end.pixelX - startX - quadraticX;
+    const linearY = end.pixelY - startY - quadraticY;
+
+    while (distanceM < endM) {
+      const fraction = (distanceM - startM) / (endM - startM);
+      const groundM = sampleElevationM(
+        startX + fraction * (linearX + fraction * quadraticX),
+        startY + fraction * (linearY + fraction * quadraticY),
+      );
+      if (groundM === null) {
+        hasUnknownTerrain = true;
+        distanceM += UNKNOWN_TERRAIN_STEP_M;
+        continue;
+      }
+      const clearanceM =
+        eyeElevationM + distanceM * (highestSlope + CURVATURE_DROP_FACTOR * distanceM) - groundM;
+      if (clearanceM <= 0) {
+        highestSlope = computeSlope(ray, distanceM, groundM);
+        highestDistanceM = distanceM;
+        onRise?.(distanceM, highestSlope);
+        distanceM += SAMPLE_SPACING_M;
+      } else {
+        distanceM += SAMPLE_SPACING_M * Math.ceil(clearanceM / MAX_RISE_PER_SAMPLE_M);
       }
     }
+    start = end;
   }
+  return { highestDistanceM, hasUnknownTerrain };
 }
