@@ -35,8 +35,8 @@ export function Banner(props: BannerContent) {
   const messages = useMessages(commonMessages);
   const colors = useColors();
 
-  // The text of a progress banner changes with every percent, so only its first is announced.
-  const announcementKey = progress === undefined ? text : null;
+  // A percentage or a GPS accuracy changes every second, which is no reason for an announcement.
+  const announcementKey = text.replace(/\d/g, '');
   const announceText = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(text));
   useEffect(() => {
     announceText();

@@ -2,14 +2,12 @@ import { defineMessages } from '../define-messages';
 
 export const calibrationMessages = defineMessages({
   en: {
-    title: 'Calibration',
-    dragInstruction:
-      'Drag the outline onto the real horizon. Pinch if it is too wide or too narrow.',
-    aimInstruction: (name: string) => `Aim the crosshair at ${name}, then tap Set.`,
-    dragCrosshairInstruction: (name: string) => `Drag the crosshair onto ${name}, then tap Set.`,
+    dragOutline: 'Drag the outline onto the real horizon. Pinch if it is too wide or too narrow.',
+    aimCrosshair: (name: string) => `Aim the crosshair at ${name}, then tap Set.`,
+    dragCrosshair: (name: string) => `Drag the crosshair onto ${name}, then tap Set.`,
     pickLandmark: 'Pick a landmark',
     useOutline: 'Use the outline',
-    pickerTitle: 'Which of these can you see?',
+    pickerTitle: 'Which one can you see?',
     inView: 'In view',
     outsideView: 'To either side',
     noLandmarks: 'No places in this direction. Turn toward one that you know and try again.',
@@ -17,10 +15,9 @@ export const calibrationMessages = defineMessages({
     reset: 'Reset',
   },
   he: {
-    title: 'כיול',
-    dragInstruction: 'גררו את קו הרכס אל האופק האמיתי. צבטו אם הוא רחב או צר מדי.',
-    aimInstruction: (name) => `כוונו את הכוונת אל ${name} והקישו על ״קביעה״.`,
-    dragCrosshairInstruction: (name) => `גררו את הכוונת אל ${name} והקישו על ״קביעה״.`,
+    dragOutline: 'גררו את קו הרכס אל האופק האמיתי. צבטו אם הוא רחב או צר מדי.',
+    aimCrosshair: (name) => `כוונו את הכוונת אל ${name} והקישו על ״קביעה״.`,
+    dragCrosshair: (name) => `גררו את הכוונת אל ${name} והקישו על ״קביעה״.`,
     pickLandmark: 'בחירת נקודת ציון',
     useOutline: 'כיול לפי קו הרכס',
     pickerTitle: 'איזה מקום אתם רואים?',
@@ -31,10 +28,9 @@ export const calibrationMessages = defineMessages({
     reset: 'איפוס',
   },
   ar: {
-    title: 'المعايرة',
-    dragInstruction: 'اسحب الخط ليطابق الأفق الحقيقي. باعد بين إصبعيك أو قرّبهما لضبط عرضه.',
-    aimInstruction: (name) => `وجّه علامة التصويب نحو ${name}، ثم اضغط «تعيين».`,
-    dragCrosshairInstruction: (name) => `اسحب علامة التصويب إلى ${name}، ثم اضغط «تعيين».`,
+    dragOutline: 'اسحب الخط ليطابق الأفق الحقيقي. باعد بين إصبعيك أو قرّبهما لضبط عرضه.',
+    aimCrosshair: (name) => `وجّه علامة التصويب نحو ${name}، ثم اضغط «تعيين».`,
+    dragCrosshair: (name) => `اسحب علامة التصويب إلى ${name}، ثم اضغط «تعيين».`,
     pickLandmark: 'اختيار مَعلَم',
     useOutline: 'استخدام خط الأفق',
     pickerTitle: 'أيّ هذه الأماكن تراه؟',
@@ -42,6 +38,6 @@ export const calibrationMessages = defineMessages({
     outsideView: 'على الجانبين',
     noLandmarks: 'لا توجد أماكن في هذا الاتجاه. استدر نحو مكان تعرفه وحاول مجددًا.',
     set: 'تعيين',
-    reset: 'إعادة الضبط',
+    reset: 'تصفير',
   },
 });

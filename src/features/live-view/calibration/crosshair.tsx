@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { OVERLAY_COLORS } from '@/components/theme/tokens';
 import { useColors } from '@/components/theme/use-colors';
-import { clampNumber } from '@/domain/geometry/clamp';
 import type { ScreenPoint } from '@/domain/projection/projection';
 import type { ViewportSize } from '@/domain/projection/viewport';
 
@@ -16,19 +14,6 @@ const SHAPE = 'M-28 0a28 28 0 1 0 56 0a28 28 0 1 0-56 0M-44 0H-7M7 0H44M0-44V-7M
 interface CrosshairProps {
   point: SharedValue<ScreenPoint>;
   screenSize: ViewportSize;
-}
-
-/** Moves the crosshair by a drag anywhere on screen, so that the finger need not cover it. */
-export function createCrosshairGesture({ point, screenSize }: CrosshairProps): PanGesture {
-  return Gesture.Pan()
-    .withTestId('crosshair-drag')
-    .onChange(({ changeX, changeY }) => {
-      const { x, y } = point.get();
-      point.set({
-        x: clampNumber(x + changeX, 0, screenSize.width),
-        y: clampNumber(y + changeY, 0, screenSize.height),
-      });
-    });
 }
 
 export function Crosshair({ point, screenSize }: CrosshairProps) {

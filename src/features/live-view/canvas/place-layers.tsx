@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { useAtomValue } from 'jotai';
+import { type Atom, atom, useAtomValue } from 'jotai';
 import { useCallback } from 'react';
 
 import { GuideArrow } from '@/components/overlay/guide-arrow';
 import { LabelOverlay } from '@/components/overlay/label-overlay';
+import { listSparseLandmarks } from '@/domain/calibration/landmarks';
 import type { BearingSector } from '@/domain/labels/bearing-sector';
 import type { ScenePlace } from '@/domain/scene/scene';
 import { createPlacesInViewHref } from '@/features/places-in-view/places-in-view-href';
@@ -11,10 +12,20 @@ import { labelCandidatesAtom } from '@/state/labels';
 import { guidedScenePlaceAtom } from '@/state/scene';
 import { useServices } from '@/state/services';
 
+import type { CalibrationMode } from '../calibration/use-calibration';
 import { useReservedRects } from '../controls/reserved-rects';
 import type { LiveView } from '../use-live-view';
 
-const NO_PLACES: ScenePlace[] = [];
+const noPlacesAtom = atom<ScenePlace[]>(() => []);
+const sparseLandmarksAtom = atom((get) => listSparseLandmarks(get(labelCandidatesAtom)));
+
+/** Calibration shows fewer labels, which would otherwise cover the horizon or the landmark. */
+function selectPlacesAtom({ isOpen, landmark }: CalibrationMode): Atom<ScenePlace[]> {
+  if (landmark) {
+    return noPlacesAtom;
+  }
+  return isOpen ? sparseLandmarksAtom : labelCandidatesAtom;
+}
 
 function openPlacesInView(sector: BearingSector): void {
   router.navigate(createPlacesInViewHref(sector));
@@ -25,7 +36,7 @@ export function PlaceLayers({ liveView }: { liveView: LiveView }) {
   const { pose, viewport } = liveView.geometry;
   const { isOpen: isCalibrating, landmark, selectLandmark } = liveView.calibration;
   const { hapticsService } = useServices();
-  const labelCandidates = useAtomValue(labelCandidatesAtom);
+  const places = useAtomValue(selectPlacesAtom(liveView.calibration));
   const guidedPlace = useAtomValue(guidedScenePlaceAtom);
   const reservedRects = useReservedRects();
 
@@ -46,8 +57,7 @@ export function PlaceLayers({ liveView }: { liveView: LiveView }) {
       <LabelOverlay
         pose={pose}
         viewport={viewport}
-        // Other labels could cover the landmark that the user is aiming at.
-        places={landmark ? NO_PLACES : labelCandidates}
+        places={places}
         pinnedPlace={landmark ?? guidedPlace}
         reservedRects={reservedRects}
         onPressPlace={handlePlacePress}

@@ -1,6 +1,6 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
-import { createCrosshairGesture } from '../calibration/crosshair';
+import { createCrosshairGesture } from '../calibration/crosshair-gesture';
 import { useAlignmentGestures } from '../calibration/use-alignment-gestures';
 import type { LiveView } from '../use-live-view';
 import { useTurnGesture } from '../viewpoint/use-turn-gesture';
@@ -20,10 +20,10 @@ export function useCanvasGesture(liveView: LiveView): ComposedGesture {
     isPinchEnabled: !isAligningOutline,
     isPanEnabled: !calibration.isOpen,
   });
-  const crosshairGesture = createCrosshairGesture({
-    point: calibration.crosshairPoint,
-    screenSize: geometry.layout.screenSize,
-  }).enabled(isAimingAtLandmark && isFrozen);
+  const crosshairGesture = createCrosshairGesture(
+    calibration.crosshairPoint,
+    geometry.layout.screenSize,
+  ).enabled(isAimingAtLandmark && isFrozen);
   const longPressGesture = Gesture.LongPress()
     .withTestId('calibration-long-press')
     .enabled(hasPicture && !calibration.isOpen)

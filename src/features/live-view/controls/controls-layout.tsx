@@ -4,17 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/components/theme/tokens';
 
-const MAX_COLUMN_WIDTH_DP = 420;
-const LANDSCAPE_INDICATOR_WIDTH_DP = 360;
+const MAX_BANNER_WIDTH_DP = 480;
 
 interface ControlsLayoutProps {
   /** Hides the controls from screen readers while a menu or a sheet is above them. */
   isCovered: boolean;
   compass: ReactNode;
   banners: ReactNode;
-  indicators?: ReactNode;
+  footer: ReactNode;
   /** Within reach of the thumb: at the bottom in portrait, at the trailing side in landscape. */
-  actions: ReactNode;
+  toolbar?: ReactNode;
 }
 
 export function useIsLandscape(): boolean {
@@ -33,7 +32,7 @@ export function useControlsPadding(): ViewStyle {
 
 /** Arranges the controls inside the safe area. Touches between them reach the labels. */
 export function ControlsLayout(props: ControlsLayoutProps) {
-  const { isCovered, compass, banners, indicators, actions } = props;
+  const { isCovered, compass, banners, footer, toolbar } = props;
   const orientedStyles = useIsLandscape() ? landscapeStyles : portraitStyles;
   const padding = useControlsPadding();
 
@@ -47,9 +46,9 @@ export function ControlsLayout(props: ControlsLayoutProps) {
           {compass}
           <View style={[styles.group, styles.banners, orientedStyles.banners]}>{banners}</View>
         </View>
-        <View style={[styles.group, orientedStyles.indicators]}>{indicators}</View>
+        {footer}
       </View>
-      <View style={[styles.group, orientedStyles.actions]}>{actions}</View>
+      {toolbar}
     </View>
   );
 }
@@ -58,21 +57,17 @@ const styles = StyleSheet.create({
   group: { gap: SPACING.xs, pointerEvents: 'box-none' },
   main: { flex: 1, justifyContent: 'space-between' },
   header: { flexShrink: 1 },
-  banners: { flexShrink: 1, maxWidth: MAX_COLUMN_WIDTH_DP },
+  banners: { flexShrink: 1, maxWidth: MAX_BANNER_WIDTH_DP },
 });
 
 const portraitStyles = StyleSheet.create({
   root: { flexDirection: 'column' },
   header: { alignItems: 'center' },
   banners: { width: '100%' },
-  indicators: { alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH_DP },
-  actions: { alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH_DP },
 });
 
 const landscapeStyles = StyleSheet.create({
   root: { flexDirection: 'row' },
   header: { flexDirection: 'row', alignItems: 'flex-start' },
   banners: { flex: 1, alignSelf: 'stretch' },
-  indicators: { maxWidth: LANDSCAPE_INDICATOR_WIDTH_DP },
-  actions: { flexDirection: 'row', alignItems: 'flex-end' },
 });

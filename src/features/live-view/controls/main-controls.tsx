@@ -1,15 +1,17 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/components/theme/tokens';
 import { DarkTheme } from '@/components/theme/use-colors';
 
-import { Banners } from '../banners/banners';
+import { StatusBanners } from '../banners/status-banners';
 import { FreezeIndicator } from '../freeze/freeze-indicator';
 import { GuideIndicator } from '../guide/guide-indicator';
 import type { LiveView } from '../use-live-view';
 import { ViewpointIndicator } from '../viewpoint/viewpoint-indicator';
 import { ZoomIndicator } from '../zoom/zoom-indicator';
 import { CompassControl } from './compass-control';
-import { ControlsLayout } from './controls-layout';
+import { ControlsLayout, useIsLandscape } from './controls-layout';
 import { Menu } from './menu';
 import { Toolbar } from './toolbar';
 import { useMenuItems } from './use-menu-items';
@@ -18,14 +20,15 @@ export function MainControls({ liveView }: { liveView: LiveView }) {
   const { freeze, shareAction, geometry, isBusy, isTerrainPreview } = liveView;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuItems = useMenuItems(liveView);
+  const isLandscape = useIsLandscape();
 
   const indicators = (
-    <>
+    <View style={[styles.indicators, isLandscape && styles.landscapeIndicators]}>
       <ZoomIndicator framing={geometry.framing} />
       <GuideIndicator />
       <ViewpointIndicator isTerrainPreview={isTerrainPreview} />
       {freeze.isFrozen && <FreezeIndicator onResume={freeze.resumeCamera} />}
-    </>
+    </View>
   );
   const toolbar = (
     <Toolbar
@@ -39,11 +42,16 @@ export function MainControls({ liveView }: { liveView: LiveView }) {
       <ControlsLayout
         isCovered={isMenuOpen}
         compass={<CompassControl liveView={liveView} />}
-        banners={<Banners liveView={liveView} />}
-        indicators={indicators}
-        actions={toolbar}
+        banners={<StatusBanners liveView={liveView} />}
+        footer={indicators}
+        toolbar={toolbar}
       />
       {isMenuOpen && <Menu items={menuItems} onClose={() => setIsMenuOpen(false)} />}
     </DarkTheme>
   );
 }
+
+const styles = StyleSheet.create({
+  indicators: { gap: SPACING.xs, pointerEvents: 'box-none' },
+  landscapeIndicators: { maxWidth: 360 },
+});

@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
@@ -9,6 +9,7 @@ import { commonMessages } from '@/i18n/messages/common';
 import { useMessages } from '@/i18n/use-messages';
 
 import { useBackButton } from '../use-back-button';
+import { CompactScrollView } from './compact-scroll-view';
 import { useControlsPadding, useIsLandscape } from './controls-layout';
 import { TOOLBAR_THICKNESS_DP } from './toolbar';
 
@@ -40,7 +41,7 @@ export function Menu({ items, onClose }: { items: MenuItem[]; onClose: () => voi
           role="menu"
           style={[styles.menu, { backgroundColor: colors.background, borderColor: colors.accent }]}
         >
-          <ScrollView alwaysBounceVertical={false}>
+          <CompactScrollView>
             {items.map(({ icon, label, isDisabled, onPress }) => (
               <Touchable
                 key={label}
@@ -56,7 +57,7 @@ export function Menu({ items, onClose }: { items: MenuItem[]; onClose: () => voi
                 <AppText style={styles.label}>{label}</AppText>
               </Touchable>
             ))}
-          </ScrollView>
+          </CompactScrollView>
         </View>
         <View style={styles.toolbarSpacer} />
       </View>

@@ -76,7 +76,7 @@ function ToolbarButton({ icon, label, isBusy = false, onPress }: ToolbarButtonPr
 }
 
 const styles = StyleSheet.create({
-  bar: { alignSelf: 'stretch', backgroundColor: OVERLAY_COLORS.plate },
+  bar: { backgroundColor: OVERLAY_COLORS.plate },
   row: { flexDirection: 'row', height: TOOLBAR_THICKNESS_DP },
   column: { width: TOOLBAR_THICKNESS_DP },
   button: { flex: 1, alignItems: 'center', justifyContent: 'center' },
