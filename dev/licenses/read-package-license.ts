@@ -6,6 +6,7 @@ import * as v from 'valibot';
 import type { LicensedPackage } from '@/features/about/license-group';
 
 const LICENSE_FILE_PATTERN = /^(?:licen[cs]e|copying|notice)[\w.-]*$/i;
+const SOURCE_FILE_PATTERN = /\.(?:js|d\.ts)$/;
 // The lookahead skips the wording of the licenses themselves, and Apache's "[yyyy]" template.
 const COPYRIGHT_LINE_PATTERN = /Copyright (?!Holder|License|[a-z[{]).*/g;
 
@@ -38,7 +39,9 @@ function findCreditLines(packageDirectory: string, authorName: string): string[]
   if (licenseLines.length > 0) {
     return licenseLines;
   }
-  return authorName ? [`By ${authorName}`] : readCopyrightLines(packageDirectory, /\.js$/);
+  return authorName
+    ? [`By ${authorName}`]
+    : readCopyrightLines(packageDirectory, SOURCE_FILE_PATTERN);
 }
 
 export function readPackageLicense(packageDirectory: string): PackageLicense {

@@ -87,7 +87,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
             </View>
           </GestureDetector>
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
         </Animated.View>
       </SafeAreaView>
     </RootView>
@@ -108,5 +108,10 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });

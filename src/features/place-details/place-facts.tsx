@@ -7,6 +7,7 @@ import { useColors } from '@/components/theme/use-colors';
 import { computeBearingDeg, computeDistanceM } from '@/domain/geometry/great-circle';
 import type { Place } from '@/domain/places/place';
 import type { ScenePlace } from '@/domain/scene/scene';
+import { computeMinLabelDistanceM } from '@/domain/scene/scene-request';
 import { placeDetailsMessages } from '@/i18n/messages/place-details';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useMessages } from '@/i18n/use-messages';
@@ -33,6 +34,7 @@ export function PlaceFacts({ place, scenePlace }: PlaceFactsProps) {
 
   const distanceM = scenePlace?.anchor.distanceM ?? computeDistanceM(viewpoint, place);
   const bearingDeg = scenePlace?.anchor.bearingDeg ?? computeBearingDeg(viewpoint, place);
+  const hasDirection = distanceM >= computeMinLabelDistanceM(viewpoint);
   const visibility = scenePlace?.visibility;
   return (
     <>
@@ -40,7 +42,7 @@ export function PlaceFacts({ place, scenePlace }: PlaceFactsProps) {
         style={[styles.facts, { borderTopColor: colors.text, borderBottomColor: colors.border }]}
       >
         <Fact label={messages.distance} value={formatDistance(distanceM)} />
-        <Fact label={messages.bearing} value={formatBearing(bearingDeg)} />
+        {hasDirection && <Fact label={messages.bearing} value={formatBearing(bearingDeg)} />}
         {scenePlace && !scenePlace.isElevationAssumed && (
           <Fact label={messages.elevation} value={formatLength(scenePlace.anchor.elevationM)} />
         )}

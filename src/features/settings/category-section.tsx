@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '@camera-place-labeler/contracts/category';
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
@@ -14,16 +14,33 @@ import { settingsAtom, updateSettingsAtom } from '@/state/settings';
 
 import { CategoryTile } from './category-tile';
 
+// Above this scale the longest word of a category no longer fits half of a small phone's width.
+const MAX_TWO_COLUMN_FONT_SCALE = 1.05;
+
+function listCategoryRows(columnCount: number): Category[][] {
+  return Array.from({ length: Math.ceil(CATEGORIES.length / columnCount) }, (_row, rowIndex) =>
+    CATEGORIES.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
 export function CategorySection() {
   const messages = useMessages(settingsMessages);
   const { enabledCategories } = useAtomValue(settingsAtom);
   const updateSettings = useSetAtom(updateSettingsAtom);
-  const [isToggleRefused, setIsToggleRefused] = useState(false);
+  const [refusedCategory, setRefusedCategory] = useState<Category | null>(null);
+  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
 
-  function applySelection(selection: Category[] | null) {
-    setIsToggleRefused(selection === null);
+  function applySelection(selection: Category[]) {
+    setRefusedCategory(null);
+    updateSettings({ enabledCategories: selection });
+  }
+
+  function requestToggle(category: Category) {
+    const selection = toggleCategory(enabledCategories, category);
     if (selection) {
-      updateSettings({ enabledCategories: selection });
+      applySelection(selection);
+    } else {
+      setRefusedCategory(category);
     }
   }
 
@@ -41,20 +58,29 @@ export function CategorySection() {
       }
     >
       <View style={styles.grid}>
-        {CATEGORIES.map((category) => (
-          <CategoryTile
-            key={category}
-            category={category}
-            isEnabled={enabledCategories.includes(category)}
-            onPress={() => applySelection(toggleCategory(enabledCategories, category))}
-          />
+        {listCategoryRows(columnCount).map((row) => (
+          <Fragment key={row.join()}>
+            <View style={styles.row}>
+              {row.map((category) => (
+                <CategoryTile
+                  key={category}
+                  category={category}
+                  isEnabled={enabledCategories.includes(category)}
+                  onPress={() => requestToggle(category)}
+                />
+              ))}
+            </View>
+            {refusedCategory && row.includes(refusedCategory) && (
+              <Notice text={messages.lastCategory} />
+            )}
+          </Fragment>
         ))}
       </View>
-      {isToggleRefused && <Notice text={messages.lastCategory} />}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  grid: { gap: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.xs },
 });

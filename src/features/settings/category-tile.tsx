@@ -1,5 +1,5 @@
 import type { Category } from '@camera-place-labeler/contracts/category';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { CategoryIcon } from '@/components/category-icon';
@@ -11,9 +11,6 @@ import { useMessages } from '@/i18n/use-messages';
 
 import { CheckMark } from './check-mark';
 
-// Above this scale the longest word of a category no longer fits half of a small phone's width.
-const MAX_TWO_COLUMN_FONT_SCALE = 1.1;
-
 interface CategoryTileProps {
   category: Category;
   isEnabled: boolean;
@@ -23,7 +20,6 @@ interface CategoryTileProps {
 export function CategoryTile({ category, isEnabled, onPress }: CategoryTileProps) {
   const label = useMessages(categoryMessages)[category].plural;
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
 
   return (
     <Touchable
@@ -31,13 +27,7 @@ export function CategoryTile({ category, isEnabled, onPress }: CategoryTileProps
       aria-label={label}
       aria-checked={isEnabled}
       onPress={onPress}
-      style={[
-        styles.tile,
-        { flexBasis: fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%' },
-        isEnabled
-          ? { backgroundColor: colors.surface, borderColor: colors.surface }
-          : { borderColor: colors.border },
-      ]}
+      style={[styles.tile, { borderColor: colors.border }]}
     >
       <View style={!isEnabled && styles.disabledIcon}>
         <CategoryIcon category={category} size={28} />
@@ -52,7 +42,7 @@ export function CategoryTile({ category, isEnabled, onPress }: CategoryTileProps
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

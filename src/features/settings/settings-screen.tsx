@@ -24,6 +24,12 @@ export function SettingsScreen() {
 
   return (
     <ScrollScreen title={messages.title} footer={hasSaveFailed && <SaveFailureNotice />}>
+      <ListRow
+        title={messages.downloads}
+        subtitle={messages.downloadsHint}
+        leading={<Icon name="download" />}
+        onPress={() => router.navigate('/downloads')}
+      />
       <Section title={messages.distance} gap={SPACING.md}>
         <DistanceRangeControls />
       </Section>
@@ -35,12 +41,6 @@ export function SettingsScreen() {
       </Section>
       <PurchaseSection />
       <Section title={messages.more}>
-        <ListRow
-          title={messages.downloads}
-          subtitle={messages.downloadsHint}
-          leading={<Icon name="download" />}
-          onPress={() => router.navigate('/downloads')}
-        />
         <ListRow
           title={messages.about}
           subtitle={messages.aboutHint}

@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 
 import { TOUCH_TARGET_SIZE } from '@/components/theme/tokens';
 import { useColors } from '@/components/theme/use-colors';
-import { getDirection, useDirection } from '@/i18n/direction';
+import { type Direction, getDirection, useDirection } from '@/i18n/direction';
 import { useServices } from '@/state/services';
 
 interface StepSliderProps {
@@ -21,13 +21,15 @@ export function StepSlider({ stepCount, stepIndex, onDrag, onRelease }: StepSlid
   const colors = useColors();
   const direction = useDirection();
   const { localeService } = useServices();
-  // Android's SeekBar takes the layout direction, which is fixed below. The UISlider of iOS is a
-  // subview that the layout direction does not reach: it mirrors with the system language.
-  const nativeDirection =
-    Platform.OS === 'ios' ? getDirection(localeService.getDeviceLanguage()) : 'ltr';
+  const nativeDirection = Platform.select<Direction>({
+    android: direction,
+    // UISlider is a subview that the layout direction does not reach; it follows the system language.
+    ios: getDirection(localeService.getDeviceLanguage()),
+    default: 'ltr',
+  });
 
   return (
-    <View aria-hidden style={{ direction: 'ltr' }}>
+    <View aria-hidden>
       <Slider
         testID="step-slider"
         maximumValue={stepCount - 1}
@@ -38,7 +40,7 @@ export function StepSlider({ stepCount, stepIndex, onDrag, onRelease }: StepSlid
         onValueChange={(value) => onDrag(Math.round(value))}
         onSlidingComplete={(value) => onRelease(Math.round(value))}
         minimumTrackTintColor={colors.control}
-        maximumTrackTintColor={colors.secondaryText}
+        maximumTrackTintColor={colors.border}
         thumbTintColor={colors.control}
         thumbSize={28}
         style={{ height: TOUCH_TARGET_SIZE }}

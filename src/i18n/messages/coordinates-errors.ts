@@ -3,7 +3,7 @@ import type { CoordinatesError } from '@/domain/coordinates-input/coordinates-re
 import { isolateLeftToRight } from '../bidi';
 import { defineMessages } from '../define-messages';
 
-export const EXAMPLE_COORDINATES = '32.687, 35.390';
+export const EXAMPLE_COORDINATES = '32.687,\u00a035.390';
 const ISOLATED_EXAMPLE = isolateLeftToRight(EXAMPLE_COORDINATES);
 
 export const coordinatesErrorMessages = defineMessages<Record<CoordinatesError, string>>({

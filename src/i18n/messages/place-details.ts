@@ -71,9 +71,9 @@ export const placeDetailsMessages = defineMessages({
       failed: 'تعذّر تحميل الوصف.',
     },
     wikipediaSource: 'من ويكيبيديا',
-    navigate: 'الاتجاهات',
+    navigate: 'الملاحة',
     readMore: 'اقرأ المزيد',
     searchWikipedia: 'بحث في ويكيبيديا',
-    guide: 'وجّهني إليه',
+    guide: 'أرِني اتجاهه',
   },
 });

@@ -11,6 +11,7 @@ export const searchMessages = defineMessages({
       `No place named “${query}” in your downloads. Try another spelling, or just the first letters.`,
     noData: 'Search looks through the regions on this phone, and none is downloaded yet.',
     failed: 'The places on this phone couldn’t be read.',
+    atViewpoint: 'You are here',
     openDownloads: 'Download a region',
   },
   he: {
@@ -22,6 +23,7 @@ export const searchMessages = defineMessages({
       `לא נמצא מקום בשם „${query}” באזורים שהורדתם. נסו כתיב אחר, או רק את האותיות הראשונות.`,
     noData: 'החיפוש פועל באזורים ששמורים בטלפון, ועדיין לא הורד אף אזור.',
     failed: 'לא ניתן לקרוא את המקומות ששמורים בטלפון.',
+    atViewpoint: 'אתם כאן',
     openDownloads: 'הורדת אזור',
   },
   ar: {
@@ -33,6 +35,7 @@ export const searchMessages = defineMessages({
       `لا يوجد مكان باسم «${query}» في المناطق المنزّلة. جرّب تهجئة أخرى أو اكتب الأحرف الأولى فقط.`,
     noData: 'يشمل البحث المناطق المحفوظة على هذا الهاتف، ولم تُنزَّل أي منطقة بعد.',
     failed: 'تعذّرت قراءة الأماكن المحفوظة على هذا الهاتف.',
+    atViewpoint: 'أنت هنا',
     openDownloads: 'تنزيل منطقة',
   },
 });
