@@ -11,7 +11,11 @@ const MAX_RETRY_DELAY_MS = 600_000;
 export type BackoffTracker = ReturnType<typeof createBackoffTracker>;
 
 /** Maintains `failures`: blocks a scope after each failure, for an exponentially growing delay. */
-export function createBackoffTracker({ getState, updateState, timing }: DownloadContext) {
+export function createBackoffTracker({
+  getState,
+  updateState,
+  timing,
+}: Pick<DownloadContext, 'getState' | 'updateState' | 'timing'>) {
   const timers = new Map<FailureScope, ReturnType<typeof setTimeout>>();
 
   function setFailure(scope: FailureScope, failure: Failure | undefined): void {

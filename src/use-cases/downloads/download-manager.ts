@@ -75,8 +75,8 @@ export function createDownloadManager(dependencies: DownloadDependencies): Downl
     isReconciliationQueued = false;
     if (observer) {
       scheduler.reconcileTasks();
-      observer.onStateChange?.(state);
     }
+    observer?.onStateChange?.(state);
     if (!scheduler.hasRunningTask() && !backoffTracker.hasPendingRetry()) {
       idleCallbacks.splice(0).forEach((callback) => callback());
     }

@@ -1,0 +1,90 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { listStoredTiles } from '@/database/terrain-tiles';
+import { getAreaStatus } from '@/domain/downloads/area-status';
+import { partitionBatchesByConsent } from '@/domain/downloads/metered-consent';
+import { getRegionStatus } from '@/domain/downloads/region-status';
+import type { Coordinates } from '@/domain/geometry/coordinates';
+
+import { createDownloadManager } from '../download-manager';
+import { startTestHost } from './test-host';
+import { readPackEditions } from './test-packs';
+import { WIFI } from '../../../../dev/fakes/fake-network-monitor';
+import { createNodeHttpClient } from '../../../../dev/node/node-http-client';
+import { openNodeStorage } from '../../../../dev/node/node-storage';
+
+/** Vaduz. Liechtenstein has few tiles, and CH and AT are within DEFAULT_RANGE_M. */
+export const VADUZ = { latitude: 47.141, longitude: 9.521 };
+const DEFAULT_RANGE_M = 10_000;
+
+const cleanups: (() => unknown)[] = [];
+
+afterEach(async () => {
+  for (const cleanUp of cleanups.splice(0).reverse()) {
+    await cleanUp();
+  }
+});
+
+export async function waitUntil(isSatisfied: () => boolean): Promise<void> {
+  while (!isSatisfied()) {
+    await sleep(2);
+  }
+}
+
+/** Starts a host with the packs of `regionIds`. Each `launchApp` is a launch on the same storage. */
+export async function createDownloadFixture(regionIds = ['LI', 'CH', 'AT']) {
+  const host = await startTestHost(regionIds);
+  const directory = mkdtempSync(path.join(tmpdir(), 'downloads-'));
+  let closeRunningApp = async () => {};
+  cleanups.push(
+    host.closeServer,
+    () => rmSync(directory, { recursive: true }),
+    () => closeRunningApp(),
+  );
+
+  async function launchApp({ networkStatus = WIFI, nowMs = 0, ...timing } = {}) {
+    await closeRunningApp();
+    const storage = await openNodeStorage(directory);
+    const manager = createDownloadManager({
+      ...storage,
+      httpClient: createNodeHttpClient(),
+      clock: { getTimeMs: () => nowMs },
+      configuration: { packsUrl: host.url, terrainUrl: host.url },
+      timing: { stallTimeoutMs: 60_000, firstRetryDelayMs: 0, ...timing },
+    });
+    closeRunningApp = async () => {
+      manager.stopDownloads();
+      await manager.waitUntilIdle();
+      await storage.closeStorage();
+    };
+    host.requestPaths.length = 0;
+    manager.startDownloads();
+    await manager.waitUntilIdle();
+    manager.setNetworkStatus(networkStatus);
+
+    const getBatches = () => partitionBatchesByConsent(manager.getState());
+    return {
+      ...storage,
+      ...manager,
+      /** Resolves when the downloads that the view starts have ended. */
+      showView(center: Coordinates = VADUZ, rangeM = DEFAULT_RANGE_M) {
+        manager.setView(center, rangeM);
+        return manager.waitUntilIdle();
+      },
+      getAreaStatus: () => getAreaStatus(manager.getState(), getBatches()),
+      getRegionStatus(regionId: string) {
+        const region = manager.getState().regions.find(({ id }) => id === regionId);
+        return region && getRegionStatus(manager.getState(), region, getBatches());
+      },
+      readPackEditions: () => readPackEditions(storage.packRegistry),
+      async listStoredTilePaths() {
+        return (await listStoredTiles(storage.database)).map(({ x, y }) => `/10/${x}/${y}.png`);
+      },
+    };
+  }
+
+  return { host, directory, launchApp };
+}

@@ -1,0 +1,82 @@
+import { openAppDatabase } from '@/database/app-database';
+
+import { createPackRegistry } from '../../packs/pack-registry';
+import { createDownloadManager } from '../download-manager';
+import { openFaultyDevice } from './faulty-device';
+import { NETWORK_FAULTS } from './network-faults';
+import type { TestHost } from './test-host';
+import { WIFI } from '../../../../dev/fakes/fake-network-monitor';
+
+export type NetworkFaultName = keyof typeof NETWORK_FAULTS;
+
+/** What goes wrong during one launch. */
+export interface LaunchFaults {
+  /** One entry for each request, in order. Null, and every later request, succeeds. */
+  networkFaults: (NetworkFaultName | null)[];
+  diskState: 'free' | 'full' | 'fullAfterCheck';
+  stepCountBeforeKill: number;
+}
+
+/** MC has three tiles, and FR is in range. */
+const MONACO = { latitude: 43.738, longitude: 7.425 };
+const RANGE_M = 2000;
+
+/** Launches the app in Monaco, and asks for every update, until it is idle or killed. */
+export async function runFaultyLaunch(
+  { host, directory }: { host: TestHost; directory: string },
+  faults: LaunchFaults,
+) {
+  const device = openFaultyDevice(directory);
+  const database = await openAppDatabase(device.connection);
+  const timing = { stallTimeoutMs: 40, firstRetryDelayMs: 0 };
+  const manager = createDownloadManager({
+    ...device,
+    database,
+    timing,
+    packRegistry: createPackRegistry({ database, packStorage: device.packStorage }),
+    clock: { getTimeMs: () => 0 },
+    configuration: { packsUrl: host.url, terrainUrl: host.url },
+  });
+
+  const injectedFaults: string[] = [faults.diskState];
+  const remainingFaults = [...faults.networkFaults];
+  host.selectResponder = () => {
+    const faultName = remainingFaults.shift();
+    if (!faultName) {
+      return false;
+    }
+    injectedFaults.push(faultName);
+    return NETWORK_FAULTS[faultName];
+  };
+
+  async function downloadEverything(): Promise<void> {
+    manager.refreshCatalog();
+    await manager.waitUntilIdle();
+    // A killed process rejects these commands.
+    await Promise.allSettled([manager.updateRegion('MC'), manager.updateRegion('FR')]);
+    await manager.waitUntilIdle();
+  }
+
+  await device.setDiskState(faults.diskState);
+  device.scheduleKill(faults.stepCountBeforeKill, manager.stopDownloads);
+  manager.setNetworkStatus(WIFI);
+  manager.setView(MONACO, RANGE_M);
+  manager.startDownloads();
+  await downloadEverything();
+
+  return {
+    manager,
+    injectedFaults: device.isKilled() ? [...injectedFaults, 'kill'] : injectedFaults,
+    async retryWithoutFaults() {
+      remainingFaults.length = 0;
+      timing.stallTimeoutMs = 60_000;
+      await device.setDiskState('free');
+      manager.retryDownloads();
+      await downloadEverything();
+    },
+    async closeApp() {
+      manager.stopDownloads();
+      await device.closeDevice();
+    },
+  };
+}
