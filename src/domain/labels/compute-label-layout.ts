@@ -12,24 +12,20 @@ export function computeLabelLayout(index: BearingIndex, options: LayoutOptions):
 }
 
 /**
- * Prepares `layout` as the previous layout of a new `index` or `pinnedPlace`. Only the labels that
- * rank ahead of the first change keep their positions, so an important new place finds room.
+ * Returns `layout` when it can be the previous layout of a new `index` or `pinnedPlace`, because
+ * they select the same places in the same order. Otherwise its labels could take the room of a
+ * more important new place, or cover its anchor.
  */
 export function carryOverLayout(
   layout: LabelLayout,
   { index, pinnedPlace }: { index: BearingIndex; pinnedPlace: ScenePlace | null },
-): LabelLayout {
+): LabelLayout | null {
   const { view, labels } = layout;
   const selection = selectLabels(index, { view, pinnedPlace, previousLabels: labels });
-  const unchangedIds = new Set<number>();
-  for (const [rank, { scenePlace }] of selection.entries()) {
-    if (scenePlace.place.id !== layout.selection[rank]?.scenePlace.place.id) {
-      break;
-    }
-    unchangedIds.add(scenePlace.place.id);
-  }
-  return {
-    ...layout,
-    labels: labels.filter(({ scenePlace }) => unchangedIds.has(scenePlace.place.id)),
-  };
+  const isSameSelection =
+    selection.length === layout.selection.length &&
+    selection.every(
+      ({ scenePlace }, rank) => scenePlace.place.id === layout.selection[rank]?.scenePlace.place.id,
+    );
+  return isSameSelection ? layout : null;
 }

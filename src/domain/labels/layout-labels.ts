@@ -8,18 +8,18 @@ import type { ProjectedPlace } from './select-labels';
 import { MAX_LABEL_COUNT, type Sign } from './sign';
 
 const MAX_OFF_SCREEN_LABEL_COUNT = 20;
-// Once this many places have found no room, the screen counts as full. It bounds the work.
-const MAX_FAILURE_COUNT = 50;
+const COLUMN_WIDTH_DP = 50;
+// A column of the screen counts as full once this many of its places have found no room. That
+// bounds the work, whatever the number of places.
+const MAX_COLUMN_FAILURE_COUNT = 3;
 // In a pan, new labels leave this many slots to the ones about to enter. Otherwise the last label
 // would come and go with each one that crosses an edge.
 const SPARE_LABEL_COUNT = 4;
 // Signs stay clear of the anchors of this many leading places, so they do not hide what they name.
 const PROTECTED_ANCHOR_COUNT = 40;
-const HORIZON_COLUMN_WIDTH_DP = 40;
 
-interface Quota {
-  labelCount: number;
-  failureCount: number;
+function getColumnIndex(point: ScreenPoint): number {
+  return Math.floor(point.x / COLUMN_WIDTH_DP);
 }
 
 function createLabel(place: ProjectedPlace, rect: Rect, options: LayoutOptions): Label {
@@ -56,7 +56,7 @@ function reserveLabelRect(place: ProjectedPlace, space: LayoutSpace, options: La
 function listProtectedPoints(selection: readonly ProjectedPlace[]): ScreenPoint[] {
   const highestPoints = new Map<number, ScreenPoint>();
   for (const { point } of selection) {
-    const columnIndex = Math.floor(point.x / HORIZON_COLUMN_WIDTH_DP);
+    const columnIndex = getColumnIndex(point);
     if (point.y < (highestPoints.get(columnIndex)?.y ?? Infinity)) {
       highestPoints.set(columnIndex, point);
     }
@@ -92,23 +92,24 @@ function stackLabels(
     space.reserveAnchor(point);
   }
 
-  const onScreenQuota: Quota = { labelCount: MAX_LABEL_COUNT, failureCount: MAX_FAILURE_COUNT };
-  const offScreenQuota: Quota = { ...onScreenQuota, labelCount: MAX_OFF_SCREEN_LABEL_COUNT };
+  const freeSlotCounts = { onScreen: MAX_LABEL_COUNT, offScreen: MAX_OFF_SCREEN_LABEL_COUNT };
+  const failureCounts = new Map<number, number>();
   const isTurning = options.previousLayout && options.previousLayout.view !== options.view;
   const spareCount = isTurning ? SPARE_LABEL_COUNT : 0;
   const positionedLabels: PositionedLabel[] = [];
   const unlabeledPlaces: ProjectedPlace[] = [];
   for (const place of selection) {
-    const isOnScreen = isPointInViewport(place.point, options.view.viewport);
-    const quota = isOnScreen ? onScreenQuota : offScreenQuota;
+    const area = isPointInViewport(place.point, options.view.viewport) ? 'onScreen' : 'offScreen';
+    const columnIndex = getColumnIndex(place.point);
+    const failureCount = failureCounts.get(columnIndex) ?? 0;
     let rect = fixedRects.get(place) ?? null;
-    if (!rect && quota.labelCount > spareCount && quota.failureCount > 0) {
+    if (!rect && freeSlotCounts[area] > spareCount && failureCount < MAX_COLUMN_FAILURE_COUNT) {
       rect = reserveLabelRect(place, space, options);
-      quota.failureCount -= rect ? 0 : 1;
+      failureCounts.set(columnIndex, rect ? failureCount : failureCount + 1);
     }
-    if (rect && quota.labelCount > 0) {
+    if (rect && freeSlotCounts[area] > 0) {
       positionedLabels.push({ label: createLabel(place, rect, options), rect });
-      quota.labelCount -= 1;
+      freeSlotCounts[area] -= 1;
     } else {
       unlabeledPlaces.push(place);
     }

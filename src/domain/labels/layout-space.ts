@@ -90,7 +90,12 @@ export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Re
 
   function hasHeadroom(rect: Rect): boolean {
     const y = rect.y - HEADROOM_DP;
-    return y >= 0 && !findOverlap({ ...rect, y }, reservedRects, 0);
+    // On a narrow screen, a short pan would take a sign that stands beside a control behind it.
+    const isPortrait = viewport.width < viewport.height;
+    const { x, width } = isPortrait
+      ? { x: 0, width: viewport.width }
+      : slideOntoScreen(rect, viewport, 0);
+    return y >= 0 && !findOverlap({ x, y, width, height: rect.height }, reservedRects, 0);
   }
 
   /** Returns the lowest free position above `anchorPoint`, or null when the column is full. */

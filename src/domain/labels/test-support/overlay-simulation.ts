@@ -25,6 +25,14 @@ export function createView(angles: Partial<ViewAngles>, viewport = PORTRAIT): Ca
   };
 }
 
+export function createEnglishMeasurer(viewport: Viewport, fontScale = 1) {
+  return createSignMeasurer({
+    language: 'en',
+    formatter: createFormatter('en', 'km'),
+    style: createSignStyle({ language: 'en', fontScale, viewportWidth: viewport.width }),
+  });
+}
+
 interface SimulationOptions {
   viewport?: Viewport;
   reservedRects?: Rect[];
@@ -36,11 +44,7 @@ interface SimulationOptions {
 export function createOverlaySimulation(places: ScenePlace[], options: SimulationOptions = {}) {
   const { viewport = PORTRAIT, reservedRects = [], pinnedPlace = null, fontScale = 1 } = options;
   const index = createBearingIndex(places);
-  const measurer = createSignMeasurer({
-    language: 'en',
-    formatter: createFormatter('en', 'km'),
-    style: createSignStyle({ language: 'en', fontScale, viewportWidth: viewport.width }),
-  });
+  const measurer = createEnglishMeasurer(viewport, fontScale);
   let layout: LabelLayout | null = null;
   let frame: SignFrame = {};
 
