@@ -1,0 +1,198 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { NETWORK_FAULTS } from '@/use-cases/downloads/test-support/network-faults';
+import {
+  isPackPath,
+  startTestHost,
+  type TestHost,
+} from '@/use-cases/downloads/test-support/test-host';
+
+import { MOBILE_DATA, OFFLINE } from '../../../dev/fakes/fake-network-monitor';
+import { launchPastGates } from '../../../test/support/launch-app';
+import { createTestPhone } from '../../../test/support/test-phone';
+
+const VADUZ = { latitude: 47.141, longitude: 9.521 };
+
+let host: TestHost;
+
+beforeEach(async () => {
+  host = await startTestHost(['LI', 'US']);
+});
+afterEach(() => host.closeServer());
+
+async function createPhone(position = VADUZ) {
+  const phone = await createTestPhone({ position });
+  return {
+    ...phone,
+    configuration: { ...phone.configuration, packsUrl: host.url, terrainUrl: host.url },
+  };
+}
+
+function launchLiveView(phone, settings = {}) {
+  return launchPastGates(phone, { maxDistanceM: 5000, ...settings });
+}
+
+async function openDownloads(phone, settings = {}) {
+  const app = await launchLiveView(phone, settings);
+  await screen.findByTestId('live-view-screen');
+  act(() => router.navigate('/downloads'));
+  return app;
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function openCountry(query: string, name: RegExp): Promise<void> {
+  await pressButton('Choose a country');
+  fireEvent.changeText(await screen.findByLabelText('Country name'), query);
+  await pressButton(name);
+}
+
+describe('the banner of Live View', () => {
+  test('offline with no data, it asks for a connection', async () => {
+    const phone = await createPhone();
+    phone.networkMonitor.setStatus(OFFLINE);
+
+    await launchLiveView(phone);
+
+    expect(
+      await screen.findByText('No data for this area — connect to download'),
+    ).toBeOnTheScreen();
+  });
+
+  test('on the open sea, it says so', async () => {
+    await launchLiveView(await createPhone({ latitude: 30, longitude: -45 }));
+
+    expect(await screen.findByText(/open sea/)).toBeOnTheScreen();
+  });
+
+  test('a large region on mobile data shows its size, and downloads only after consent', async () => {
+    // With the two tiles in range and the four others, at 0.1 MB each.
+    await host.publishPack('LI', { sizeBytes: 79_400_000 });
+    host.selectResponder = (requestPath) => isPackPath(requestPath) && NETWORK_FAULTS.stallInBody;
+    const phone = await createPhone();
+    phone.networkMonitor.setStatus(MOBILE_DATA);
+    await launchLiveView(phone);
+    await screen.findByText('This area needs about 80 MB. Download on mobile data?');
+    expect(host.requestPaths).toEqual(['/catalog.json']);
+
+    await pressButton('Download');
+
+    expect(await screen.findByText(/^Downloading region/)).toBeOnTheScreen();
+  });
+
+  test('a failed download offers a retry, which completes it', async () => {
+    host.selectResponder = () => NETWORK_FAULTS.send500;
+    await launchLiveView(await createPhone());
+    await screen.findByText('This area couldn’t be downloaded');
+    host.selectResponder = () => false;
+
+    await pressButton('Try again');
+
+    expect(screen.queryByText('This area couldn’t be downloaded')).not.toBeOnTheScreen();
+    act(() => router.navigate('/downloads'));
+    expect(await screen.findByText(/^Ready offline/)).toBeOnTheScreen();
+  });
+
+  test('a pack format that is too new asks for an app update', async () => {
+    await host.publishPack('LI', { formatVersion: 999 });
+
+    await launchLiveView(await createPhone());
+
+    expect(await screen.findByText('Update the app to download this area')).toBeOnTheScreen();
+  });
+
+  test('a full phone leads to Downloads', async () => {
+    const phone = await createPhone();
+    phone.packStorage.getFreeBytes = async () => 1_000_000;
+    const app = await launchLiveView(phone);
+
+    await pressButton('Free up space');
+
+    expect(app.getPathname()).toBe('/downloads');
+  });
+});
+
+describe('Downloads', () => {
+  test('a ready region shows its size and date', async () => {
+    const phone = await createPhone();
+    phone.clock.shiftWallTime(new Date(2027, 2, 15, 12).getTime() - Date.now());
+
+    await openDownloads(phone);
+
+    // Six tiles of 131,072 bytes, and a pack of a few pages.
+    expect(await screen.findByText('Ready offline 0.8 MB · Mar 15, 2027')).toBeOnTheScreen();
+  });
+
+  test('region names follow the language', async () => {
+    await openDownloads(await createPhone(), { language: 'he' });
+
+    expect(await screen.findByText('ליכטנשטיין')).toBeOnTheScreen();
+  });
+
+  test('a canceled region is removed, and "Download current region" brings it back', async () => {
+    host.selectResponder = (requestPath) => isPackPath(requestPath) && NETWORK_FAULTS.stallInBody;
+    await openDownloads(await createPhone());
+    await pressButton('Cancel, Liechtenstein');
+    await screen.findByText(/^Nothing is downloaded yet/);
+    host.selectResponder = () => false;
+
+    await pressButton('Download current region');
+
+    expect(await screen.findByText(/^Ready offline/)).toBeOnTheScreen();
+  });
+
+  test('Update is offered for a newer pack, and shows its progress', async () => {
+    await openDownloads(await createPhone());
+    await screen.findByText(/^Ready offline/);
+    await host.publishPack('LI', { edition: 2 });
+    host.selectResponder = (requestPath) => isPackPath(requestPath) && NETWORK_FAULTS.stallInBody;
+    act(() => router.back());
+    act(() => router.navigate('/downloads'));
+
+    await pressButton('Update, Liechtenstein');
+
+    expect(await screen.findByText(/^Updating \d+%/)).toBeOnTheScreen();
+  });
+
+  test('Delete asks first, and then removes the region', async () => {
+    await openDownloads(await createPhone());
+    await pressButton(/Ready offline/);
+    await pressButton('Delete, Liechtenstein');
+    expect(screen.getByText(/need internet to get it back/)).toBeOnTheScreen();
+
+    await pressButton('Delete, Liechtenstein');
+
+    expect(
+      await screen.findByRole('button', { name: 'Download, Liechtenstein' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('the list of countries keeps its sizes after an offline relaunch', async () => {
+    await host.publishPack('US', { sizeBytes: 90_000_000 });
+    const phone = await createPhone();
+    const app = await openDownloads(phone);
+    await screen.findByText(/^Ready offline/);
+    app.unmount();
+    phone.networkMonitor.setStatus(OFFLINE);
+    await openDownloads(phone);
+
+    await pressButton('Choose a country');
+
+    expect(await screen.findByText('About 90 MB')).toBeOnTheScreen();
+  });
+
+  test('in a large country the user picks a place to keep terrain around', async () => {
+    await openDownloads(await createPhone());
+    await openCountry('united sta', /United States/);
+    await pressButton('Download, United States');
+
+    fireEvent.changeText(await screen.findByLabelText('Place name'), 'Edition');
+    await pressButton(/Edition 1/);
+
+    expect(await screen.findByText(/^50 km around · /)).toBeOnTheScreen();
+  });
+});
