@@ -49,6 +49,7 @@ function createFileSchema<Content>(readContent: (filePath: string) => Content, m
       } catch {
         // The error's own message could quote a private key.
         addIssue({ message });
+        // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- Valibot's value after addIssue
         return NEVER;
       }
     }),

@@ -20,10 +20,6 @@ export interface StoreAccount {
   issueProof: () => PurchaseProof;
 }
 
-export interface StandInStoreBilling extends StoreBilling {
-  approvePendingPayments: () => void;
-}
-
 export function createStoreAccount(overrides: Partial<StoreAccount> = {}): StoreAccount {
   return {
     behavior: 'purchased',
@@ -48,8 +44,7 @@ function createTransaction(payment: StandInPayment): StoreTransaction {
  * The store on one install, in its least helpful form: it charges for every payment request, and
  * lists the account's earlier payments only after `syncTransactions`.
  */
-export function createStandInStoreBilling(account: StoreAccount): StandInStoreBilling {
-  const listeners = new Set<() => void>();
+export function createStandInStoreBilling(account: StoreAccount): StoreBilling {
   let devicePayments: StandInPayment[] = [];
 
   function runIfReachable<Result>(operation: () => Result): Promise<Result> {
@@ -79,15 +74,6 @@ export function createStandInStoreBilling(account: StoreAccount): StandInStoreBi
     requestPayment: () => runIfReachable(takePayment),
     listOwnedTransactions: () => runIfReachable(() => devicePayments.map(createTransaction)),
     syncTransactions: () => runIfReachable(syncPayments),
-    watchTransactions(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    approvePendingPayments() {
-      for (const payment of account.payments) {
-        payment.isPending = false;
-      }
-      listeners.forEach((listener) => listener());
-    },
+    watchTransactions: () => () => undefined,
   };
 }

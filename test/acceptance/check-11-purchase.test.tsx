@@ -1,6 +1,3 @@
-import { type ChildProcess, fork } from 'node:child_process';
-import { once } from 'node:events';
-
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -10,34 +7,36 @@ import {
   createTemporaryDatabase,
   type TemporaryDatabase,
 } from '../../dev/postgres/temporary-database';
+import { type ForkedServer, forkServer } from '../../dev/stores/forked-server';
 import {
   createStandInStoreBilling,
   createStoreAccount,
   type StoreAccount,
 } from '../../dev/stores/stand-in-store-billing';
+import { createStandInToken } from '../../dev/stores/stand-in-token';
 import { moveInstallDate } from '../support/install-date';
 import { findLabels, launchPastGates } from '../support/launch-app';
 import { createTestPhone } from '../support/test-phone';
 import { openRoute, pressButton } from '../support/user-actions';
 
 let database: TemporaryDatabase;
-let backendProcess: ChildProcess;
-let backendUrl: string;
+let server: ForkedServer;
 let account: StoreAccount;
+
+function issueProof() {
+  return Platform.OS === 'ios'
+    ? ({ store: 'apple', purchaseToken: server.appleTransactions[0] } as const)
+    : ({ store: 'google', purchaseToken: createStandInToken() } as const);
+}
 
 beforeEach(async () => {
   database = await createTemporaryDatabase();
-  backendProcess = fork(require.resolve('../purchase/backend-process'), {
-    execArgv: ['--import', 'tsx'],
-  });
-  backendProcess.send(database.url);
-  const [backend] = await once(backendProcess, 'message');
-  backendUrl = backend.backendUrl;
-  account = createStoreAccount({ issueProof: () => backend.proofsByPlatform[Platform.OS] });
+  server = await forkServer({ databaseUrl: database.url, appleTransactionCount: 1 });
+  account = createStoreAccount({ issueProof });
 });
 
 afterEach(async () => {
-  backendProcess?.kill();
+  await server?.stopServer();
   await database?.dropDatabase();
 });
 
@@ -47,7 +46,7 @@ async function launchExpiredInstall() {
   const purchaseService = createStorePurchaseService({
     storeBilling: createStandInStoreBilling(account),
     httpClient: phone.httpClient,
-    backendUrl,
+    backendUrl: server.url,
   });
   await moveInstallDate(phone, { daysAgo: 8 });
   const app = await launchPastGates({ ...phone, purchaseService });

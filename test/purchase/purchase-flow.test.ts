@@ -116,6 +116,15 @@ describe('buying', () => {
     expect(account.payments).toHaveLength(1);
   });
 
+  test('a pending payment unlocks by itself once it is approved', async () => {
+    account.behavior = 'pending';
+    await device.launchOnDay(0).buyUnlock();
+
+    account.payments[0].isPending = false;
+
+    expect(await device.launchOnDay(1).reconcilePurchase()).toBe('purchased');
+  });
+
   test("the store's already-owned answer restores the purchase", async () => {
     await (await createDevice()).launchOnDay(0).buyUnlock();
     jest.spyOn(device.storeBilling, 'requestPayment').mockResolvedValue({ status: 'alreadyOwned' });
