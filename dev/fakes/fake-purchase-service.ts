@@ -1,4 +1,8 @@
-import type { PurchaseOutcome, PurchaseService } from '@/services/purchase-service';
+import {
+  hasPayment,
+  type PurchaseOutcome,
+  type PurchaseService,
+} from '@/services/purchase-service';
 
 export const FAKE_PRICE = '$4.99';
 
@@ -23,18 +27,15 @@ const PURCHASED: PurchaseOutcome = {
   entitlementToken: '00000000-0000-4000-8000-000000000000',
 };
 
-/** Replaces both the store and the backend. Once it has sold the unlock, Restore finds it. */
+/** Replaces both the store and the backend. Once it has taken a payment, Restore finds it. */
 export function createFakePurchaseService(
   initialOutcome: FakePurchaseOutcome = 'purchased',
 ): FakePurchaseService {
   let outcome = initialOutcome;
-  let isOwned = false;
+  let payment: PurchaseOutcome = { status: 'nothingToRestore' };
 
   function findPurchase(): Promise<PurchaseOutcome> {
-    if (outcome === 'unreachable') {
-      return Promise.resolve({ status: 'unreachable' });
-    }
-    return Promise.resolve(isOwned ? PURCHASED : { status: 'nothingToRestore' });
+    return Promise.resolve(outcome === 'unreachable' ? { status: outcome } : payment);
   }
 
   return {
@@ -43,8 +44,11 @@ export function createFakePurchaseService(
     },
     getPrice: () => Promise.resolve(outcome === 'unreachable' ? null : FAKE_PRICE),
     buyUnlock() {
-      isOwned ||= outcome === 'purchased';
-      return Promise.resolve(outcome === 'purchased' ? PURCHASED : { status: outcome });
+      const result = outcome === 'purchased' ? PURCHASED : { status: outcome };
+      if (hasPayment(result)) {
+        payment = result;
+      }
+      return Promise.resolve(result);
     },
     restorePurchase: findPurchase,
     recoverPurchase: findPurchase,

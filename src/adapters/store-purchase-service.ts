@@ -1,5 +1,9 @@
 import type { HttpClient } from '@/services/http-client';
-import type { PurchaseOutcome, PurchaseService } from '@/services/purchase-service';
+import {
+  hasPayment,
+  type PurchaseOutcome,
+  type PurchaseService,
+} from '@/services/purchase-service';
 import type { StoreBilling, StoreTransaction } from '@/services/store-billing';
 
 import { createPurchaseBackend } from './purchase-backend';
@@ -10,11 +14,6 @@ interface StorePurchaseServiceOptions {
   storeBilling: StoreBilling;
   httpClient: HttpClient;
   backendUrl: string;
-}
-
-/** Returns true when `outcome` shows a payment that has unlocked the app, or still may. */
-function hasPayment({ status }: PurchaseOutcome): boolean {
-  return status === 'purchased' || status === 'pending' || status === 'unrecorded';
 }
 
 /**

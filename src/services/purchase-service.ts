@@ -23,6 +23,11 @@ export type PurchaseOutcome =
 
 export type PurchaseStatus = PurchaseOutcome['status'];
 
+/** Returns true when `outcome` shows a payment that has unlocked the app, or still may. */
+export function hasPayment({ status }: PurchaseOutcome): boolean {
+  return status === 'purchased' || status === 'pending' || status === 'unrecorded';
+}
+
 /** No method rejects: every failure is a return value. */
 export interface PurchaseService {
   /** Returns the store's localized price, or null when the store cannot be reached. */

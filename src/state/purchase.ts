@@ -9,12 +9,18 @@ import { isInForegroundAtom, isOnlineAtom } from './session';
 
 const PAYMENT_RETRY_INTERVAL_MS = 30_000;
 
-type PurchaseAction = 'buyUnlock' | 'restorePurchase' | 'reconcilePurchase' | 'recoverPurchase';
+export type PurchaseAction =
+  'buyUnlock' | 'restorePurchase' | 'reconcilePurchase' | 'recoverPurchase';
 
 /** Null until local storage has been read. */
 export const isPurchasedAtom = atom<boolean | null>(null);
 
 export const paymentProblemAtom = atom<PaymentProblem | null>(null);
+
+export const isPaymentIncompleteAtom = atom((get) => {
+  const paymentProblem = get(paymentProblemAtom);
+  return paymentProblem === 'pending' || paymentProblem === 'unrecorded';
+});
 
 const purchaseManagerAtom = atom((get) =>
   createPurchaseManager(get(databaseAtom), get(servicesAtom)),
@@ -44,10 +50,9 @@ export function usePurchaseTracking(): void {
   const { purchaseService } = useServices();
   const isInForeground = useAtomValue(isInForegroundAtom);
   const isOnline = useAtomValue(isOnlineAtom);
-  const paymentProblem = useAtomValue(paymentProblemAtom);
+  const isPaymentIncomplete = useAtomValue(isPaymentIncompleteAtom);
   const loadPurchase = useSetAtom(loadPurchaseAtom);
   const runAction = useSetAtom(runPurchaseActionAtom);
-  const isPaymentIncomplete = paymentProblem === 'pending' || paymentProblem === 'unrecorded';
 
   useEffect(() => {
     void loadPurchase();

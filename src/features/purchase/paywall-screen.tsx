@@ -42,14 +42,17 @@ export function PaywallScreen() {
       title={messages.paywallTitle}
       footer={footer}
     >
+      {/* A notice replaces the offer, so that it is in view at any scroll position. */}
       {flow.status ? (
         <PurchaseNotice status={flow.status} />
       ) : (
-        <AppText color="secondaryText">{messages.trialEnded}</AppText>
+        <>
+          <AppText color="secondaryText">{messages.trialEnded}</AppText>
+          <IconText icon="check-bold" text={messages.benefits.payOnce} />
+          <IconText icon="image-filter-hdr" text={messages.benefits.worldwide} />
+          <IconText icon="signal-off" text={messages.benefits.offline} />
+        </>
       )}
-      <IconText icon="check-bold" text={messages.benefits.payOnce} />
-      <IconText icon="image-filter-hdr" text={messages.benefits.worldwide} />
-      <IconText icon="signal-off" text={messages.benefits.offline} />
     </GateScreen>
   );
 }

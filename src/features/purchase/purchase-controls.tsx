@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { SPACING } from '@/components/theme/tokens';
 import { useColors } from '@/components/theme/use-colors';
 import { purchaseMessages } from '@/i18n/messages/purchase';
 import { useMessages } from '@/i18n/use-messages';
+import { isPaymentIncompleteAtom } from '@/state/purchase';
 
 import type { PurchaseFlow } from './use-purchase-flow';
 
@@ -15,14 +17,17 @@ export function PurchaseControls({ flow, children }: PropsWithChildren<{ flow: P
   const { price, runningAction, runAction } = flow;
   const messages = useMessages(purchaseMessages);
   const colors = useColors();
+  const isPaymentIncomplete = useAtomValue(isPaymentIncompleteAtom);
+  const buyLabel = price === null ? messages.buy : messages.buyFor(price);
+  const mainAction = isPaymentIncomplete ? 'recoverPurchase' : 'buyUnlock';
 
   return (
     <View style={styles.controls}>
       <Button
-        label={price === null ? messages.buy : messages.buyFor(price)}
-        isBusy={runningAction === 'buyUnlock'}
+        label={isPaymentIncomplete ? messages.checkAgain : buyLabel}
+        isBusy={runningAction === mainAction}
         isDisabled={runningAction !== null}
-        onPress={() => void runAction('buyUnlock')}
+        onPress={() => void runAction(mainAction)}
       />
       <View style={styles.row}>
         <View style={styles.restore}>

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { DAY_MS } from '@/domain/entitlement/trial';
 import { createPurchaseStorage } from '@/use-cases/purchase/purchase-storage';
@@ -78,15 +79,21 @@ describe('the trial', () => {
     expect(phone.camera.isRunning()).toBe(false);
   });
 
-  test('leads to the paywall when it ends while Settings is open', async () => {
-    await launchOnTrialDay(6);
-    await findLiveView();
-    await openRoute('/settings');
+  test.each([[['/filter']], [['/settings', '/about']]])(
+    'leaves only the paywall when it ends under %j',
+    async (routes) => {
+      await launchOnTrialDay(6);
+      await findLiveView();
+      for (const route of routes) {
+        await openRoute(route);
+      }
 
-    await spendTimeInBackground(DAY_MS);
+      await spendTimeInBackground(DAY_MS);
 
-    expect(await screen.findByTestId('paywall-screen')).toBeOnTheScreen();
-  });
+      expect(await screen.findByTestId('paywall-screen')).toBeOnTheScreen();
+      expect(router.canGoBack()).toBe(false);
+    },
+  );
 });
 
 describe('the paywall', () => {
@@ -153,6 +160,16 @@ describe('an unrecorded payment completes', () => {
     await screen.findByText(/won’t be charged again/);
     jest.spyOn(phone.purchaseService, 'recoverPurchase').mockResolvedValue(PURCHASED);
   }
+
+  test('with Check again, which replaces Buy', async () => {
+    await launchOnTrialDay(8);
+    await payDuringOutage();
+    expect(screen.queryByRole('button', { name: /^Buy/ })).not.toBeOnTheScreen();
+
+    await pressButton('Check again');
+
+    expect(await findLiveView()).toBeOnTheScreen();
+  });
 
   test('when the network returns', async () => {
     await launchOnTrialDay(8);

@@ -2,19 +2,17 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useState } from 'react';
 
 import type { PurchaseStatus } from '@/services/purchase-service';
-import { paymentProblemAtom, runPurchaseActionAtom } from '@/state/purchase';
+import { paymentProblemAtom, type PurchaseAction, runPurchaseActionAtom } from '@/state/purchase';
 import { useServices } from '@/state/services';
 import { isInForegroundAtom, isOnlineAtom } from '@/state/session';
 import { isPaymentProblem } from '@/use-cases/purchase/payment-problem';
 
-type UserAction = 'buyUnlock' | 'restorePurchase';
-
 export interface PurchaseFlow {
   price: string | null;
-  runningAction: UserAction | null;
+  runningAction: PurchaseAction | null;
   /** The result of the user's last action, or else the state of an earlier payment. */
   status: PurchaseStatus | null;
-  runAction: (action: UserAction) => Promise<void>;
+  runAction: (action: PurchaseAction) => Promise<void>;
 }
 
 /** Returns null until the store answers, and asks again after a reconnection. */
@@ -39,10 +37,10 @@ export function usePurchaseFlow(): PurchaseFlow {
   const price = usePrice();
   const paymentProblem = useAtomValue(paymentProblemAtom);
   const runPurchaseAction = useSetAtom(runPurchaseActionAtom);
-  const [runningAction, setRunningAction] = useState<UserAction | null>(null);
+  const [runningAction, setRunningAction] = useState<PurchaseAction | null>(null);
   const [actionStatus, setActionStatus] = useState<PurchaseStatus | null>(null);
 
-  async function runAction(action: UserAction) {
+  async function runAction(action: PurchaseAction) {
     setRunningAction(action);
     const status = await runPurchaseAction(action);
     // The background check keeps a payment problem current, so a copy here would become stale.

@@ -6,7 +6,7 @@ export const purchaseMessages = defineMessages({
   en: {
     disclosure:
       'Everything is free for 7 days. After that, the labels need a one-time purchase, at the price shown in Settings. You are never charged automatically.',
-    paywallTitle: 'Name every view, for good',
+    paywallTitle: 'Name every view, for\u00a0good',
     trialEnded: 'Your free trial has ended.',
     benefits: {
       payOnce: 'Pay once. No subscription, no ads, no account.',
@@ -15,6 +15,7 @@ export const purchaseMessages = defineMessages({
     },
     buy: 'Buy',
     buyFor: (price: string) => `Buy for ${price}`,
+    checkAgain: 'Check again',
     restore: 'Restore purchase',
     links: { settings: 'Settings', downloads: 'Downloads', about: 'About' },
     sectionTitle: 'Full version',
@@ -52,6 +53,7 @@ export const purchaseMessages = defineMessages({
     },
     buy: 'רכישה',
     buyFor: (price) => `רכישה ב־${isolateText(price)}`,
+    checkAgain: 'בדיקה נוספת',
     restore: 'שחזור רכישה',
     links: { settings: 'הגדרות', downloads: 'הורדות', about: 'אודות' },
     sectionTitle: 'הגרסה המלאה',
@@ -78,7 +80,7 @@ export const purchaseMessages = defineMessages({
   ar: {
     disclosure:
       'كل شيء مجاني لمدة 7 أيام. بعد ذلك يتطلب عرض الأسماء شراءً لمرة واحدة، بالسعر الظاهر في الإعدادات. لن يُخصم منك أي مبلغ تلقائيًا.',
-    paywallTitle: 'اسم لكل مشهد، إلى الأبد',
+    paywallTitle: 'اسم لكل مشهد، للأبد',
     trialEnded: 'انتهت فترتك التجريبية المجانية.',
     benefits: {
       payOnce: 'ادفع مرة واحدة. بلا اشتراك ولا إعلانات ولا حساب.',
@@ -87,6 +89,7 @@ export const purchaseMessages = defineMessages({
     },
     buy: 'شراء',
     buyFor: (price) => `شراء بسعر ${isolateText(price)}`,
+    checkAgain: 'التحقق مجددًا',
     restore: 'استعادة الشراء',
     links: { settings: 'الإعدادات', downloads: 'التنزيلات', about: 'حول التطبيق' },
     sectionTitle: 'النسخة الكاملة',
