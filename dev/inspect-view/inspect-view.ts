@@ -12,9 +12,9 @@ import { loadScene } from '@/use-cases/scene/load-scene';
 import { loadSkyline } from '@/use-cases/scene/load-skyline';
 import { createTileCache } from '@/use-cases/scene/tile-cache';
 
-import { installLocalData } from '../node/install-local-data';
 import type { InspectOptions } from './options';
 import { createViewReport, type ViewReport } from './view-report';
+import { installLocalData } from '../node/install-local-data';
 
 function layoutScene(scene: Scene, settings: Settings, options: InspectOptions) {
   const { viewportWidth: width, viewportHeight: height, horizontalFovDeg, fontScale } = options;

@@ -11,8 +11,8 @@ import {
 import type { Rect } from '@/domain/labels/rect';
 import type { ScenePlace } from '@/domain/scene/scene';
 
-import { DARK_COLORS } from '../theme/tokens';
 import { OverlayLayer, type ViewProps } from './overlay-layer';
+import { DARK_COLORS } from '../theme/tokens';
 
 // Points right, and stays inside the view box at every rotation.
 const ARROW_POINTS = '5,20 27,20 27,7 53,28 27,49 27,36 5,36';

@@ -6,8 +6,8 @@ import { useDirection } from '@/i18n/direction';
 
 import { CATEGORY_ICONS } from '../category-icon';
 import { Icon } from '../icon';
-import { CATEGORY_COLORS, DARK_COLORS } from '../theme/tokens';
 import { SignText } from './sign-text';
+import { CATEGORY_COLORS, DARK_COLORS } from '../theme/tokens';
 
 const PLAIN_COLORS = {
   plate: DARK_COLORS.background,

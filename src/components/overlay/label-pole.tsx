@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_NUDGE_DP } from '@/domain/labels/sign';
 
-import { DARK_COLORS, OVERLAY_COLORS } from '../theme/tokens';
 import { getPlateColors } from './label-plate';
+import { DARK_COLORS, OVERLAY_COLORS } from '../theme/tokens';
 
 // One dp of white beside one of ink: one of the two contrasts with any background.
 const POLE_WIDTH = 2;

@@ -9,10 +9,10 @@ import { formatMarkerText } from '@/i18n/label-text';
 import { overlayMessages } from '@/i18n/messages/overlay';
 import { useMessages } from '@/i18n/use-messages';
 
-import { DARK_COLORS } from '../theme/tokens';
 import { SignButton } from './sign-button';
 import { SignText } from './sign-text';
 import { useSignStyles } from './use-sign-frame';
+import { DARK_COLORS } from '../theme/tokens';
 
 interface OverflowMarkerButtonProps {
   marker: OverflowMarker;

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { createRidgeMesh, createSilhouetteMesh } from '@/domain/ridge-drawing/ridge-mesh';
 import type { Skyline } from '@/domain/scene/scene';
 
-import { DARK_COLORS, OVERLAY_COLORS } from '../theme/tokens';
 import { OverlayLayer, type ViewProps } from './overlay-layer';
 import { RidgeCanvas, RidgeLines, type Stroke } from './ridge-shapes';
+import { DARK_COLORS, OVERLAY_COLORS } from '../theme/tokens';
 
 const OUTLINE_STYLE = { width: 1.5, opacity: 1 };
 const RIDGELINE_STYLE = { width: 0.8, opacity: 0.55 };

@@ -5,10 +5,10 @@ import { interpolateColor } from 'react-native-reanimated';
 import { createGroundMeshes } from '@/domain/ridge-drawing/ground-meshes';
 import type { Skyline } from '@/domain/scene/scene';
 
-import { TERRAIN_COLORS } from '../theme/terrain-colors';
 import { HorizonGradient } from './horizon-gradient';
 import { OverlayLayer, type ViewProps } from './overlay-layer';
 import { Ground, RidgeCanvas } from './ridge-shapes';
+import { TERRAIN_COLORS } from '../theme/terrain-colors';
 
 const SKY_STOPS = [
   { offset: 0, color: TERRAIN_COLORS.zenith, opacity: 1 },

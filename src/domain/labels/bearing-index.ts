@@ -1,6 +1,6 @@
+import { type BearingSector, listBinIndexes } from './bearing-sector';
 import { createDirection, type Vector3 } from '../orientation/camera-pose';
 import type { ScenePlace } from '../scene/scene';
-import { type BearingSector, listBinIndexes } from './bearing-sector';
 
 const BIN_WIDTH_DEG = 5;
 const BIN_COUNT = 360 / BIN_WIDTH_DEG;

@@ -1,3 +1,4 @@
+import type { BearingSector } from './bearing-sector';
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '../geometry/angles';
 import {
   type CameraPose,
@@ -5,7 +6,6 @@ import {
   computeDotProduct,
 } from '../orientation/camera-pose';
 import type { Viewport } from '../projection/viewport';
-import type { BearingSector } from './bearing-sector';
 
 // A view differs from another after the smaller of this rotation and this movement on screen.
 const CHANGE_ROTATION_RAD = 3 * RADIANS_PER_DEGREE;

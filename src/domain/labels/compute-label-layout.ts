@@ -1,8 +1,8 @@
-import type { ScenePlace } from '../scene/scene';
 import type { BearingIndex } from './bearing-index';
 import type { LabelLayout, LayoutOptions } from './label-layout';
 import { layoutLabels } from './layout-labels';
 import { selectLabels } from './select-labels';
+import type { ScenePlace } from '../scene/scene';
 
 /** Selects the places of `index` in view and lays out their labels. */
 export function computeLabelLayout(index: BearingIndex, options: LayoutOptions): LabelLayout {

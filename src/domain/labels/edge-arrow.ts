@@ -1,3 +1,5 @@
+import type { CameraView } from './camera-view';
+import { findOverlap, isPointInViewport, type Rect } from './rect';
 import { DEGREES_PER_RADIAN, normalizeSignedAngleDeg } from '../geometry/angles';
 import { clampNumber } from '../geometry/clamp';
 import {
@@ -7,12 +9,12 @@ import {
   type DirectionAngles,
 } from '../orientation/camera-pose';
 import { projectAnchor, type ScreenPoint } from '../projection/projection';
-import type { CameraView } from './camera-view';
-import { findOverlap, isPointInViewport, type Rect } from './rect';
 
 export const EDGE_ARROW_SIZE_DP = 56;
 const EDGE_GAP_DP = 8;
 const RETREAT_STEP_DP = 2;
+// Labels fill the screen from the horizon upward, so a sideways arrow sits below the middle.
+const ORIGIN_HEIGHT_FRACTION = 2 / 3;
 // The target counts as in view once its label has this much room above it.
 const LABEL_CLEARANCE_DP = 64;
 
@@ -40,25 +42,26 @@ function computeTurnAngleRad(target: DirectionAngles, { pose }: CameraView): num
   );
 }
 
-/** Returns the point farthest from the middle along `angleRad` where the arrow covers no control. */
+/** Returns the point farthest along `angleRad` where the arrow covers no control. */
 function findArrowCenter(angleRad: number, view: CameraView, reservedRects: readonly Rect[]) {
   'worklet';
   const { width, height } = view.viewport;
+  const originY = height * ORIGIN_HEIGHT_FRACTION;
   const cosine = Math.cos(angleRad);
   const sine = Math.sin(angleRad);
   const clearance = EDGE_ARROW_SIZE_DP / 2 + EDGE_GAP_DP;
   const edgeDistance = Math.min(
     (width / 2 - clearance) / Math.abs(cosine),
-    (height / 2 - clearance) / Math.abs(sine),
+    ((sine < 0 ? originY : height - originY) - clearance) / Math.abs(sine),
   );
   for (let distance = edgeDistance; distance > 0; distance -= RETREAT_STEP_DP) {
     const x = width / 2 + cosine * distance;
-    const y = height / 2 + sine * distance;
+    const y = originY + sine * distance;
     if (!findOverlap({ x, y, width: 0, height: 0 }, reservedRects, clearance)) {
       return { x, y };
     }
   }
-  return { x: width / 2, y: height / 2 };
+  return { x: width / 2, y: originY };
 }
 
 function hasRoomForLabel({ x, y }: ScreenPoint, reservedRects: readonly Rect[]): boolean {

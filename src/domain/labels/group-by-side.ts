@@ -1,6 +1,6 @@
+import { type BearingSector, isBearingInSector } from './bearing-sector';
 import { normalizeSignedAngleDeg } from '../geometry/angles';
 import type { ScenePlace } from '../scene/scene';
-import { type BearingSector, isBearingInSector } from './bearing-sector';
 
 const SIDES = ['ahead', 'right', 'left', 'behind'] as const;
 const BEHIND_TURN_DEG = 135;

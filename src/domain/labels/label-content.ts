@@ -1,9 +1,9 @@
 import type { Language } from '@camera-place-labeler/contracts/language';
 
-import { clampNumber } from '../geometry/clamp';
 import type { Size } from './rect';
 import { APPEARANCE_GAP_DP } from './sign';
 import { type FontFamily, measureTextWidth } from './text-width';
+import { clampNumber } from '../geometry/clamp';
 
 const MAX_FONT_SCALE = 2;
 const MAX_NAME_WIDTH_DP = 140;

@@ -1,4 +1,3 @@
-import type { Anchor, ScenePlace } from '../scene/scene';
 import type { BearingSector } from './bearing-sector';
 import type { CameraView } from './camera-view';
 import type { LabelContent } from './label-content';
@@ -6,6 +5,7 @@ import type { SignLayout } from './project-signs';
 import type { Rect, Size } from './rect';
 import type { ProjectedPlace } from './select-labels';
 import type { Sign } from './sign';
+import type { Anchor, ScenePlace } from '../scene/scene';
 
 export interface Label extends Sign {
   scenePlace: ScenePlace;

@@ -1,4 +1,3 @@
-import type { ScreenPoint } from '../projection/projection';
 import type { Label, LabelLayout, LayoutOptions } from './label-layout';
 import { createLayoutSpace, type LayoutSpace } from './layout-space';
 import { layoutOverflowMarkers } from './overflow-markers';
@@ -6,6 +5,7 @@ import { isPointInViewport, type Rect } from './rect';
 import { compareNudgeOrder, type PositionedLabel, retainLabels } from './retain-labels';
 import type { ProjectedPlace } from './select-labels';
 import { MAX_LABEL_COUNT, type Sign } from './sign';
+import type { ScreenPoint } from '../projection/projection';
 
 const MAX_OFF_SCREEN_LABEL_COUNT = 20;
 const COLUMN_WIDTH_DP = 50;
@@ -46,8 +46,7 @@ function reserveLabelRect(place: ProjectedPlace, space: LayoutSpace, options: La
   }
   const rect = space.findLabelRect(point, options.measurer.measureLabel(scenePlace));
   if (rect) {
-    space.reserveSign(rect, point);
-    space.reserveAnchor(point);
+    space.reserveLabel(rect, point);
   }
   return rect;
 }
@@ -73,8 +72,7 @@ function reserveFixedLabels(
 ): Map<ProjectedPlace, Rect | null> {
   const retainedRects = retainLabels(selection, options);
   for (const [{ point }, rect] of retainedRects) {
-    space.reserveSign(rect, point);
-    space.reserveAnchor(point);
+    space.reserveLabel(rect, point);
   }
   const [firstPlace] = selection;
   return firstPlace?.scenePlace === options.pinnedPlace && !retainedRects.has(firstPlace)

@@ -1,7 +1,7 @@
-import type { ScreenPoint } from '../projection/projection';
-import type { Viewport } from '../projection/viewport';
 import { findOverlap, isPointInViewport, type Rect, type Size } from './rect';
 import { APPEARANCE_GAP_DP, isAttachedToPole, MIN_GAP_DP, slideOntoScreen } from './sign';
+import type { ScreenPoint } from '../projection/projection';
+import type { Viewport } from '../projection/viewport';
 
 export const MIN_POLE_LENGTH_DP = 18;
 const SIGN_GAP_DP = 7;
@@ -43,6 +43,7 @@ function raiseRect(rect: Rect, driftDp: number, obstacles: readonly Obstacle[]):
 /** Records what a layout has put on the screen so far, and finds room for the next sign. */
 export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Rect[]) {
   const signRects: Rect[] = [];
+  const poleRects: Rect[] = [];
   const obstacles: Obstacle[] = [];
 
   /**
@@ -84,6 +85,16 @@ export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Re
     addObstacle(sweptRect, SIGN_GAP_DP, computeDriftDp(anchorPoint));
   }
 
+  function reserveLabel(rect: Rect, anchorPoint: ScreenPoint): void {
+    reserveSign(rect, anchorPoint);
+    reserveAnchor(anchorPoint);
+    poleRects.push({ x: anchorPoint.x, y: rect.y, width: 0, height: anchorPoint.y - rect.y });
+  }
+
+  function isCrossedByPole(rect: Rect): boolean {
+    return findOverlap(rect, poleRects, MIN_GAP_DP) !== null;
+  }
+
   function isCoveredBySign(point: ScreenPoint): boolean {
     return findOverlap({ ...point, width: 0, height: 0 }, signRects, MIN_GAP_DP) !== null;
   }
@@ -116,13 +127,22 @@ export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Re
     return bestRect;
   }
 
-  /** Returns true when `rect` covers no control, sign or reserved anchor. */
+  /** Returns true when `rect` crosses no control, sign, reserved anchor, top or bottom edge. */
   function isRectFree(rect: Rect, gap: number): boolean {
-    return !findOverlap(rect, obstacles, gap);
+    const isWithinHeight = rect.y >= gap && rect.y + rect.height <= viewport.height - gap;
+    return isWithinHeight && !findOverlap(rect, obstacles, gap);
   }
 
   for (const rect of reservedRects) {
     addObstacle(rect, APPEARANCE_GAP_DP + 1, null);
   }
-  return { reserveAnchor, reserveSign, isCoveredBySign, findLabelRect, isRectFree };
+  return {
+    reserveAnchor,
+    reserveSign,
+    reserveLabel,
+    isCrossedByPole,
+    isCoveredBySign,
+    findLabelRect,
+    isRectFree,
+  };
 }

@@ -1,14 +1,18 @@
-import { projectAnchor } from '../projection/projection';
+import type { CameraView } from './camera-view';
 import type { LayoutOptions, OverflowMarker } from './label-layout';
 import type { LayoutSpace } from './layout-space';
-import { isPointInViewport, type Size } from './rect';
+import { isPointInViewport, type Rect, type Size } from './rect';
 import type { ProjectedPlace } from './select-labels';
-import { APPEARANCE_GAP_DP, computeSignRect, type Sign } from './sign';
+import { APPEARANCE_GAP_DP, computeSignRect } from './sign';
+import { projectAnchor } from '../projection/projection';
 
 const SECTOR_WIDTH_DP = 130;
-// A marker hangs below its places, where it competes with no label for the sky.
-const OFFSET_STEP_DP = 14;
-const OFFSET_STEP_COUNT = 12;
+// From the anchor to the marker's top. Below its places, a marker competes with no label for room.
+const VERTICAL_OFFSETS_DP = [14, 30, 46, 62, 78, 94, 110, 126, 142, -40, -60, -80, -100];
+
+interface MarkerPosition extends Pick<ProjectedPlace, 'direction' | 'point'> {
+  rect: Rect;
+}
 
 /** Sectors are fixed to the compass, so a pan moves no place from one marker to another. */
 function groupBySector(places: readonly ProjectedPlace[], sectorWidthDeg: number) {
@@ -25,16 +29,32 @@ function groupBySector(places: readonly ProjectedPlace[], sectorWidthDeg: number
   return groups;
 }
 
-/** Lists the positions that a marker may take below `direction`, nearest first. */
-function listMarkerSigns(key: string, direction: Sign['direction'], size: Size): Sign[] {
-  return Array.from({ length: OFFSET_STEP_COUNT }, (_, stepIndex) => ({
-    key,
-    direction,
-    offsetX: -size.width / 2,
-    offsetY: (stepIndex + 1) * OFFSET_STEP_DP,
-    width: size.width,
-    height: size.height,
-  }));
+/** Returns where `marker` is in `view`, or null when that position is taken or off the screen. */
+function retainPosition(
+  marker: OverflowMarker,
+  space: LayoutSpace,
+  view: CameraView,
+): MarkerPosition | null {
+  const { direction } = marker;
+  const point = projectAnchor(direction, view.pose, view.viewport);
+  const rect = point && computeSignRect(marker, point);
+  return rect && space.isRectFree(rect, 0) ? { direction, point, rect } : null;
+}
+
+/** Prefers a position clear of poles, on which a marker would read as that place's sign. */
+function findPosition(
+  place: ProjectedPlace,
+  size: Size,
+  space: LayoutSpace,
+): MarkerPosition | null {
+  const { direction, point } = place;
+  const freeRects = VERTICAL_OFFSETS_DP.map((offsetY) => ({
+    x: point.x - size.width / 2,
+    y: point.y + offsetY,
+    ...size,
+  })).filter((rect) => space.isRectFree(rect, APPEARANCE_GAP_DP));
+  const rect = freeRects.find((freeRect) => !space.isCrossedByPole(freeRect)) ?? freeRects[0];
+  return rect ? { direction, point, rect } : null;
 }
 
 /** Makes one "+n" marker for each sector of the compass that holds any of `unlabeledPlaces`. */
@@ -43,37 +63,33 @@ export function layoutOverflowMarkers(
   space: LayoutSpace,
   { view, measurer, previousLayout }: LayoutOptions,
 ): OverflowMarker[] {
-  const { pose, viewport } = view;
+  const { viewport } = view;
   const sectorCount = Math.ceil((2 * Math.PI * viewport.focalLengthDp) / SECTOR_WIDTH_DP);
   const widthDeg = 360 / sectorCount;
-
-  function findFreePosition(signs: readonly Sign[], gap: number) {
-    for (const sign of signs) {
-      const point = projectAnchor(sign.direction, pose, viewport);
-      if (point && space.isRectFree(computeSignRect(sign, point), gap)) {
-        return { sign, point, isOnScreen: isPointInViewport(point, viewport) };
-      }
-    }
-    return null;
-  }
 
   const markers: OverflowMarker[] = [];
   for (const [sectorIndex, places] of groupBySector(unlabeledPlaces, widthDeg)) {
     const key = `marker-${sectorIndex}-of-${sectorCount}`;
     const size = measurer.measureMarker(places.length);
-    const previousSigns = (previousLayout?.markers ?? [])
-      .filter((marker) => marker.key === key)
-      .map((marker) => ({ ...marker, ...size }));
-    const { direction } =
+    const previousMarker = previousLayout?.markers.find((marker) => marker.key === key);
+    const leadingPlace =
       places.find(({ point }) => isPointInViewport(point, viewport, -size.width / 2)) ?? places[0];
     const position =
-      findFreePosition(previousSigns, 0) ??
-      findFreePosition(listMarkerSigns(key, direction, size), APPEARANCE_GAP_DP);
+      (previousMarker && retainPosition({ ...previousMarker, ...size }, space, view)) ??
+      findPosition(leadingPlace, size, space);
     if (position) {
-      const { sign, point, isOnScreen } = position;
-      const sector = { headingDeg: (sectorIndex + 0.5) * widthDeg, widthDeg };
-      space.reserveSign(computeSignRect(sign, point), point);
-      markers.push({ ...sign, sector, placeCount: places.length, isOnScreen });
+      const { direction, point, rect } = position;
+      space.reserveSign(rect, point);
+      markers.push({
+        key,
+        direction,
+        offsetX: rect.x - point.x,
+        offsetY: rect.y - point.y,
+        ...size,
+        sector: { headingDeg: (sectorIndex + 0.5) * widthDeg, widthDeg },
+        placeCount: places.length,
+        isOnScreen: isPointInViewport(point, viewport),
+      });
     }
   }
   return markers;

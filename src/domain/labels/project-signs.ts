@@ -1,4 +1,3 @@
-import { projectAnchor, type ScreenPoint } from '../projection/projection';
 import type { CameraView } from './camera-view';
 import { findOverlap, isPointInViewport, type Rect } from './rect';
 import {
@@ -13,6 +12,7 @@ import {
   type Sign,
   slideOntoScreen,
 } from './sign';
+import { projectAnchor, type ScreenPoint } from '../projection/projection';
 
 /** The part of a layout that the UI thread needs. In each list, a sign yields to earlier ones. */
 export interface SignLayout {

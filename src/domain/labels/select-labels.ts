@@ -1,9 +1,9 @@
-import { createDirection, type Vector3 } from '../orientation/camera-pose';
-import { projectAnchor, type ScreenPoint } from '../projection/projection';
-import type { Anchor, ScenePlace } from '../scene/scene';
 import { type BearingIndex, queryBearingIndex } from './bearing-index';
 import { type CameraView, computeViewRadiusDp, computeViewSector } from './camera-view';
 import { isPointInViewport } from './rect';
+import { createDirection, type Vector3 } from '../orientation/camera-pose';
+import { projectAnchor, type ScreenPoint } from '../projection/projection';
+import type { Anchor, ScenePlace } from '../scene/scene';
 
 // Places compete for space this far outside the screen, so an important label has its position
 // before a less important neighbor appears there.

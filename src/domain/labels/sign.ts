@@ -1,8 +1,8 @@
+import { findOverlap, type Rect, type Size } from './rect';
 import { clampNumber } from '../geometry/clamp';
 import type { Vector3 } from '../orientation/camera-pose';
 import type { ScreenPoint } from '../projection/projection';
 import type { ViewportSize } from '../projection/viewport';
-import { findOverlap, type Rect, type Size } from './rect';
 
 export const MAX_LABEL_COUNT = 40;
 /** The farthest that a neighbor pushes a sign from its position in the layout. */

@@ -1,5 +1,5 @@
-import type { RidgePoint, Skyline } from '../scene/scene';
 import { createSilhouetteMesh, type RidgeMesh } from './ridge-mesh';
+import type { RidgePoint, Skyline } from '../scene/scene';
 
 // Without terrain, level bands below the horizon stand for a plain.
 const PLAIN_ELEVATION_ANGLES_DEG = [0, -1, -3, -7, -15];

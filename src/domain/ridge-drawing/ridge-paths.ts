@@ -1,7 +1,7 @@
+import { BIN_COUNT, type RidgeMesh, VALUES_PER_VERTEX } from './ridge-mesh';
 import { listBinIndexes } from '../labels/bearing-sector';
 import { type CameraView, computeViewRadiusDp, computeViewSector } from '../labels/camera-view';
 import type { ScreenPoint } from '../projection/projection';
-import { BIN_COUNT, type RidgeMesh, VALUES_PER_VERTEX } from './ridge-mesh';
 
 /** Path coordinates are integers in this unit: an integer converts to text far faster than a float. */
 export const PATH_UNITS_PER_DP = 8;
