@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import type { SqliteConnection, SqlValue } from '@/services/sqlite-connection';
 
 import { applyMigrations } from './migrate';
+import migrationIndex from './migrations/migrations';
 
 /**
  * Use `batch` for an atomic write. `transaction` is omitted because on one asynchronous connection
@@ -24,7 +25,7 @@ async function executeStatement(connection: SqliteConnection, statement: Stateme
 }
 
 async function executeBatch(connection: SqliteConnection, statements: Statement[]) {
-  await connection.executeScript('BEGIN IMMEDIATE');
+  await connection.executeScript('BEGIN');
   try {
     const results = [];
     for (const statement of statements) {
@@ -41,11 +42,13 @@ async function executeBatch(connection: SqliteConnection, statements: Statement[
 
 /** Migrates the database behind `connection`, and returns Drizzle over it. */
 export async function openAppDatabase(connection: SqliteConnection): Promise<AppDatabase> {
-  // auto_vacuum returns the pages of deleted tiles to the file system; it must precede any table.
-  await connection.executeScript(
-    'PRAGMA auto_vacuum = FULL; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;',
-  );
-  await applyMigrations(connection);
+  // Both pragmas persist, and auto_vacuum is a write, which would fail a launch on a full disk.
+  const tableRows = await connection.queryRows('SELECT 1 FROM sqlite_master LIMIT 1', []);
+  if (tableRows.length === 0) {
+    // auto_vacuum returns the pages of deleted tiles to the file system.
+    await connection.executeScript('PRAGMA auto_vacuum = FULL; PRAGMA journal_mode = WAL;');
+  }
+  await applyMigrations(connection, Object.values<string>(migrationIndex.migrations));
 
   const runExclusively = pLimit(1);
   return drizzle(

@@ -1,10 +1,13 @@
 import type { SqliteConnection } from '@/services/sqlite-connection';
 
-import migrationIndex from './migrations/migrations';
-
-/** Applies each pending migration in a transaction. `user_version` counts the applied ones. */
-export async function applyMigrations(connection: SqliteConnection): Promise<void> {
-  const scripts = Object.values<string>(migrationIndex.migrations);
+/**
+ * Applies each pending script in a transaction. `user_version` counts the applied ones. After a
+ * failure the caller must close `connection`, which rolls the failed script back.
+ */
+export async function applyMigrations(
+  connection: SqliteConnection,
+  scripts: string[],
+): Promise<void> {
   const [versionRow] = await connection.queryRows('PRAGMA user_version', []);
   const appliedCount = Number(versionRow?.[0]);
   if (appliedCount > scripts.length) {
@@ -14,8 +17,12 @@ export async function applyMigrations(connection: SqliteConnection): Promise<voi
     );
   }
 
+  // drizzle-kit alters a table by copying and dropping it, and the drop would cascade. The pragma
+  // in its scripts has no effect inside a transaction.
+  await connection.executeScript('PRAGMA foreign_keys = OFF');
   for (const [offset, script] of scripts.slice(appliedCount).entries()) {
     const version = appliedCount + offset + 1;
     await connection.executeScript(`BEGIN; ${script}\n; PRAGMA user_version = ${version}; COMMIT;`);
   }
+  await connection.executeScript('PRAGMA foreign_keys = ON');
 }
