@@ -1,10 +1,15 @@
-import { atom, useAtomValue, useStore } from 'jotai';
-import { useEffect } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { type Atom, atom, useAtomValue, useStore } from 'jotai';
+import { selectAtom } from 'jotai/utils';
+import { useEffect, useMemo } from 'react';
 
 import { getAreaStatus } from '@/domain/downloads/area-status';
-import { INITIAL_DOWNLOAD_STATE } from '@/domain/downloads/download-state';
-import { partitionBatchesByConsent } from '@/domain/downloads/metered-consent';
-import { getRegionStatus } from '@/domain/downloads/region-status';
+import { type DownloadState, INITIAL_DOWNLOAD_STATE } from '@/domain/downloads/download-state';
+import {
+  partitionBatchesByConsent,
+  type PartitionedBatches,
+} from '@/domain/downloads/metered-consent';
+import { getRegionOverview, type RegionOverview } from '@/domain/downloads/region-overview';
 import { createDownloadManager } from '@/use-cases/downloads/download-manager';
 
 import { dataRevisionAtom, packRegistryAtom } from './packs';
@@ -36,19 +41,24 @@ export const currentRegionIdAtom = atom(
 
 const batchesAtom = atom((get) => partitionBatchesByConsent(get(downloadStateAtom)));
 
-/** The state of the data around the viewpoint. */
-export const areaStatusAtom = atom((get) =>
-  getAreaStatus(get(downloadStateAtom), get(batchesAtom)),
-);
+/** The state changes ten times a second in a download, so an equal value must not render again. */
+function createStatusAtom<Value>(
+  selectValue: (state: DownloadState, batches: PartitionedBatches) => Value,
+): Atom<Value> {
+  const valueAtom = atom((get) => selectValue(get(downloadStateAtom), get(batchesAtom)));
+  return selectAtom(valueAtom, (value) => value, isDeepEqual);
+}
 
-export const regionStatusesAtom = atom((get) => {
-  const state = get(downloadStateAtom);
-  const batches = get(batchesAtom);
-  return state.regions.map((region) => ({
-    region,
-    status: getRegionStatus(state, region, batches),
-  }));
-});
+/** The state of the data around the viewpoint. */
+export const areaStatusAtom = createStatusAtom(getAreaStatus);
+
+export function useRegionOverview(regionId: string): RegionOverview {
+  const overviewAtom = useMemo(
+    () => createStatusAtom((state, batches) => getRegionOverview(state, regionId, batches)),
+    [regionId],
+  );
+  return useAtomValue(overviewAtom);
+}
 
 const viewAtom = atom((get) => ({
   center: get(viewpointAtom),

@@ -8,7 +8,7 @@ import { listRegionTileKeys } from '../regions/region-table';
 import { TILE_SIZE_PX } from '../terrain/tile-coordinates';
 import { type DownloadState, findRegion, listMissingTileKeys } from './download-state';
 import { findCatalogEntry, findPendingEntry } from './pack-availability';
-import { ESTIMATED_TILE_BYTES, listRegionTransfers, sumTransferBytes } from './transfer-batches';
+import { ESTIMATED_TILE_BYTES } from './transfer-batches';
 
 const STORED_TILE_BYTES = TILE_SIZE_PX ** 2 * Int16Array.BYTES_PER_ELEMENT;
 
@@ -34,8 +34,9 @@ export function estimateDownloadBytes(state: DownloadState, regionId: string): n
   if (!region.pack && !findCatalogEntry(state.catalog, regionId)) {
     return null;
   }
-  const tileKeys = listRegionTileKeys(regionId) ?? [];
-  return sumTransferBytes(listRegionTransfers(state, { ...region, tileKeys }));
+  const packBytes = findPendingEntry(state.catalog, region)?.sizeBytes ?? 0;
+  const missingTileKeys = listMissingTileKeys(state, listRegionTileKeys(regionId) ?? []);
+  return packBytes + missingTileKeys.length * ESTIMATED_TILE_BYTES;
 }
 
 /** Returns the fraction of the bytes of `regions` that has arrived. */

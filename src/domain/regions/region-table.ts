@@ -6,23 +6,28 @@ import generatedTable from './region-table.generated.json';
 /** Every GeoNames country. dev/commands/generate-region-table.ts writes the file. */
 export const REGION_TABLE: RegionRecord[] = generatedTable;
 
-function findRegionRecord(regionId: string): RegionRecord | undefined {
-  return REGION_TABLE.find((region) => region.id === regionId);
-}
+const REGIONS_BY_ID = new Map(REGION_TABLE.map((region) => [region.id, region]));
 
 /** Returns `regionId` itself for a country that is newer than the table. */
 export function getRegionName(regionId: string, language: Language): string {
-  return findRegionRecord(regionId)?.names[language] ?? regionId;
+  return REGIONS_BY_ID.get(regionId)?.names[language] ?? regionId;
 }
 
 /** Returns the tiles of the whole region, or null when it is too large to download whole. */
 export function listRegionTileKeys(regionId: string): number[] | null {
-  const tileKeys = findRegionRecord(regionId)?.tileRuns?.flatMap(({ firstKey, count }) =>
-    Array.from({ length: count }, (_value, offset) => firstKey + offset),
-  );
-  return tileKeys ?? null;
+  const tileRuns = REGIONS_BY_ID.get(regionId)?.tileRuns;
+  if (!tileRuns) {
+    return null;
+  }
+  const tileKeys = [];
+  for (const { firstKey, count } of tileRuns) {
+    for (let offset = 0; offset < count; offset++) {
+      tileKeys.push(firstKey + offset);
+    }
+  }
+  return tileKeys;
 }
 
 export function listNeighborIds(regionId: string): string[] {
-  return findRegionRecord(regionId)?.neighborIds ?? [];
+  return REGIONS_BY_ID.get(regionId)?.neighborIds ?? [];
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -17,8 +16,7 @@ import { currentRegionIdAtom, downloadStateAtom } from '@/state/downloads';
 import { languageAtom } from '@/state/settings';
 
 import { ConnectionNotice } from './connection-notice';
-import { RegionControls } from './region-controls';
-import { RegionRow } from './region-row';
+import { RegionPanel } from './region-panel';
 import { useDownloadCommand } from './use-download-command';
 
 export function DownloadsScreen() {
@@ -63,10 +61,7 @@ export function DownloadsScreen() {
           trailing={<AppText variant="label">{totalSize}</AppText>}
         >
           {sortRegionIds(regionIds, language).map((regionId) => (
-            <View key={regionId}>
-              <RegionRow regionId={regionId} />
-              <RegionControls regionId={regionId} canDelete={false} />
-            </View>
+            <RegionPanel key={regionId} regionId={regionId} isLink />
           ))}
         </Section>
       )}

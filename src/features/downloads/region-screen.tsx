@@ -13,7 +13,7 @@ import { useMessages } from '@/i18n/use-messages';
 import { languageAtom } from '@/state/settings';
 
 import { ConnectionNotice } from './connection-notice';
-import { RegionControls } from './region-controls';
+import { RegionPanel } from './region-panel';
 import { RegionRow } from './region-row';
 import { TerrainSection } from './terrain-section';
 
@@ -26,10 +26,7 @@ export function RegionScreen() {
   return (
     <ScrollScreen title={getRegionName(regionId, language)}>
       <ConnectionNotice />
-      <View>
-        <RegionRow regionId={regionId} isLink={false} />
-        <RegionControls regionId={regionId} canDelete />
-      </View>
+      <RegionPanel regionId={regionId} isLink={false} />
       <TerrainSection regionId={regionId} />
       {neighborIds.length > 0 && (
         <Section title={messages.neighbors} gap={SPACING.md}>

@@ -1,4 +1,5 @@
-import { useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -6,19 +7,23 @@ import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { computeAreaBytes } from '@/domain/downloads/download-sizes';
+import { findRegion } from '@/domain/downloads/download-state';
 import { getPlaceName, type Place } from '@/domain/places/place';
-import type { Region } from '@/domain/regions/region';
 import { DEFAULT_MAX_DISTANCE_M } from '@/domain/settings/settings';
 import { downloadMessages } from '@/i18n/messages/downloads';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useMessages } from '@/i18n/use-messages';
+import { downloadStateAtom } from '@/state/downloads';
 import { settingsAtom } from '@/state/settings';
 
 import { PlaceSearch } from '../search/place-search';
 import { useDownloadCommand } from './use-download-command';
 
 /** The places of a large region that terrain is kept around, and the search that adds one. */
-export function TerrainAreas({ region }: { region: Region | undefined }) {
+export function TerrainAreas({ regionId }: { regionId: string }) {
+  const region = useAtomValue(
+    useMemo(() => atom((get) => findRegion(get(downloadStateAtom), regionId)), [regionId]),
+  );
   const messages = useMessages(downloadMessages);
   const { formatByteSize, formatDistance } = useFormatter();
   const { language, maxDistanceM } = useAtomValue(settingsAtom);
@@ -37,7 +42,7 @@ export function TerrainAreas({ region }: { region: Region | undefined }) {
 
   const addArea = ({ id: placeId, names, latitude, longitude }: Place) =>
     trackCommand(
-      manager.addTerrainArea(region.id, { placeId, names, latitude, longitude, radiusM }),
+      manager.addTerrainArea(regionId, { placeId, names, latitude, longitude, radiusM }),
     );
 
   return (
@@ -56,7 +61,7 @@ export function TerrainAreas({ region }: { region: Region | undefined }) {
               <IconButton
                 icon="close"
                 label={`${messages.remove}, ${getPlaceName(area, language)}`}
-                onPress={() => trackCommand(manager.removeTerrainArea(region.id, area.placeId))}
+                onPress={() => trackCommand(manager.removeTerrainArea(regionId, area.placeId))}
               />
             }
           />
@@ -64,7 +69,7 @@ export function TerrainAreas({ region }: { region: Region | undefined }) {
       </View>
       {hasCommandFailed && <Notice tone="error" text={messages.commandFailed} />}
       {/* The key clears the query once a place has been added. */}
-      <PlaceSearch key={region.areas.length} regionId={region.id} onSelect={addArea} />
+      <PlaceSearch key={region.areas.length} regionId={regionId} onSelect={addArea} />
     </>
   );
 }

@@ -1,5 +1,3 @@
-import { useAtomValue } from 'jotai';
-
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
@@ -10,32 +8,28 @@ import { commonMessages } from '@/i18n/messages/common';
 import { downloadMessages } from '@/i18n/messages/downloads';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useMessages } from '@/i18n/use-messages';
-import { downloadStateAtom } from '@/state/downloads';
+import { useRegionOverview } from '@/state/downloads';
 
 import { TerrainAreas } from './terrain-areas';
 import { useDownloadCommand } from './use-download-command';
-import { useRegionSummary } from './use-region-summary';
 
 export function TerrainSection({ regionId }: { regionId: string }) {
   const messages = useMessages(downloadMessages);
   const { retry: retryLabel } = useMessages(commonMessages);
   const { formatByteSize } = useFormatter();
-  const { storedTileKeys } = useAtomValue(downloadStateAtom);
-  const { region, status, downloadBytes } = useRegionSummary(regionId);
+  const { status, downloadBytes, terrainCoverage, hasAbsentTiles } = useRegionOverview(regionId);
   const { manager, trackCommand, hasCommandFailed } = useDownloadCommand();
 
-  const wholeTileKeys = listRegionTileKeys(regionId);
-  const isPartial = region && wholeTileKeys?.some((key) => !region.requestedTileKeys.has(key));
-  const hasAbsentTiles =
-    status?.kind === 'ready' && region?.tileKeys.some((key) => !storedTileKeys.has(key));
+  const isSmallRegion = listRegionTileKeys(regionId) !== null;
+  const isPartial = isSmallRegion && status !== null && terrainCoverage !== 'whole';
 
   return (
     <Section title={messages.terrain} gap={SPACING.md}>
       <AppText color="secondaryText">{messages.terrainPurpose}</AppText>
-      {wholeTileKeys ? (
+      {isSmallRegion ? (
         <AppText>{isPartial ? messages.partialTerrain : messages.wholeTerrain}</AppText>
       ) : (
-        <TerrainAreas region={region} />
+        <TerrainAreas regionId={regionId} />
       )}
       {isPartial && (
         <Button

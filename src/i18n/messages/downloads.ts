@@ -11,7 +11,11 @@ export const downloadMessages = defineMessages({
     commandFailed: 'That change couldn’t be saved. Free up some space and try again.',
 
     notDownloaded: 'Not downloaded',
-    ready: 'Ready offline',
+    ready: {
+      whole: 'Ready offline',
+      partial: 'Ready offline · partial terrain',
+      none: 'Ready offline · no terrain yet',
+    },
     downloading: (percent: string) => `Downloading ${percent}`,
     updating: (percent: string) => `Updating ${percent}`,
     waitingForInternet: 'Waiting for internet',
@@ -61,7 +65,11 @@ export const downloadMessages = defineMessages({
     commandFailed: 'השינוי לא נשמר. פנו מקום בטלפון ונסו שוב.',
 
     notDownloaded: 'טרם הורד',
-    ready: 'זמין בלי אינטרנט',
+    ready: {
+      whole: 'זמין בלי אינטרנט',
+      partial: 'זמין בלי אינטרנט · פני שטח חלקיים',
+      none: 'זמין בלי אינטרנט · בלי פני שטח',
+    },
     downloading: (percent) => `בהורדה ${percent}`,
     updating: (percent) => `בעדכון ${percent}`,
     waitingForInternet: 'בהמתנה לאינטרנט',
@@ -111,7 +119,11 @@ export const downloadMessages = defineMessages({
     commandFailed: 'تعذّر حفظ التغيير. أفرغ بعض المساحة وحاول مرة أخرى.',
 
     notDownloaded: 'لم يُنزَّل بعد',
-    ready: 'جاهز دون إنترنت',
+    ready: {
+      whole: 'جاهز دون إنترنت',
+      partial: 'جاهز دون إنترنت · تضاريس جزئية',
+      none: 'جاهز دون إنترنت · بلا تضاريس',
+    },
     downloading: (percent) => `جارٍ التنزيل ${percent}`,
     updating: (percent) => `جارٍ التحديث ${percent}`,
     waitingForInternet: 'بانتظار الإنترنت',
