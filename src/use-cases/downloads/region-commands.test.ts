@@ -126,6 +126,22 @@ describe('Delete', () => {
     expect(measureDirectoryBytes(directory)).toBeLessThan(tileBytes);
   });
 
+  test('it works when the database cannot be written until a file has been deleted', async () => {
+    const app = await (await createDownloadFixture(['LI'])).launchApp();
+    await app.showView();
+    await app.database.run('PRAGMA query_only = ON');
+    const { deleteFile } = app.packStorage;
+    app.packStorage.deleteFile = async (fileName) => {
+      await deleteFile(fileName);
+      await app.database.run('PRAGMA query_only = OFF');
+    };
+
+    await app.deleteRegion('LI');
+
+    expect(app.getRegionStatus('LI')).toBeUndefined();
+    expect(await app.listStoredTilePaths()).toEqual([]);
+  });
+
   test('it keeps the tiles that another region needs', async () => {
     const app = await (await createDownloadFixture(['LI', 'CH'])).launchApp();
     await app.showView({ latitude: 47.14, longitude: 9.53 }, 2000);

@@ -15,7 +15,7 @@ import { listRegionTileKeys } from '@/domain/regions/region-table';
 import type { BackoffTracker } from './backoff-tracker';
 import type { DownloadContext } from './download-context';
 import { DISMISSALS_KEY } from './download-records';
-import { removeUnusedData } from './remove-unused-data';
+import { deletePackFile, removeUnusedData } from './remove-unused-data';
 
 /** Each command resolves once the request is stored. The transfers follow, also after a relaunch. */
 export interface RegionCommands {
@@ -56,9 +56,23 @@ export function createRegionCommands(
     await writeStoredValue(database, DISMISSALS_KEY, dismissalTimesMs);
   }
 
-  async function deleteRegion(regionId: string): Promise<void> {
+  async function commitDeletion(regionId: string): Promise<void> {
     await setDismissed(regionId, true);
     await deleteRegionRows(database, regionId);
+  }
+
+  async function deleteRegion(regionId: string): Promise<void> {
+    try {
+      await commitDeletion(regionId);
+    } catch (error) {
+      // On a full disk, SQLite cannot even log a deletion until the pack file has made room.
+      const pack = findRegion(getState(), regionId)?.pack;
+      if (!pack) {
+        throw error;
+      }
+      await deletePackFile(context, pack.fileName);
+      await commitDeletion(regionId);
+    }
     context.reportDataChange();
     await reloadRegions();
     await removeUnusedData(context);

@@ -6,8 +6,13 @@ import { truncateWriteAheadLog } from '@/database/app-database';
 import type { DownloadContext } from './download-context';
 import { getPartialFileName } from './download-pack';
 
+export async function deletePackFile(context: DownloadContext, fileName: string): Promise<void> {
+  await context.packRegistry.closePack(fileName);
+  await context.packStorage.deleteFile(fileName);
+}
+
 async function removeUnusedFiles(context: DownloadContext): Promise<void> {
-  const { database, packStorage, packRegistry } = context;
+  const { database, packStorage } = context;
   // In this order, a transfer that finishes meanwhile is seen either as running or as installed.
   const fileNames = await packStorage.listFileNames();
   const runningFileNames = [...context.getState().receivedPackBytes.keys()];
@@ -19,8 +24,7 @@ async function removeUnusedFiles(context: DownloadContext): Promise<void> {
     ...installedPacks.map((pack) => pack.fileName),
   ]);
   for (const fileName of fileNames.filter((name) => !usedFileNames.has(name))) {
-    await packRegistry.closePack(fileName);
-    await packStorage.deleteFile(fileName);
+    await deletePackFile(context, fileName);
   }
 }
 
