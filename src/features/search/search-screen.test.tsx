@@ -24,7 +24,8 @@ test('the place where the viewer stands has no direction', async () => {
   await searchForText('mount tabor');
 
   const row = await screen.findByRole('button', { name: /Mount Tabor/ });
-  expect(row).toHaveTextContent(/You are here$/);
+  expect(row).toHaveTextContent(/You are here/);
+  expect(row).not.toHaveTextContent(/km/);
 });
 
 test('picking a result returns to Live View, which guides to it', async () => {
