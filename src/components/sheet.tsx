@@ -16,6 +16,8 @@ import { useColors } from './theme/use-colors';
 
 const DISMISS_DISTANCE_DP = 90;
 const LANDSCAPE_WIDTH_DP = 440;
+// The header does not scroll, so a larger title would leave no room for the content in landscape.
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 interface SheetProps {
   title: string;
@@ -69,7 +71,12 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
             <View collapsable={false} style={styles.header}>
               {leading}
               <View style={styles.titles}>
-                <AppText role="heading" variant="title" numberOfLines={3}>
+                <AppText
+                  role="heading"
+                  variant="title"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                >
                   {title}
                 </AppText>
                 {subtitle !== undefined && (
