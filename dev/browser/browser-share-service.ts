@@ -5,7 +5,7 @@ import type { ShareService } from '@/services/share-service';
 /** Offers the image as a download, in place of a share sheet. */
 export function createBrowserShareService(): ShareService {
   return {
-    captureView: (view) => captureRef(view, { format: 'jpg', result: 'data-uri' }),
+    captureView: (viewRef) => captureRef(viewRef, { format: 'jpg', result: 'data-uri' }),
     shareImage({ imageUri }) {
       const link = document.createElement('a');
       link.href = imageUri;

@@ -32,11 +32,11 @@ jest.mock('expo-file-system', () => {
   return { Directory: Entry, File: Entry, Paths: { cache: new Entry('file:///cache') } };
 });
 
-const VIEW = {} as View;
+const VIEW_REF = { current: {} as View };
 
 async function captureAndShareView(): Promise<void> {
   const service = createExpoShareService();
-  await service.shareImage({ imageUri: await service.captureView(VIEW), dialogTitle: 'Share' });
+  await service.shareImage({ imageUri: await service.captureView(VIEW_REF), dialogTitle: 'Share' });
 }
 
 beforeEach(() => {
@@ -89,7 +89,7 @@ test('a share sheet that fails to open leaves no image', async () => {
 
 test('the next launch deletes the image that a crash left, and no other cached file', async () => {
   mockFiles.set('file:///cache/font.ttf', Buffer.alloc(1));
-  await createExpoShareService().captureView(VIEW);
+  await createExpoShareService().captureView(VIEW_REF);
 
   await createExpoShareService().deleteLeftoverImages();
 

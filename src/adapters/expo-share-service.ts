@@ -24,10 +24,10 @@ function deleteEntry(entry: File | Directory): void {
 
 export function createExpoShareService(): ShareService {
   return {
-    async captureView(view) {
+    async captureView(viewRef) {
       // The library's own file may be in Android's external cache or in iOS's temporary directory,
       // where `deleteLeftoverImages` could not find it after a crash.
-      const base64Image = await captureRef(view, {
+      const base64Image = await captureRef(viewRef, {
         format: 'jpg',
         quality: JPEG_QUALITY,
         result: 'base64',

@@ -169,7 +169,7 @@ test('a long press opens Calibration', async () => {
 
   await fireGesture('calibration-long-press');
 
-  expect(screen.getByText(/^Drag the outline/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Drag the outline/)).toBeOnTheScreen();
 });
 
 test('the menu opens Calibration', async () => {
@@ -178,5 +178,5 @@ test('the menu opens Calibration', async () => {
   await pressButton('More');
   await pressControl('menuitem', 'Calibrate');
 
-  expect(screen.getByText(/^Drag the outline/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Drag the outline/)).toBeOnTheScreen();
 });

@@ -13,12 +13,12 @@ async function createRecordingPhone() {
   const phone = await createTestPhone();
   const { captureView } = phone.shareService;
   const captures: { layerIds: string[]; canaanX: number }[] = [];
-  phone.shareService.captureView = (view) => {
-    const capturedView = within(screen.getByTestId(view.props.testID as string));
+  phone.shareService.captureView = (viewRef) => {
+    const capturedView = within(screen.getByTestId(viewRef.current?.props.testID as string));
     const layers = capturedView.getAllByTestId(LAYER_TEST_ID, { includeHiddenElements: true });
     const layerIds = layers.map((layer) => layer.props.testID as string);
     captures.push({ layerIds, canaanX: getAnchorPoint(MOUNT_CANAAN).x });
-    return captureView(view);
+    return captureView(viewRef);
   };
 
   async function shareView(buttonName = 'Share') {

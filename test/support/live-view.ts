@@ -5,7 +5,7 @@ import type { ViewAngles } from '@/domain/orientation/camera-pose';
 import type { ScreenPoint } from '@/domain/projection/projection';
 import type { Settings } from '@/domain/settings/settings';
 
-import { launchPastGates } from './launch-app';
+import { launchPastGates, queryLabels } from './launch-app';
 import type { createTestPhone } from './test-phone';
 
 type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
@@ -23,6 +23,7 @@ export const INITIAL_MERON_X = 84.3;
 export async function launchLiveView(phone: TestPhone, settings?: Partial<Settings>) {
   const app = await launchPastGates(phone, settings);
   await waitFor(() => {
+    expect(queryLabels().length).toBeGreaterThan(0);
     expect(queryLayer('skyline-overlay')).not.toBeNull();
     expect(screen.queryAllByRole('progressbar').length).toBe(0);
   });

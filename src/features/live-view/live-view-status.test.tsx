@@ -74,7 +74,7 @@ describe('device services', () => {
 
   test('a 70° turn made in Settings shows with the first sample after the return', async () => {
     const phone = await createTestPhone({ viewAngles: { headingDeg: 84 } });
-    await launchLiveView(phone, { enabledCategories: ['mountain'] });
+    await launchLiveView(phone, { enabledCategories: ['mountain', 'museum'] });
     await pressButton('Settings');
     phone.orientation.setViewAngles({ headingDeg: 14 });
 
@@ -132,6 +132,17 @@ describe('position', () => {
     expect(await screen.findByText(/Your GPS position jumped 69 km/)).toBeOnTheScreen();
     await expectAnchorAt(MOUNT_MERON, { x: INITIAL_MERON_X });
     expect(phone.host.requestPaths.slice(requestCount)).toEqual([]);
+  });
+
+  test('a closed jump banner stays closed while the spoofing lasts', async () => {
+    const phone = await createTestPhone();
+    await launchLiveView(phone, { enabledCategories: ['mountain'] });
+    await act(async () => phone.locationService.setPosition(SPOOFED_POSITION));
+    await pressButton('Close');
+
+    await act(async () => phone.locationService.setPosition(SPOOFED_POSITION));
+
+    expect(screen.queryByText(/Your GPS position jumped/)).toBeNull();
   });
 
   test('the user can accept the position after a jump', async () => {
@@ -209,6 +220,18 @@ describe('camera', () => {
     await advanceTime(10_000);
 
     expect(screen.getByText(/^The camera didn’t start/)).toBeOnTheScreen();
+  });
+
+  test('a picture that never arrives fails Share after 10 s', async () => {
+    const phone = await createTestPhone({ position: null });
+    phone.camera.setPictureOutcome('pending');
+    await launchPastGates(phone);
+    await restartWithFakeTimers(phone);
+    await pressButton('Share');
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('This view couldn’t be shared.')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/app-text';
@@ -17,7 +17,9 @@ export function NoCompassNotice() {
     <SafeAreaView edges={['top']} style={StyleSheet.absoluteFill}>
       <ScrollView contentContainerStyle={[useContentStyle(), styles.content]}>
         <DarkTheme>
-          <Icon name="compass-off" size={56} color="accent" />
+          <View style={styles.icon}>
+            <Icon name="compass-off" size={56} color="accent" />
+          </View>
           <AppText role="heading" variant="title">
             {messages.noCompass}
           </AppText>
@@ -36,4 +38,5 @@ export function NoCompassNotice() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+  icon: { alignSelf: 'flex-start' },
 });

@@ -14,7 +14,7 @@ export const bannerMessages = defineMessages({
     useNewPosition: 'Use the new position',
     lowCompassAccuracy: 'Low compass accuracy — move phone in a figure-eight',
     magneticDisturbance: 'Compass disturbed — move away from metal, magnets and cars',
-    lowGpsAccuracy: (accuracy: string) => `Labels may be approximate (GPS ±${accuracy})`,
+    lowGpsAccuracy: (accuracy: string) => `Labels may be approximate (GPS\u00A0±${accuracy})`,
     emptyView: {
       filters: 'Your filters hide every place around you.',
       range: 'No places within the farthest distance you chose.',

@@ -3,6 +3,7 @@ import { defineMessages } from '../define-messages';
 export const calibrationMessages = defineMessages({
   en: {
     dragOutline: 'Drag the outline onto the real horizon. Pinch if it is too wide or too narrow.',
+    noOutline: 'Pick a landmark that you can see.',
     aimCrosshair: (name: string) => `Aim the crosshair at ${name}, then tap Set.`,
     dragCrosshair: (name: string) => `Drag the crosshair onto ${name}, then tap Set.`,
     pickLandmark: 'Pick a landmark',
@@ -16,6 +17,7 @@ export const calibrationMessages = defineMessages({
   },
   he: {
     dragOutline: 'גררו את קו הרכס אל האופק האמיתי. צבטו אם הוא רחב או צר מדי.',
+    noOutline: 'בחרו נקודת ציון שאתם רואים.',
     aimCrosshair: (name) => `כוונו את הכוונת אל ${name} והקישו על ״קביעה״.`,
     dragCrosshair: (name) => `גררו את הכוונת אל ${name} והקישו על ״קביעה״.`,
     pickLandmark: 'בחירת נקודת ציון',
@@ -29,6 +31,7 @@ export const calibrationMessages = defineMessages({
   },
   ar: {
     dragOutline: 'اسحب الخط ليطابق الأفق الحقيقي. باعد بين إصبعيك أو قرّبهما لضبط عرضه.',
+    noOutline: 'اختر مَعلَمًا تراه أمامك.',
     aimCrosshair: (name) => `وجّه علامة التصويب نحو ${name}، ثم اضغط «تعيين».`,
     dragCrosshair: (name) => `اسحب علامة التصويب إلى ${name}، ثم اضغط «تعيين».`,
     pickLandmark: 'اختيار مَعلَم',

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { useAtomValue, useSetAtom } from 'jotai';
+import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
 
 import type { BannerContent } from '@/components/banner';
 import { computeDistanceM } from '@/domain/geometry/great-circle';
+import type { Position } from '@/domain/position/position';
 import { bannerMessages } from '@/i18n/messages/banners';
 import { commonMessages } from '@/i18n/messages/common';
 import { liveViewMessages } from '@/i18n/messages/live-view';
@@ -17,6 +18,9 @@ import {
 } from '@/state/position';
 import { chosenViewpointAtom } from '@/state/viewpoint';
 
+// Spoofing can last for hours, during which the kept position does not change.
+const dismissedAtPositionAtom = atom<Position | null>(null);
+
 /** Reports a GPS position that is missing or implausible. */
 export function usePositionBanner(): BannerContent | null {
   const messages = useMessages(bannerMessages);
@@ -29,17 +33,19 @@ export function usePositionBanner(): BannerContent | null {
   const isUnavailable = useAtomValue(isPositionUnavailableAtom);
   const acceptSuspectPosition = useSetAtom(acceptSuspectPositionAtom);
   const retryPosition = useSetAtom(retryPositionAtom);
+  const [dismissedAtPosition, setDismissedAtPosition] = useAtom(dismissedAtPositionAtom);
   const viewpointAction = { label: viewpointLabel, onPress: () => router.navigate('/viewpoint') };
 
   if (chosenViewpoint) {
     return null;
   }
-  if (position && suspectPosition) {
+  if (position && suspectPosition && position !== dismissedAtPosition) {
     return {
       icon: 'map-marker-alert',
       text: messages.positionJumped(formatDistance(computeDistanceM(position, suspectPosition))),
       action: { label: messages.useNewPosition, onPress: acceptSuspectPosition },
       secondaryAction: viewpointAction,
+      onDismiss: () => setDismissedAtPosition(position),
     };
   }
   if (isUnavailable) {

@@ -17,12 +17,7 @@ import type { LiveView } from '../use-live-view';
 // Leaves the crosshair in the middle of the screen uncovered, at every font size.
 const MAX_HEIGHT_FRACTION = 0.38;
 
-interface CalibrationPanelProps {
-  liveView: LiveView;
-  onOpenPicker: () => void;
-}
-
-export function CalibrationPanel({ liveView, onOpenPicker }: CalibrationPanelProps) {
+export function CalibrationPanel({ liveView }: { liveView: LiveView }) {
   const { calibration, freeze, hasPicture } = liveView;
   const messages = useMessages(calibrationMessages);
   const cancelLabel = useMessages(commonMessages).cancel;
@@ -41,7 +36,9 @@ export function CalibrationPanel({ liveView, onOpenPicker }: CalibrationPanelPro
           <Button
             variant="secondary"
             label={calibration.landmark ? messages.useOutline : messages.pickLandmark}
-            onPress={calibration.landmark ? () => calibration.selectLandmark(null) : onOpenPicker}
+            onPress={
+              calibration.landmark ? () => calibration.selectLandmark(null) : calibration.openPicker
+            }
             style={styles.wideButton}
           />
           <Button
@@ -67,6 +64,13 @@ export function CalibrationPanel({ liveView, onOpenPicker }: CalibrationPanelPro
 const styles = StyleSheet.create({
   panel: { backgroundColor: OVERLAY_COLORS.plate },
   content: { gap: SPACING.sm, padding: SPACING.sm },
-  buttons: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  buttons: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: SPACING.sm,
+  },
   wideButton: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import { alignDirection } from '@/domain/calibration/alignment-gestures';
+import type { BearingSector } from '@/domain/labels/bearing-sector';
 import { createDirection } from '@/domain/orientation/camera-pose';
 import type { ScreenPoint } from '@/domain/projection/projection';
 import type { ScenePlace } from '@/domain/scene/scene';
@@ -13,14 +14,18 @@ import {
 } from '@/state/calibration';
 import { useServices } from '@/state/services';
 
-import type { ViewGeometry } from '../use-view-geometry';
+import { getScreenSector, type ViewGeometry } from '../use-view-geometry';
 
 export interface CalibrationMode {
   isOpen: boolean;
   /** The place to aim the crosshair at. While it is null, gestures align the outline. */
   landmark: ScenePlace | null;
   crosshairPoint: SharedValue<ScreenPoint>;
+  /** The view when the landmark list opened, so the phone can be lowered to read it. */
+  pickerSector: BearingSector | null;
   openCalibration: () => void;
+  openPicker: () => void;
+  closePicker: () => void;
   selectLandmark: (landmark: ScenePlace | null) => void;
   confirmCalibration: () => void;
   resetCalibration: () => void;
@@ -36,6 +41,7 @@ export function useCalibration(geometry: ViewGeometry): CalibrationMode {
   const clearStoredCalibration = useSetAtom(resetCalibrationAtom);
   const [isOpen, setIsOpen] = useState(false);
   const [landmark, setLandmark] = useState<ScenePlace | null>(null);
+  const [pickerSector, setPickerSector] = useState<BearingSector | null>(null);
   const crosshairPoint = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
 
   useEffect(() => {
@@ -75,7 +81,10 @@ export function useCalibration(geometry: ViewGeometry): CalibrationMode {
     isOpen,
     landmark,
     crosshairPoint,
+    pickerSector,
     openCalibration: () => setIsOpen(true),
+    openPicker: () => setPickerSector(getScreenSector(geometry)),
+    closePicker: () => setPickerSector(null),
     selectLandmark: setLandmark,
     confirmCalibration,
     resetCalibration,

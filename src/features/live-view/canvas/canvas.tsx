@@ -6,10 +6,10 @@ import { DarkTheme } from '@/components/theme/use-colors';
 
 import { LiveCamera } from '../camera/live-camera';
 import type { LiveView } from '../use-live-view';
-import { FramedPicture } from '../zoom/framed-picture';
 import { PlaceLayers } from './place-layers';
 import { TerrainLayers } from './terrain-layers';
 import { useCanvasGesture } from './use-canvas-gesture';
+import { FramedPicture } from '../zoom/framed-picture';
 
 interface CanvasProps {
   /** Receives the view that Share captures. */
@@ -22,10 +22,11 @@ export function Canvas({ ref, liveView }: CanvasProps) {
   const { geometry, isCameraRunning } = liveView;
   const { handleRef, reportFailure } = liveView.camera;
   const { stillFrame } = liveView.freeze;
+  const isCovered = liveView.calibration.pickerSector !== null;
 
   return (
     <GestureDetector gesture={useCanvasGesture(liveView)}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
         {/* Inside the captured view, Android would draw the preview over the labels. */}
         {isCameraRunning && (
           <FramedPicture geometry={geometry}>

@@ -30,11 +30,9 @@ export function useCanvasGesture(liveView: LiveView): ComposedGesture {
     .runOnJS(true)
     .onStart(calibration.openCalibration);
 
-  return Gesture.Simultaneous(
-    ...alignmentGestures,
-    ...zoomGestures,
-    turnGesture,
-    crosshairGesture,
+  // A slow pinch keeps its midpoint still, which Android would also report as a long press.
+  return Gesture.Race(
+    Gesture.Simultaneous(...alignmentGestures, ...zoomGestures, turnGesture, crosshairGesture),
     longPressGesture,
   );
 }

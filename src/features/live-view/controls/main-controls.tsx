@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/components/theme/tokens';
 import { DarkTheme } from '@/components/theme/use-colors';
 
-import { StatusBanners } from '../banners/status-banners';
 import { FreezeIndicator } from '../freeze/freeze-indicator';
 import { GuideIndicator } from '../guide/guide-indicator';
 import type { LiveView } from '../use-live-view';
-import { ViewpointIndicator } from '../viewpoint/viewpoint-indicator';
-import { ZoomIndicator } from '../zoom/zoom-indicator';
 import { CompassControl } from './compass-control';
 import { ControlsLayout, useIsLandscape } from './controls-layout';
 import { Menu } from './menu';
 import { Toolbar } from './toolbar';
 import { useMenuItems } from './use-menu-items';
+import { StatusBanners } from '../banners/status-banners';
+import { ViewpointIndicator } from '../viewpoint/viewpoint-indicator';
+import { ZoomIndicator } from '../zoom/zoom-indicator';
 
 export function MainControls({ liveView }: { liveView: LiveView }) {
   const { freeze, shareAction, geometry, isBusy, isTerrainPreview } = liveView;

@@ -20,20 +20,16 @@ export function useShare({ canvasRef, isCameraRunning, freeze }: ShareSource): A
   const messages = useMessages(liveViewMessages);
 
   async function captureCanvas(): Promise<string> {
-    if (!canvasRef.current) {
-      throw new Error('canvasRef is null: Live View was unmounted before the capture');
+    if (!isCameraRunning) {
+      return shareService.captureView(canvasRef);
     }
-    return shareService.captureView(canvasRef.current);
-  }
-
-  // A camera preview cannot be captured, so a still frame replaces it for that moment.
-  async function captureCanvasWithStillFrame(): Promise<string> {
+    // A camera preview cannot be captured, so a still frame replaces it for that moment.
     await freeze.showStillFrame();
-    return captureCanvas().finally(freeze.resumeCamera);
+    return shareService.captureView(canvasRef).finally(freeze.resumeCamera);
   }
 
   return useAsyncAction(async () => {
-    const imageUri = await (isCameraRunning ? captureCanvasWithStillFrame() : captureCanvas());
+    const imageUri = await captureCanvas();
     await shareService.shareImage({ imageUri, dialogTitle: messages.shareTitle });
   });
 }
