@@ -1,16 +1,13 @@
 import { and, eq } from 'drizzle-orm';
 
 import {
+  STORED_TILE_SIZE_BYTES,
   TERRAIN_ZOOM,
-  TILE_SIZE_PX,
   type TileCoordinates,
 } from '@/domain/terrain/tile-coordinates';
 
 import type { AppDatabase } from './app-database';
 import { terrainTiles } from './schema/terrain-tiles';
-
-/** Every tile has this size, in the database and in memory. */
-export const STORED_TILE_SIZE_BYTES = TILE_SIZE_PX ** 2 * Int16Array.BYTES_PER_ELEMENT;
 
 interface TerrainTileRecord {
   tile: TileCoordinates;

@@ -5,12 +5,10 @@ import {
   type TerrainArea,
 } from '../regions/region';
 import { listRegionTileKeys } from '../regions/region-table';
-import { TILE_SIZE_PX } from '../terrain/tile-coordinates';
+import { STORED_TILE_SIZE_BYTES } from '../terrain/tile-coordinates';
 import { type DownloadState, findRegion, listMissingTileKeys } from './download-state';
 import { findCatalogEntry, findPendingEntry } from './pack-availability';
 import { ESTIMATED_TILE_BYTES } from './transfer-batches';
-
-const STORED_TILE_BYTES = TILE_SIZE_PX ** 2 * Int16Array.BYTES_PER_ELEMENT;
 
 function listUniqueTileKeys(regions: readonly Region[]): number[] {
   return [...new Set(regions.flatMap((region) => region.tileKeys))];
@@ -20,12 +18,12 @@ function listUniqueTileKeys(regions: readonly Region[]): number[] {
 export function computeStoredBytes(state: DownloadState, regions: readonly Region[]): number {
   const packBytes = regions.reduce((total, region) => total + (region.pack?.sizeBytes ?? 0), 0);
   const storedTileKeys = listUniqueTileKeys(regions).filter((key) => state.storedTileKeys.has(key));
-  return packBytes + storedTileKeys.length * STORED_TILE_BYTES;
+  return packBytes + storedTileKeys.length * STORED_TILE_SIZE_BYTES;
 }
 
 /** Returns the space that the terrain of `area` takes once it is complete. */
 export function computeAreaBytes(area: TerrainArea): number {
-  return listAreaTileKeys(area).length * STORED_TILE_BYTES;
+  return listAreaTileKeys(area).length * STORED_TILE_SIZE_BYTES;
 }
 
 /** Estimates what downloading the whole region would still transfer; null when it has no pack. */

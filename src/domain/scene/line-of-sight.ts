@@ -1,4 +1,4 @@
-import { computeRayPixel, computeSlope, traceRay } from '../terrain/ray';
+import { computeSlope, sampleSlope, traceRay } from '../terrain/ray';
 import type { Terrain } from '../terrain/terrain';
 import type { Observer, Visibility } from './scene';
 
@@ -36,13 +36,9 @@ export function computeVisibility(surroundings: Surroundings, target: SightTarge
   const targetSlope = computeSlope(ray, target.distanceM, target.elevationM);
 
   const sectorIndex = Math.floor(target.bearingDeg / HINT_SECTOR_WIDTH_DEG);
-  const hintDistanceM = hints.get(sectorIndex);
-  if (hintDistanceM !== undefined && hintDistanceM < target.distanceM) {
-    const { pixelX, pixelY } = computeRayPixel(ray, hintDistanceM);
-    const groundM = terrain.sampleElevationM(pixelX, pixelY);
-    if (groundM !== null && computeSlope(ray, hintDistanceM, groundM) > targetSlope) {
-      return 'hidden';
-    }
+  const hintDistanceM = hints.get(sectorIndex) ?? Infinity;
+  if (hintDistanceM < target.distanceM && sampleSlope(terrain, ray, hintDistanceM) > targetSlope) {
+    return 'hidden';
   }
 
   const trace = traceRay(terrain, ray, { minSlope: targetSlope });

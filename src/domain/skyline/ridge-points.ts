@@ -1,7 +1,7 @@
 import type { RidgePoint } from '../scene/scene';
 
-// The flanks of a restored summit fall at about 55°, so they rejoin the tile's ridge close by.
-const SUMMIT_FLANK_SLOPE = 1.4;
+// The flanks of a restored summit fall at about 70°, so they rejoin the tile's ridge close by.
+const SUMMIT_FLANK_SLOPE = 2.75;
 
 /** Returns the angle of the polyline `points` at `bearingDeg`, or null outside its bearings. */
 export function interpolateAngleDeg(points: RidgePoint[], bearingDeg: number): number | null {

@@ -8,8 +8,8 @@ import { raiseToSummits } from './ridge-points';
 /** Over 360°. The overlay projects the points in view on every frame. */
 export const RIDGELINE_POINT_LIMIT = 900;
 const MIN_CREST_COUNT = 4;
-// About 1 dp on an unzoomed phone screen.
-const SIMPLIFY_TOLERANCE_DEG = 0.08;
+// Less than 1 dp on an unzoomed phone screen.
+const SIMPLIFY_TOLERANCE_DEG = 0.06;
 // A labelled summit counts as much as this many crests, so that its anchor has a ridge to sit on.
 const SUMMIT_SCORE = 4;
 
@@ -25,15 +25,18 @@ function computeContrastScore(crests: Crest[]): number {
   );
 }
 
-function createRidgeline(crests: Crest[], summits: Anchor[]): Ridgeline {
-  const vertices = crests.map((crest) => ({ x: crest.bearingDeg, y: crest.elevationAngleDeg }));
-  const points = simplify(vertices, SIMPLIFY_TOLERANCE_DEG, true).map(({ x, y }) => ({
+function simplifyPoints(points: RidgePoint[]): RidgePoint[] {
+  const vertices = points.map((point) => ({ x: point.bearingDeg, y: point.elevationAngleDeg }));
+  return simplify(vertices, SIMPLIFY_TOLERANCE_DEG, true).map(({ x, y }) => ({
     bearingDeg: x,
     elevationAngleDeg: y,
   }));
+}
+
+function createRidgeline(crests: Crest[], summits: Anchor[]): Ridgeline {
   return {
     distanceM: crests.reduce((sumM, crest) => sumM + crest.distanceM, 0) / crests.length,
-    points: raiseToSummits(points, summits),
+    points: simplifyPoints(raiseToSummits(crests, summits)),
   };
 }
 

@@ -40,12 +40,18 @@ export function computeSlope(ray: Ray, distanceM: number, elevationM: number): n
 }
 
 /** The result continues past the antimeridian instead of wrapping, so it can be interpolated. */
-export function computeRayPixel({ origin, bearingDeg }: Ray, distanceM: number): WorldPixel {
+function computeRayPixel({ origin, bearingDeg }: Ray, distanceM: number): WorldPixel {
   const { latitude, longitude } = computeDestination(origin, { bearingDeg, distanceM });
   return projectToWorldPixel({
     latitude,
     longitude: origin.longitude + normalizeSignedAngleDeg(longitude - origin.longitude),
   });
+}
+
+/** Returns the slope of the ground at one point of `ray`, or -Infinity where it is unknown. */
+export function sampleSlope(terrain: Terrain, ray: Ray, distanceM: number): number {
+  const { pixelX, pixelY } = computeRayPixel(ray, distanceM);
+  return computeSlope(ray, distanceM, terrain.sampleElevationM(pixelX, pixelY) ?? -Infinity);
 }
 
 /** Finds the sample of `ray`, between its ends, that appears highest. */

@@ -12,6 +12,8 @@ export const TERRAIN_ZOOM = 10;
 export const TILES_PER_AXIS = 2 ** TERRAIN_ZOOM;
 export const TILE_SIZE_PX = 256;
 export const WORLD_SIZE_PX = TILES_PER_AXIS * TILE_SIZE_PX;
+/** Every tile has this size, in the database and in memory. */
+export const STORED_TILE_SIZE_BYTES = TILE_SIZE_PX ** 2 * Int16Array.BYTES_PER_ELEMENT;
 const MERCATOR_LIMIT_DEG = 85.0511;
 
 /** A Web Mercator tile at TERRAIN_ZOOM: `x` counts east from 180° W, `y` south from 85° N. */

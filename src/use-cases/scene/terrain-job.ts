@@ -3,7 +3,7 @@ import { createTerrain, type Terrain } from '@/domain/terrain/terrain';
 import type { TileCache } from './tile-cache';
 
 // Leaves room for touch handling and rendering within a frame or two.
-const TIME_SLICE_MS = 12;
+const TIME_SLICE_MS = 16;
 
 /**
  * Runs synchronous terrain computations over tiles that load asynchronously, in short time slices.

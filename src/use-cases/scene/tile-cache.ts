@@ -1,11 +1,15 @@
 import QuickLRU from 'quick-lru';
 
 import type { AppDatabase } from '@/database/app-database';
-import { listStoredTiles, readTerrainTile, STORED_TILE_SIZE_BYTES } from '@/database/terrain-tiles';
-import { getTileFromKey, getTileKey } from '@/domain/terrain/tile-coordinates';
+import { listStoredTiles, readTerrainTile } from '@/database/terrain-tiles';
+import {
+  getTileFromKey,
+  getTileKey,
+  STORED_TILE_SIZE_BYTES,
+} from '@/domain/terrain/tile-coordinates';
 
 // A line of sight needs all of its tiles at once: up to 130, or 17 MB, for 300 km at 85° N.
-export const TILE_CACHE_LIMIT_BYTES = 48 * 2 ** 20;
+const TILE_CACHE_LIMIT_BYTES = 48 * 2 ** 20;
 
 /** The stored tiles, of which the recently used ones are in memory. */
 export interface TileCache {
