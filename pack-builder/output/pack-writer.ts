@@ -1,10 +1,6 @@
 import { CATEGORIES } from '@camera-place-labeler/contracts/category';
 import { LANGUAGES } from '@camera-place-labeler/contracts/language';
-import {
-  encodeDegrees,
-  getCellIndex,
-  PACK_FORMAT_VERSION,
-} from '@camera-place-labeler/contracts/pack-format';
+import { getCellIndex, PACK_FORMAT_VERSION } from '@camera-place-labeler/contracts/pack-format';
 import { PACK_SCHEMA_SQL } from '@camera-place-labeler/contracts/pack-schema';
 import { listIndexTerms } from '@camera-place-labeler/contracts/search-terms';
 import Database from 'better-sqlite3';
@@ -13,7 +9,7 @@ import type { SourcePlace } from '../places/collect-places';
 import type { PackPlace } from '../places/pack-place';
 
 export interface PackWriter {
-  /** Places must arrive in the order of sortForStorage. */
+  /** Places must arrive in the order of compareStorageOrder. */
   insertPlace: (place: PackPlace) => void;
   serializePack: () => Buffer;
   closeDatabase: () => void;
@@ -26,23 +22,16 @@ interface Cell {
   lastKey: number;
 }
 
-const ROW_INDEX_PAST_POLE = getCellIndex(encodeDegrees(90)) + 1;
-
 /** Point places cell by cell, then the water areas, which the spatial index leaves out. */
-export function sortForStorage(places: SourcePlace[]): SourcePlace[] {
-  return places
-    .map((place) => {
-      const { id, latitudeE5, longitudeE5 } = place.features[0];
-      const rowIndex = place.waterArea ? ROW_INDEX_PAST_POLE : getCellIndex(latitudeE5);
-      return { place, rowIndex, columnIndex: getCellIndex(longitudeE5), id };
-    })
-    .sort(
-      (first, second) =>
-        first.rowIndex - second.rowIndex ||
-        first.columnIndex - second.columnIndex ||
-        first.id - second.id,
-    )
-    .map(({ place }) => place);
+export function compareStorageOrder(firstPlace: SourcePlace, secondPlace: SourcePlace): number {
+  const first = firstPlace.primary;
+  const second = secondPlace.primary;
+  return (
+    Number(firstPlace.waterArea !== undefined) - Number(secondPlace.waterArea !== undefined) ||
+    getCellIndex(first.latitudeE5) - getCellIndex(second.latitudeE5) ||
+    getCellIndex(first.longitudeE5) - getCellIndex(second.longitudeE5) ||
+    first.id - second.id
+  );
 }
 
 function prepareStatements(database: Database.Database) {

@@ -1,5 +1,6 @@
 import { compareFeatures, type FeatureGroup, groupDuplicates } from './duplicates';
 import { createFootprint, type Footprint } from './footprint';
+import { appendToGroup } from '../append-to-group';
 import { NO_COUNTRY_DUMP } from '../sources/data-directory';
 import { type Feature, readDump } from '../sources/dump';
 import type { WaterOutline } from '../sources/water-outlines';
@@ -7,8 +8,7 @@ import { rasterizeOutline, type WaterSpan } from '../water/rasterize-outline';
 import type { WaterIndex } from '../water/water-index';
 
 /** A place of a region, before its names are chosen. */
-export interface SourcePlace {
-  features: FeatureGroup;
+export interface SourcePlace extends FeatureGroup {
   /** Present for a sea or a large lake. */
   waterArea?: { isSea: boolean; spans: WaterSpan[] };
 }
@@ -31,8 +31,6 @@ async function readFeatures(
   const { dataDirectory, regionId, neighborIds, waterIndex } = sources;
   const features = await readDump(dataDirectory, regionId);
   const footprint = createFootprint(features);
-  // Dumps of different dates can both list a feature that was moved from one country to another.
-  const knownIds = new Set(features.map((feature) => feature.id));
 
   function isRelevant(feature: Feature): boolean {
     return (
@@ -42,29 +40,29 @@ async function readFeatures(
     );
   }
 
+  const foreignFeaturesById = new Map<number, Feature>();
   for (const dumpName of [...neighborIds, NO_COUNTRY_DUMP]) {
     for (const feature of await readDump(dataDirectory, dumpName, isRelevant)) {
-      if (!knownIds.has(feature.id)) {
-        knownIds.add(feature.id);
-        features.push(feature);
-      }
+      foreignFeaturesById.set(feature.id, feature);
     }
   }
-  return { features, footprint };
+  // Dumps of different dates can both list a feature that was moved from one country to another.
+  features.forEach((feature) => foreignFeaturesById.delete(feature.id));
+  return { features: features.concat([...foreignFeaturesById.values()]), footprint };
 }
 
 function partitionByOutline(features: Feature[], waterIndex: WaterIndex) {
   const pointFeatures: Feature[] = [];
-  const groupsByOutline = new Map<WaterOutline, FeatureGroup>();
+  const featuresByOutline = new Map<WaterOutline, Feature[]>();
   for (const feature of features) {
     const outline = waterIndex.findOutline(feature);
     if (outline) {
-      groupsByOutline.set(outline, [feature, ...(groupsByOutline.get(outline) ?? [])]);
+      appendToGroup(featuresByOutline, outline, feature);
     } else if (!feature.requiresOutline) {
       pointFeatures.push(feature);
     }
   }
-  return { pointFeatures, groupsByOutline };
+  return { pointFeatures, featuresByOutline };
 }
 
 /**
@@ -73,7 +71,7 @@ function partitionByOutline(features: Feature[], waterIndex: WaterIndex) {
  */
 export async function collectPlaces(sources: RegionSources): Promise<SourcePlace[]> {
   const { features, footprint } = await readFeatures(sources);
-  const { pointFeatures, groupsByOutline } = partitionByOutline(features, sources.waterIndex);
+  const { pointFeatures, featuresByOutline } = partitionByOutline(features, sources.waterIndex);
 
   function isInRegion(feature: Feature): boolean {
     return (
@@ -83,13 +81,14 @@ export async function collectPlaces(sources: RegionSources): Promise<SourcePlace
     );
   }
 
-  const places: SourcePlace[] = groupDuplicates(pointFeatures)
-    .filter((group) => group.some(isInRegion))
-    .map((group) => ({ features: group }));
-  for (const [{ rings, isSea }, group] of groupsByOutline) {
+  const places: SourcePlace[] = groupDuplicates(pointFeatures).filter(
+    ({ primary, duplicates }) => isInRegion(primary) || duplicates.some(isInRegion),
+  );
+  for (const [{ rings, isSea }, waterFeatures] of featuresByOutline) {
+    const [primary, ...duplicates] = waterFeatures.sort(compareFeatures);
     const spans = rasterizeOutline(rings, footprint);
-    if (spans.length > 0 || group.some(isInRegion)) {
-      places.push({ features: group.sort(compareFeatures), waterArea: { isSea, spans } });
+    if (primary && (spans.length > 0 || waterFeatures.some(isInRegion))) {
+      places.push({ primary, duplicates, waterArea: { isSea, spans } });
     }
   }
   return places;

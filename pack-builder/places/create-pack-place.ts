@@ -40,12 +40,14 @@ function findWikidataId(alternateNames: AlternateName[]): string | null {
   return idRow?.value ?? null;
 }
 
-function chooseElevationM({ features, waterArea }: SourcePlace): number | null {
-  const listedElevationM = features.find(({ elevationM }) => elevationM !== null)?.elevationM;
+function chooseElevationM({ primary, duplicates, waterArea }: SourcePlace): number | null {
+  const listedElevationM = [primary, ...duplicates].find(
+    ({ elevationM }) => elevationM !== null,
+  )?.elevationM;
   if (!waterArea) {
     return listedElevationM ?? null;
   }
-  const { modelElevationM } = features[0];
+  const { modelElevationM } = primary;
   // The Caspian Sea is below sea level; a sea that reads higher has its point on an island.
   return (
     listedElevationM ?? (waterArea.isSea ? Math.min(modelElevationM ?? 0, 0) : modelElevationM)
@@ -54,9 +56,10 @@ function chooseElevationM({ features, waterArea }: SourcePlace): number | null {
 
 /** Combines the features of `sourcePlace`; a duplicate supplies what the primary one lacks. */
 export function createPackPlace(sourcePlace: SourcePlace, tables: NameTables): PackPlace {
-  const { features, waterArea } = sourcePlace;
-  const [primary] = features;
-  const alternateNames = features.flatMap(({ id }) => tables.alternateNamesById.get(id) ?? []);
+  const { primary, duplicates, waterArea } = sourcePlace;
+  const alternateNames = [primary, ...duplicates].flatMap(
+    ({ id }) => tables.alternateNamesById.get(id) ?? [],
+  );
   const localLanguages = tables.countries.get(primary.dumpName)?.languages ?? [...LANGUAGES];
   const wikiTitles = parseWikiTitles(alternateNames);
   const texts = {

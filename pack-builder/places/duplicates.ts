@@ -6,8 +6,15 @@ import { distance } from '@turf/distance';
 import { appendToGroup } from '../append-to-group';
 import type { Feature } from '../sources/dump';
 
-/** The features that describe one place. The first gives the place its id and position. */
-export type FeatureGroup = [primary: Feature, ...duplicates: Feature[]];
+/** The features that describe one place. */
+export interface FeatureGroup {
+  /** Gives the place its id and position. */
+  primary: Feature;
+  duplicates: readonly Feature[];
+}
+
+// Shared, because a country has up to a million groups and few have a duplicate.
+const NO_DUPLICATES: readonly Feature[] = [];
 
 // Sources disagree by hundreds of meters about the center of a town or a lake, whereas two
 // churches of the same name can stand a few streets apart.
@@ -42,26 +49,55 @@ function isWithinMergeDistance(first: Feature, second: Feature): boolean {
   return distance(getPosition(first), getPosition(second), { units: 'meters' }) <= mergeDistanceM;
 }
 
-/** Measures from the primary feature, so a chain of near neighbors does not become one place. */
-function findNearbyGroup(feature: Feature, groups?: FeatureGroup[]): FeatureGroup | undefined {
-  return groups?.find(([primary]) => isWithinMergeDistance(primary, feature));
+function groupByName(features: Iterable<Feature>): Map<string, Feature[]> {
+  const featuresByName = new Map<string, Feature[]>();
+  for (const feature of features) {
+    const nameKey = `${feature.category} ${normalizeSearchText(feature.name)}`;
+    appendToGroup(featuresByName, nameKey, feature);
+  }
+  return featuresByName;
 }
 
-function groupByDistance(namesakes: Feature[]): FeatureGroup[] {
-  const groupsByBand = new Map<number, FeatureGroup[]>();
+/** Returns the features of each latitude band, from south to north. */
+function splitIntoBands(features: Feature[]): Feature[][] {
+  const featuresByBand = new Map<number, Feature[]>();
+  for (const feature of features) {
+    appendToGroup(featuresByBand, Math.floor(feature.latitudeE5 / BAND_HEIGHT_E5), feature);
+  }
+  return [...featuresByBand]
+    .sort(([firstBand], [secondBand]) => firstBand - secondBand)
+    .map(([, bandFeatures]) => bandFeatures);
+}
+
+/** Returns the features with a namesake nearby. Only two bands are indexed by name at a time. */
+function findMergeCandidates(features: Feature[]): Set<Feature> {
+  const candidates = new Set<Feature>();
+  let previousBand = new Map<string, Feature[]>();
+  for (const bandFeatures of splitIntoBands(features)) {
+    const band = groupByName(bandFeatures);
+    for (const [nameKey, namesakes] of band) {
+      const earlierNamesakes = [...(previousBand.get(nameKey) ?? [])];
+      for (const feature of namesakes) {
+        earlierNamesakes
+          .filter((namesake) => isWithinMergeDistance(namesake, feature))
+          .forEach((namesake) => candidates.add(namesake).add(feature));
+        earlierNamesakes.push(feature);
+      }
+    }
+    previousBand = band;
+  }
+  return candidates;
+}
+
+/** Measures from the primary feature, so a chain of near neighbors does not become one place. */
+function mergeNamesakes(namesakes: Feature[]): FeatureGroup[] {
   const groups: FeatureGroup[] = [];
   for (const feature of namesakes.sort(compareFeatures)) {
-    const band = Math.floor(feature.latitudeE5 / BAND_HEIGHT_E5);
-    const nearbyGroup =
-      findNearbyGroup(feature, groupsByBand.get(band)) ??
-      findNearbyGroup(feature, groupsByBand.get(band - 1)) ??
-      findNearbyGroup(feature, groupsByBand.get(band + 1));
+    const nearbyGroup = groups.find(({ primary }) => isWithinMergeDistance(primary, feature));
     if (nearbyGroup) {
-      nearbyGroup.push(feature);
+      nearbyGroup.duplicates = [...nearbyGroup.duplicates, feature];
     } else {
-      const group: FeatureGroup = [feature];
-      groups.push(group);
-      appendToGroup(groupsByBand, band, group);
+      groups.push({ primary: feature, duplicates: NO_DUPLICATES });
     }
   }
   return groups;
@@ -69,10 +105,9 @@ function groupByDistance(namesakes: Feature[]): FeatureGroup[] {
 
 /** Groups the features that have the same name and category and lie close together. */
 export function groupDuplicates(features: Feature[]): FeatureGroup[] {
-  const featuresByName = new Map<string, Feature[]>();
-  for (const feature of features) {
-    const key = `${feature.category} ${normalizeSearchText(feature.name)}`;
-    appendToGroup(featuresByName, key, feature);
-  }
-  return [...featuresByName.values()].flatMap(groupByDistance);
+  const candidates = findMergeCandidates(features);
+  return features
+    .filter((feature) => !candidates.has(feature))
+    .map((primary) => ({ primary, duplicates: NO_DUPLICATES }))
+    .concat([...groupByName(candidates).values()].flatMap(mergeNamesakes));
 }

@@ -4,7 +4,7 @@ export interface Column {
 }
 
 const INTEGER_PATTERN = /^-?\d{1,15}$/;
-const DECIMAL_PATTERN = /^-?\d+(\.\d+)?(e-?\d+)?$/i;
+const DECIMAL_PATTERN = /^-?\d+(\.\d+)?(e[-+]?\d+)?$/i;
 
 /** One line of a tab-separated table. A getter throws an error that names the column and value. */
 export class TableRow {
