@@ -1,13 +1,19 @@
 import { encodeDegrees, WATER_GRID_STEP_DEG } from '@camera-place-labeler/contracts/pack-format';
-import { waterSpans } from '@camera-place-labeler/contracts/pack-schema';
-import { and, gte, lt } from 'drizzle-orm';
 
 import type { BoundingBox } from '@/domain/geometry/bounding-box';
 import type { Coordinates } from '@/domain/geometry/coordinates';
 import type { WaterArea } from '@/domain/places/place';
 
-import { createPackDatabase, type Pack } from './pack';
+import type { Pack } from './pack';
 import { queryPlaces } from './place-queries';
+
+// A scene runs this for each tile of each pack, and Drizzle takes longer to build it than SQLite
+// to answer it.
+const WATER_SPANS_SQL = `
+  SELECT place_id, row_index, first_column, last_column FROM water_spans
+  WHERE row_index >= ? AND row_index < ? AND last_column >= ? AND first_column < ?`;
+
+type WaterSpanRow = [placeId: number, rowIndex: number, firstColumn: number, lastColumn: number];
 
 /** Returns the index of the first grid line at or after `degrees`. */
 function getNextGridIndex(degrees: number): number {
@@ -18,28 +24,23 @@ function getNextGridIndex(degrees: number): number {
 export async function queryWaterAreas(pack: Pack, box: BoundingBox): Promise<WaterArea[]> {
   const startColumn = getNextGridIndex(box.west);
   const endColumn = getNextGridIndex(box.east);
-  const spans = await createPackDatabase(pack)
-    .select()
-    .from(waterSpans)
-    .where(
-      and(
-        gte(waterSpans.rowIndex, getNextGridIndex(box.south)),
-        lt(waterSpans.rowIndex, getNextGridIndex(box.north)),
-        gte(waterSpans.lastColumn, startColumn),
-        lt(waterSpans.firstColumn, endColumn),
-      ),
-    );
+  const spans = (await pack.connection.queryRows(WATER_SPANS_SQL, [
+    getNextGridIndex(box.south),
+    getNextGridIndex(box.north),
+    startColumn,
+    endColumn,
+  ])) as WaterSpanRow[];
 
   const pointsByPlaceId = new Map<number, Coordinates[]>();
-  for (const span of spans) {
-    const points = pointsByPlaceId.get(span.placeId) ?? [];
-    const latitude = span.rowIndex * WATER_GRID_STEP_DEG;
-    const lastColumn = Math.min(span.lastColumn, endColumn - 1);
-    for (let column = Math.max(span.firstColumn, startColumn); column <= lastColumn; column++) {
+  for (const [placeId, rowIndex, firstColumn, lastColumn] of spans) {
+    const points = pointsByPlaceId.get(placeId) ?? [];
+    const latitude = rowIndex * WATER_GRID_STEP_DEG;
+    const spanEndColumn = Math.min(lastColumn + 1, endColumn);
+    for (let column = Math.max(firstColumn, startColumn); column < spanEndColumn; column++) {
       points.push({ latitude, longitude: column * WATER_GRID_STEP_DEG });
     }
     if (points.length > 0) {
-      pointsByPlaceId.set(span.placeId, points);
+      pointsByPlaceId.set(placeId, points);
     }
   }
 
