@@ -29,6 +29,10 @@ export interface HorizonProfile {
   layerAnglesDeg: number[];
 }
 
+export function listLayerDistancesM(rangeM: number): number[] {
+  return LAYER_DISTANCES_M.filter((distanceM) => distanceM < rangeM);
+}
+
 export function listProfileBearingsDeg(): number[] {
   return Array.from({ length: 360 / PROFILE_STEP_DEG }, (_, index) => index * PROFILE_STEP_DEG);
 }
@@ -48,7 +52,7 @@ export function computeHorizonProfile(
   { bearingDeg, rangeM }: { bearingDeg: number; rangeM: number },
 ): HorizonProfile {
   const eyeElevationM = observer.elevationM + observer.toleranceM;
-  const layerDistancesM = LAYER_DISTANCES_M.filter((distanceM) => distanceM < rangeM);
+  const layerDistancesM = listLayerDistancesM(rangeM);
   const crests: Crest[] = [];
   const layerAnglesDeg: number[] = [];
   let highestSlope = -Infinity;

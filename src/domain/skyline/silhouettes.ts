@@ -1,11 +1,11 @@
-import type { RidgePoint, Skyline } from '../scene/scene';
+import type { Anchor, RidgePoint, TerrainLayer } from '../scene/scene';
 import {
   type Crest,
   type HorizonProfile,
   LAYER_DISTANCES_M,
   PROFILE_STEP_DEG,
 } from './horizon-profile';
-import { raiseToSummits } from './ridge-points';
+import { interpolateAngleDeg, raiseToSummits } from './ridge-points';
 
 const FULL_TURN_DEG = 360;
 
@@ -21,26 +21,26 @@ export function closeProfiles(profiles: HorizonProfile[]): HorizonProfile[] {
   );
 }
 
-/** Returns the outline, raised to `summits`, and the layers in front of it. */
-export function createSilhouettes(
-  closedProfiles: HorizonProfile[],
-  summits: RidgePoint[],
-): Pick<Skyline, 'outline' | 'layers'> {
+export function createOutline(closedProfiles: HorizonProfile[], summits: Anchor[]): RidgePoint[] {
   const horizons = closedProfiles.map(({ horizon }) => horizon);
-  const outline = raiseToSummits(horizons, summits).filter(
-    ({ bearingDeg }) => bearingDeg < FULL_TURN_DEG,
-  );
+  return raiseToSummits(horizons, summits).filter(({ bearingDeg }) => bearingDeg < FULL_TURN_DEG);
+}
 
-  const layerCount = closedProfiles[0]?.layerAnglesDeg.length ?? 0;
-  const layers = LAYER_DISTANCES_M.slice(0, layerCount).map((distanceM, layerIndex) => ({
-    distanceM,
-    elevationAnglesDeg: outline.map(({ bearingDeg, elevationAngleDeg }) => {
-      const profile = closedProfiles[Math.round(bearingDeg / PROFILE_STEP_DEG)];
-      // A layer that reaches the horizon follows the outline, with its raised summits.
-      return profile && distanceM < profile.horizon.distanceM
-        ? Math.min(profile.layerAnglesDeg[layerIndex] ?? Infinity, elevationAngleDeg)
-        : elevationAngleDeg;
-    }),
-  }));
-  return { outline, layers: layers.reverse() };
+/** `distanceM` is one of LAYER_DISTANCES_M. */
+export function createLayer(
+  closedProfiles: HorizonProfile[],
+  { distanceM, summits, outline }: { distanceM: number; summits: Anchor[]; outline: RidgePoint[] },
+): TerrainLayer {
+  const layerIndex = LAYER_DISTANCES_M.indexOf(distanceM);
+  const silhouette = raiseToSummits(
+    closedProfiles.map(({ horizon, layerAnglesDeg }) => ({
+      bearingDeg: horizon.bearingDeg,
+      elevationAngleDeg: layerAnglesDeg[layerIndex] ?? horizon.elevationAngleDeg,
+    })),
+    summits.filter((summit) => summit.distanceM <= distanceM),
+  );
+  const elevationAnglesDeg = outline.map(({ bearingDeg, elevationAngleDeg }) =>
+    Math.min(interpolateAngleDeg(silhouette, bearingDeg) ?? Infinity, elevationAngleDeg),
+  );
+  return { distanceM, elevationAnglesDeg };
 }

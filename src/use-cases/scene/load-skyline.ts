@@ -1,8 +1,12 @@
 import type { Scene, Skyline } from '@/domain/scene/scene';
-import { computeHorizonProfile, listProfileBearingsDeg } from '@/domain/skyline/horizon-profile';
+import {
+  computeHorizonProfile,
+  listLayerDistancesM,
+  listProfileBearingsDeg,
+} from '@/domain/skyline/horizon-profile';
 import { linkCrests } from '@/domain/skyline/link-crests';
 import { selectRidgelines } from '@/domain/skyline/ridgelines';
-import { closeProfiles, createSilhouettes } from '@/domain/skyline/silhouettes';
+import { closeProfiles, createLayer, createOutline } from '@/domain/skyline/silhouettes';
 import { getGroundElevationM } from '@/domain/terrain/terrain';
 
 import type { SceneSources } from './scene-sources';
@@ -27,9 +31,11 @@ export async function loadSkyline(
       computeHorizonProfile(terrain, observer, { bearingDeg, rangeM }),
     ),
   );
-  const silhouettes = createSilhouettes(profiles, summits);
-  await job.yieldIfDue();
+  const outline = createOutline(profiles, summits);
+  const layers = await job.mapItems(listLayerDistancesM(rangeM).reverse(), (_, distanceM) =>
+    createLayer(profiles, { distanceM, summits, outline }),
+  );
   const ridges = linkCrests(profiles);
   await job.yieldIfDue();
-  return { ...silhouettes, ridgelines: selectRidgelines(ridges, summits) };
+  return { outline, layers, ridgelines: selectRidgelines(ridges, summits) };
 }
