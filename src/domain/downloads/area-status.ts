@@ -1,9 +1,9 @@
-import { createEmptyRegion } from '../regions/region';
 import { computeProgress } from './download-sizes';
 import { type DownloadState, findRegion } from './download-state';
 import { listHeldTransfers, type PartitionedBatches } from './metered-consent';
 import { findFailedStatus, getRegionStatus, type RegionStatus } from './region-status';
 import { sumTransferBytes } from './transfer-batches';
+import { createEmptyRegion } from '../regions/region';
 
 export type AreaStatus = RegionStatus | { kind: 'unknown' | 'openSea' | 'notDownloaded' };
 

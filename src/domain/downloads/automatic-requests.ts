@@ -1,7 +1,7 @@
-import type { RegionRequest } from '../regions/region';
-import { listRegionTileKeys } from '../regions/region-table';
 import { type DownloadState, findRegion } from './download-state';
 import { findCatalogEntry } from './pack-availability';
+import type { RegionRequest } from '../regions/region';
+import { listRegionTileKeys } from '../regions/region-table';
 
 const HOUR_MS = 3_600_000;
 /** How long a deleted or canceled region is not requested again: longer than a typical trip. */

@@ -1,8 +1,8 @@
-import type { RegionRequest } from '../regions/region';
 import { listAutomaticRequests, listNewRegionIds } from './automatic-requests';
 import { type DownloadState, type FailureScope, findRegion, isOnline } from './download-state';
 import { partitionBatchesByConsent } from './metered-consent';
 import { listUniqueTransfers, type Transfer } from './transfer-batches';
+import type { RegionRequest } from '../regions/region';
 
 const MAX_RUNNING_PACK_COUNT = 2;
 const MAX_RUNNING_TILE_COUNT = 4;

@@ -1,3 +1,6 @@
+import { type DownloadState, findRegion, listMissingTileKeys } from './download-state';
+import { findCatalogEntry, findPendingEntry } from './pack-availability';
+import { ESTIMATED_TILE_BYTES } from './transfer-batches';
 import {
   createEmptyRegion,
   listAreaTileKeys,
@@ -6,9 +9,6 @@ import {
 } from '../regions/region';
 import { listRegionTileKeys } from '../regions/region-table';
 import { STORED_TILE_SIZE_BYTES } from '../terrain/tile-coordinates';
-import { type DownloadState, findRegion, listMissingTileKeys } from './download-state';
-import { findCatalogEntry, findPendingEntry } from './pack-availability';
-import { ESTIMATED_TILE_BYTES } from './transfer-batches';
 
 function listUniqueTileKeys(regions: readonly Region[]): number[] {
   return [...new Set(regions.flatMap((region) => region.tileKeys))];

@@ -1,7 +1,7 @@
 import type { Catalog } from '@camera-place-labeler/contracts/catalog';
 
-import type { Region } from '../regions/region';
 import type { ViewArea } from './view-area';
+import type { Region } from '../regions/region';
 
 /** Tasks that share a cause of failure back off together. Each region's pack has its own scope. */
 export type FailureScope = 'storage' | 'catalog' | 'terrain' | `pack:${string}`;

@@ -1,10 +1,10 @@
-import type { Region } from '../regions/region';
-import { listRegionTileKeys } from '../regions/region-table';
 import { computeStoredBytes, estimateDownloadBytes } from './download-sizes';
 import { type DownloadState, findRegion } from './download-state';
 import type { PartitionedBatches } from './metered-consent';
 import { isAppUpdateRequired, isUpdateAvailable } from './pack-availability';
 import { getRegionStatus, type RegionStatus } from './region-status';
+import type { Region } from '../regions/region';
+import { listRegionTileKeys } from '../regions/region-table';
 
 /** What the screens show about any region, requested or not. */
 export interface RegionOverview {

@@ -1,10 +1,10 @@
-import type { Region } from '../regions/region';
 import { getFailureScope } from './download-plan';
 import { computeProgress } from './download-sizes';
 import type { DownloadState, Failure, FailureScope } from './download-state';
 import { listHeldTransfers, type PartitionedBatches } from './metered-consent';
 import { isAppUpdateRequired } from './pack-availability';
 import { listRegionTransfers, sumTransferBytes } from './transfer-batches';
+import type { Region } from '../regions/region';
 
 /** Earlier failures are retried within seconds, so showing them would only flicker. */
 const REPORTED_ATTEMPT_COUNT = 3;

@@ -1,8 +1,8 @@
 import type { CatalogEntry } from '@camera-place-labeler/contracts/catalog';
 
-import type { Region } from '../regions/region';
 import { type DownloadState, findRegion, listMissingTileKeys } from './download-state';
 import { findPendingEntry } from './pack-availability';
+import type { Region } from '../regions/region';
 
 /** The terrain host publishes no sizes. Tiles range from about 30 kB at sea to 140 kB in the Alps. */
 export const ESTIMATED_TILE_BYTES = 100_000;

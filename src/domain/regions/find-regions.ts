@@ -1,11 +1,11 @@
 import { decode } from '@googlemaps/polyline-codec';
 
-import { normalizeSignedAngleDeg } from '../geometry/angles';
-import { type BoundingBox, computeBoundingBoxes } from '../geometry/bounding-box';
-import type { Coordinates } from '../geometry/coordinates';
 import { computePolygonDistanceM } from './polygon-distance';
 import { type RegionPolygon, RING_PRECISION } from './region-record';
 import { REGION_TABLE } from './region-table';
+import { normalizeSignedAngleDeg } from '../geometry/angles';
+import { type BoundingBox, computeBoundingBoxes } from '../geometry/bounding-box';
+import type { Coordinates } from '../geometry/coordinates';
 
 // The borders are simplified, and GeoNames lists a border summit under either country.
 const BORDER_TOLERANCE_M = 2000;

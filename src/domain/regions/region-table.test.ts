@@ -1,6 +1,6 @@
-import { getTileAt, getTileKey } from '../terrain/tile-coordinates';
 import { getRegionName, listNeighborIds, listRegionTileKeys, REGION_TABLE } from './region-table';
 import { searchRegionIds, sortRegionIds } from './search-regions';
+import { getTileAt, getTileKey } from '../terrain/tile-coordinates';
 
 test('every region has a name in the script of each language', () => {
   const invalidRegions = REGION_TABLE.filter(

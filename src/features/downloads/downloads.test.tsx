@@ -70,7 +70,7 @@ describe('the banner of Live View', () => {
   });
 
   test('a large region on mobile data shows its size, and downloads only after consent', async () => {
-    // With the two tiles in range and the four others, at 0.1 MB each.
+    // Liechtenstein's six tiles add 0.1 MB each.
     await host.publishPack('LI', { sizeBytes: 79_400_000 });
     host.selectResponder = (requestPath) => isPackPath(requestPath) && NETWORK_FAULTS.stallInBody;
     const phone = await createPhone();

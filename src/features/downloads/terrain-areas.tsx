@@ -16,8 +16,8 @@ import { useMessages } from '@/i18n/use-messages';
 import { downloadStateAtom } from '@/state/downloads';
 import { settingsAtom } from '@/state/settings';
 
-import { PlaceSearch } from '../search/place-search';
 import { useDownloadCommand } from './use-download-command';
+import { PlaceSearch } from '../search/place-search';
 
 /** The places of a large region that terrain is kept around, and the search that adds one. */
 export function TerrainAreas({ regionId }: { regionId: string }) {

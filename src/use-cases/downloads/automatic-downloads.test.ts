@@ -55,6 +55,16 @@ test('in a large country, tiles are fetched as the viewer travels', async () => 
   expect(await app.listStoredTilePaths()).toEqual(['/10/164/357.png', '/10/178/357.png']);
 });
 
+test('tiles beyond the range are reported together, after the last one', async () => {
+  const app = await (await createDownloadFixture(['LI'])).launchApp();
+
+  await app.downloadRegion('LI');
+  await app.waitUntilIdle();
+
+  // The first report is for the pack.
+  expect(app.reportedTileCounts).toEqual([expect.any(Number), 6]);
+});
+
 test('at most four tiles are in transfer at once', async () => {
   const { host, launchApp } = await createDownloadFixture(['US']);
   const openExchanges: HostExchange[] = [];

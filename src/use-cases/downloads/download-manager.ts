@@ -15,7 +15,7 @@ import { createTaskScheduler } from './task-scheduler';
 
 export interface DownloadObserver {
   onStateChange?: (state: DownloadState) => void;
-  /** Called when a pack, or a tile in range, has been stored or deleted. */
+  /** Called when packs or tiles have been stored or deleted. */
   onDataChange?: () => void;
 }
 

@@ -3,8 +3,8 @@ import type { CatalogEntry } from '@camera-place-labeler/contracts/catalog';
 import { verifyPack } from '@/database/pack/pack';
 import { commitRegionPack, readRegions } from '@/database/regions';
 import type { PackStorage } from '@/services/pack-storage';
-
 import { runWithTimeout } from '@/services/run-with-timeout';
+
 import type { DownloadContext } from './download-context';
 
 export function getPartialFileName(packFileName: string): string {

@@ -1,10 +1,10 @@
 import { writeStoredValue } from '@/database/stored-values';
 import { getTileFromKey, TERRAIN_ZOOM } from '@/domain/terrain/tile-coordinates';
 
-import { storeTerrainTile } from '../scene/store-terrain-tile';
 import type { DownloadContext } from './download-context';
 import { ABSENT_TILES_KEY } from './download-records';
 import { fetchResource, HttpStatusError } from './fetch-resource';
+import { storeTerrainTile } from '../scene/store-terrain-tile';
 
 // S3 answers 403 instead of 404 when a bucket does not allow listing.
 const ABSENT_TILE_STATUSES = [403, 404];
@@ -46,7 +46,7 @@ export async function downloadTile(
 
   const { storedTileKeys, viewArea } = context.getState();
   context.updateState({ storedTileKeys: new Set(storedTileKeys).add(tileKey) });
-  // A tile that is out of range cannot change the scene, and reloading the scene is expensive.
+  // A tile beyond the range cannot change a label, and reloading the scene is expensive.
   if (viewArea?.tileKeys.includes(tileKey)) {
     context.reportDataChange();
   }

@@ -1,4 +1,5 @@
 import { runWithTimeout } from '@/services/run-with-timeout';
+
 import type { DownloadContext } from './download-context';
 
 export class HttpStatusError extends Error {

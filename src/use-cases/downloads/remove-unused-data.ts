@@ -1,7 +1,7 @@
+import { truncateWriteAheadLog } from '@/database/app-database';
 import { listInstalledPacks } from '@/database/regions';
 import { deleteTerrainTile } from '@/database/terrain-tiles';
 import { getTileFromKey } from '@/domain/terrain/tile-coordinates';
-import { truncateWriteAheadLog } from '@/database/app-database';
 
 import type { DownloadContext } from './download-context';
 import { getPartialFileName } from './download-pack';

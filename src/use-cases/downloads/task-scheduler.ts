@@ -16,6 +16,7 @@ export function createTaskScheduler(
   { backoffTracker, onTaskEnd }: { backoffTracker: BackoffTracker; onTaskEnd: () => void },
 ) {
   const controllersByTask = new Map<DownloadTask, AbortController>();
+  let wasTerrainRunning = false;
 
   async function runTask(task: DownloadTask): Promise<void> {
     const controller = new AbortController();
@@ -40,6 +41,15 @@ export function createTaskScheduler(
     onTaskEnd();
   }
 
+  /** Tiles beyond the range can change only the skyline, so one report covers them all. */
+  function reportTerrainEnd(): void {
+    const isTerrainRunning = [...controllersByTask.keys()].some((task) => task.kind === 'tile');
+    if (wasTerrainRunning && !isTerrainRunning) {
+      context.reportDataChange();
+    }
+    wasTerrainRunning = isTerrainRunning;
+  }
+
   function reconcileTasks(): void {
     const state = context.getState();
     const pendingTasks = listPendingTasks(state, context.clock.getTimeMs());
@@ -52,6 +62,7 @@ export function createTaskScheduler(
     for (const task of selectTasksToStart(state, { pendingTasks, runningTasks })) {
       void runTask(task);
     }
+    reportTerrainEnd();
   }
 
   return {

@@ -61,7 +61,10 @@ export async function createDownloadFixture(regionIds = ['LI', 'CH', 'AT']) {
       await storage.closeStorage();
     };
     host.requestPaths.length = 0;
-    manager.startDownloads();
+    const reportedTileCounts: number[] = [];
+    manager.startDownloads({
+      onDataChange: () => reportedTileCounts.push(manager.getState().storedTileKeys.size),
+    });
     await manager.waitUntilIdle();
     manager.setNetworkStatus(networkStatus);
 
@@ -69,6 +72,8 @@ export async function createDownloadFixture(regionIds = ['LI', 'CH', 'AT']) {
     return {
       ...storage,
       ...manager,
+      /** The number of stored tiles at each report of a data change. */
+      reportedTileCounts,
       /** Resolves when the downloads that the view starts have ended. */
       showView(center: Coordinates = VADUZ, rangeM = DEFAULT_RANGE_M) {
         manager.setView(center, rangeM);
