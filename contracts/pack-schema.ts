@@ -2,7 +2,10 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { LANGUAGES } from './language';
 
-/** Creates an empty pack. It is SQL because Drizzle cannot declare WITHOUT ROWID. */
+/**
+ * Creates an empty pack. It is SQL because Drizzle cannot declare WITHOUT ROWID. The three index
+ * tables have no Drizzle definition, because only time-critical raw queries read them.
+ */
 export const PACK_SCHEMA_SQL = `
 CREATE TABLE region (region_id TEXT NOT NULL);
 CREATE TABLE places (
@@ -71,12 +74,4 @@ export const placeTexts = sqliteTable('place_texts', {
   wikiTitle: text('wiki_title'),
   shortDescription: text('short_description'),
   isMachineTranslated: integer('is_machine_translated', { mode: 'boolean' }).notNull(),
-});
-
-/** A west-to-east run of water grid points, both ends included. */
-export const waterSpans = sqliteTable('water_spans', {
-  rowIndex: integer('row_index').notNull(),
-  firstColumn: integer('first_column').notNull(),
-  placeId: integer('place_id').notNull(),
-  lastColumn: integer('last_column').notNull(),
 });
