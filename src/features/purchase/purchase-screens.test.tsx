@@ -79,6 +79,17 @@ describe('the trial', () => {
     expect(phone.camera.isRunning()).toBe(false);
   });
 
+  test('mounts the paywall once when it ends in Live View', async () => {
+    const getPrice = jest.spyOn(phone.purchaseService, 'getPrice');
+    await launchOnTrialDay(6);
+    await findLiveView();
+
+    await spendTimeInBackground(DAY_MS);
+    await screen.findByText('Buy for $4.99');
+
+    expect(getPrice).toHaveBeenCalledTimes(1);
+  });
+
   test.each([[['/filter']], [['/settings', '/about']]])(
     'leaves only the paywall when it ends under %j',
     async (routes) => {

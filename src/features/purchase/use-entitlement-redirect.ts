@@ -1,28 +1,30 @@
-import { useRouter } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useEffect, useRef } from 'react';
 
 import { entitlementStatusAtom } from '@/state/entitlement';
 
-const HOME_ROUTES = { loading: null, trial: '/', purchased: '/', expired: '/paywall' } as const;
+const HOME_ROUTE_NAMES = { loading: null, trial: 'index', purchased: 'index', expired: 'paywall' };
 
 /**
  * Opens the new home screen when the app locks or unlocks. The route guards only remove the old
  * one, which would leave a screen such as Settings with nothing to go back to.
  */
 export function useEntitlementRedirect(): void {
-  const router = useRouter();
-  const homeRoute = HOME_ROUTES[useAtomValue(entitlementStatusAtom)];
-  const previousHomeRouteRef = useRef(homeRoute);
+  const navigation = useNavigationContainerRef();
+  const homeName = HOME_ROUTE_NAMES[useAtomValue(entitlementStatusAtom)];
+  const previousHomeNameRef = useRef(homeName);
 
   useEffect(() => {
-    const previousHomeRoute = previousHomeRouteRef.current;
-    previousHomeRouteRef.current = homeRoute;
-    if (homeRoute && previousHomeRoute && homeRoute !== previousHomeRoute) {
-      if (router.canDismiss()) {
-        router.dismissAll();
-      }
-      router.dismissTo(homeRoute);
+    const previousHomeName = previousHomeNameRef.current;
+    previousHomeNameRef.current = homeName;
+    if (homeName === null || previousHomeName === null || homeName === previousHomeName) {
+      return;
     }
-  }, [homeRoute, router]);
+    // expo-router declares no root route names, which makes the route's type `never`.
+    const currentRoute = navigation.getCurrentRoute() as { name: string } | undefined;
+    if (currentRoute?.name !== homeName) {
+      navigation.reset({ routes: [{ name: homeName }] });
+    }
+  }, [homeName, navigation]);
 }
