@@ -32,10 +32,10 @@ test.each([
   ['in the Alps', { latitude: 46.5, longitude: 9.8 }],
   ['on the antimeridian', { latitude: -16.8, longitude: 179.98 }],
   ['at 78° N', { latitude: 78.2, longitude: 15.6 }],
-])('waypoints and hints give the brute-force result %s', (_, position) => {
+])('waypoints, skipped samples and hints give the brute-force result %s', (_, position) => {
   const surroundings = {
     terrain: createRenderedTerrain((tile) => renderTile(tile, computeHillsM)),
-    observer: { ...position, elevationM: 650 },
+    observer: { ...position, elevationM: 650, toleranceM: 15 },
     hints: new Map(),
   };
   const anyTarget = fc.record({

@@ -1,4 +1,5 @@
-import { computeSlope, sampleSlope, traceRay } from '../terrain/ray';
+import { computeSlope, sampleSlope } from '../terrain/ray';
+import { traceRay } from '../terrain/trace-ray';
 import type { Terrain } from '../terrain/terrain';
 import type { Observer, Visibility } from './scene';
 

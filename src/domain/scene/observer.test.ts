@@ -29,6 +29,15 @@ test.each([
   );
 });
 
+test.each([
+  [505, 10],
+  [560, 0],
+])('rising to a summit of %d m leaves a tolerance of %d m', (elevationM, expectedToleranceM) => {
+  const summit = createSummit({ eastM: 0, elevationM });
+
+  expect(locateObserver(PLATEAU, VIEWPOINT, [summit]).toleranceM).toBe(expectedToleranceM);
+});
+
 test('GPS altitude applies without a tile', () => {
   expect(locateObserver(MISSING_TERRAIN, { ...VIEWPOINT, altitudeM: 89 }, []).elevationM).toBe(
     90.7,

@@ -95,6 +95,13 @@ describe('occlusion', () => {
     expect(sightPlace(() => 300, { eastM: 2_000, elevationM: 240 }).visibility).toBe('visible');
   });
 
+  test('the tolerance is not added to an elevation that is listed well above the ground', () => {
+    // Halfway, the line from 16.7 m is at 53 m toward 90 m, and would be at 63 m toward 110 m.
+    const ridge = createRidgeLandscape({ eastM: 2_000, heightM: 57 });
+
+    expect(sightPlace(ridge, { eastM: 4_000, elevationM: 90 }).visibility).toBe('hidden');
+  });
+
   test('a gap in the terrain on the path makes the place unknown', () => {
     const landscape = removeTerrain(() => 0, { fromEastM: 1_000, toEastM: 2_000 });
 

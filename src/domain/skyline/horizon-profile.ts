@@ -1,6 +1,7 @@
 import { DEGREES_PER_RADIAN } from '../geometry/angles';
 import type { Observer, RidgePoint } from '../scene/scene';
-import { type Ray, SAMPLE_SPACING_M, sampleSlope, traceRay } from '../terrain/ray';
+import { type Ray, SAMPLE_SPACING_M, sampleSlope } from '../terrain/ray';
+import { traceRay } from '../terrain/trace-ray';
 import type { Terrain } from '../terrain/terrain';
 
 export const PROFILE_STEP_DEG = 0.5;
