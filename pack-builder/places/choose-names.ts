@@ -10,7 +10,7 @@ export interface NameSources {
   primary: Feature;
   alternateNames: AlternateName[];
   /** The languages spoken where the place is. */
-  localLanguages: string[];
+  localLanguages: readonly string[];
   texts: PackPlace['texts'];
 }
 
@@ -45,16 +45,13 @@ function listUntaggedNames(sources: NameSources, language: 'he' | 'ar'): string[
   if (!localLanguages.includes(language)) {
     return [];
   }
-  const taggedValues = alternateNames.filter(({ tag }) => tag !== '').map(({ value }) => value);
-  const names = new Set([
-    primary.name,
-    ...alternateNames.map(({ value }) => value),
-    ...primary.untaggedNames.split(','),
-  ]);
-  return [...names].filter(
+  const names = [primary.name].concat(
+    alternateNames.map(({ value }) => value),
+    primary.untaggedNames.split(','),
+  );
+  return [...new Set(names.filter((name) => isInScript(name, language)))].filter(
     (name) =>
-      isInScript(name, language) &&
-      !taggedValues.includes(name) &&
+      !alternateNames.some(({ tag, value }) => tag !== '' && value === name) &&
       !OTHER_LANGUAGE_PATTERNS[language].test(name),
   );
 }

@@ -40,6 +40,10 @@ function findWikidataId(alternateNames: AlternateName[]): string | null {
   return idRow?.value ?? null;
 }
 
+function isSearchedLanguage(tag: string, localLanguages: readonly string[]): boolean {
+  return localLanguages.includes(tag) || LANGUAGES.some((language) => language === tag);
+}
+
 function chooseElevationM({ primary, duplicates, waterArea }: SourcePlace): number | null {
   const listedElevationM = [primary, ...duplicates].find(
     ({ elevationM }) => elevationM !== null,
@@ -60,7 +64,7 @@ export function createPackPlace(sourcePlace: SourcePlace, tables: NameTables): P
   const alternateNames = [primary, ...duplicates].flatMap(
     ({ id }) => tables.alternateNamesById.get(id) ?? [],
   );
-  const localLanguages = tables.countries.get(primary.dumpName)?.languages ?? [...LANGUAGES];
+  const localLanguages = tables.countries.get(primary.dumpName)?.languages ?? LANGUAGES;
   const wikiTitles = parseWikiTitles(alternateNames);
   const texts = {
     en: createText(wikiTitles.get('en')),
@@ -70,9 +74,8 @@ export function createPackPlace(sourcePlace: SourcePlace, tables: NameTables): P
 
   // Untagged names are mostly variant romanizations. For every place they would double the index.
   const isWellKnown = primary.population !== null || wikiTitles.size > 0;
-  const searchTags = [...LANGUAGES, ...localLanguages, ...(isWellKnown ? [''] : [])];
   const searchNames = alternateNames
-    .filter(({ tag }) => searchTags.includes(tag))
+    .filter(({ tag }) => (tag === '' ? isWellKnown : isSearchedLanguage(tag, localLanguages)))
     .map(({ value }) => value);
 
   return {
