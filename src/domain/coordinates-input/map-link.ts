@@ -59,7 +59,7 @@ export function listLinkPositionTexts(link: string): string[] {
   return (
     listCandidates(link)
       .filter((candidate) => typeof candidate === 'string')
-      // A pin may end in "(label)". A comma in a link is always a separator.
-      .map((candidate) => candidate.replace(/\(.*/, '').replaceAll(',', ';'))
+      // A pin may start with "loc:" or end in "(label)". Its comma is always a separator.
+      .map((candidate) => candidate.replace(/^loc:|\(.*/g, '').replaceAll(',', ';'))
   );
 }

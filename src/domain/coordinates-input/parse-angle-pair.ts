@@ -12,6 +12,11 @@ const HEMISPHERE_WORDS = {
   W: /WEST|מערב|غرب[\u064b\u0627]*/g,
 };
 
+const LABELED_LATITUDE = 'LAT(?:ITUDE)?[ :=]+(.+?)';
+const LABELED_LONGITUDE = '(?:LNG|LON|LONG|LONGITUDE)[ :=]+(.+?)';
+const LATITUDE_FIRST_PATTERN = new RegExp(`^${LABELED_LATITUDE}[,; ]+${LABELED_LONGITUDE}$`);
+const LONGITUDE_FIRST_PATTERN = new RegExp(`^${LABELED_LONGITUDE}[,; ]+${LABELED_LATITUDE}$`);
+
 // A hemisphere letter needs no separator beside it, as in "32N35E".
 const SEPARATOR_PATTERN = / ?[,;] ?| \/ | |(?=[NSEW])|(?<=[NSEW])/g;
 
@@ -21,7 +26,9 @@ const DECIMAL_COMMA_NUMBER_PATTERN = /^[+-]?\d+,\d+$/;
 function normalizePairText(input: string): string {
   const text = normalizeNumericText(input)
     .toUpperCase()
-    .replace(/^[( ]+|[).,; ]+$/g, '');
+    .replace(/^[( ]+|[).,; ]+$/g, '')
+    .replace(LATITUDE_FIRST_PATTERN, '$1;$2')
+    .replace(LONGITUDE_FIRST_PATTERN, '$2;$1');
   return Object.entries(HEMISPHERE_WORDS).reduce(
     (result, [letter, pattern]) => result.replace(pattern, letter),
     text,

@@ -7,6 +7,9 @@ import { parseAnglePair } from './parse-angle-pair';
 const LINK_PATTERN = /\b(?:https?:\/\/|geo:)\S+/i;
 const SCHEMELESS_LINK_PATTERN = /^(?:[a-z]+\.)+[a-z]{2,}\/\S*$/i;
 
+// These mark a part of a link that is a name or a postal code, rather than an invalid position.
+const NON_POSITION_ERRORS: CoordinatesResult['error'][] = ['empty', 'unrecognized', 'incomplete'];
+
 function findLink(text: string): string | undefined {
   return SCHEMELESS_LINK_PATTERN.test(text) ? `https://${text}` : LINK_PATTERN.exec(text)?.[0];
 }
@@ -18,5 +21,6 @@ export function parseCoordinates(input: string): CoordinatesResult {
     return parseAnglePair(input);
   }
   const results = listLinkPositionTexts(link).map(parseAnglePair);
-  return results.find((result) => result.coordinates) ?? { error: 'linkWithoutCoordinates' };
+  const positionResult = results.find(({ error }) => !NON_POSITION_ERRORS.includes(error));
+  return positionResult ?? { error: 'linkWithoutCoordinates' };
 }

@@ -1,6 +1,6 @@
+import { normalizeNumericText } from './normalize-input';
 import type { DistanceUnit } from '../settings/settings';
 import { METERS_PER_FOOT } from '../settings/units';
-import { normalizeNumericText } from './normalize-input';
 
 /** Accepted heights, in meters beside kilometers and in feet beside miles. */
 export const EYE_HEIGHT_SCALES = {
