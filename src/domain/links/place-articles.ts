@@ -1,7 +1,7 @@
 import type { Language } from '@camera-place-labeler/contracts/language';
 
-import type { PlaceDetails } from '../places/place';
 import type { WikipediaArticle } from './wikipedia-urls';
+import type { PlaceDetails } from '../places/place';
 
 /** Returns the known articles about `place`: the one in `userLanguage`, then the English one. */
 export function listPlaceArticles(

@@ -1,10 +1,10 @@
 import { clampNumber } from '@/domain/geometry/clamp';
 import { createSummaryUrl, type WikipediaArticle } from '@/domain/links/wikipedia-urls';
 import type { Configuration } from '@/services/configuration';
+import { runWithTimeout } from '@/services/run-with-timeout';
 import type { Services } from '@/services/services';
 
 import { type ParsedSummary, parseSummary } from './parse-summary';
-import { runWithTimeout } from '@/services/run-with-timeout';
 
 const TIMEOUT_MS = 8000;
 const DEFAULT_RETRY_DELAY_MS = 60_000;
