@@ -1,5 +1,5 @@
-import { createCameraPose } from '../orientation/camera-pose';
 import { computeScreenSector } from './screen-sector';
+import { createCameraPose } from '../orientation/camera-pose';
 
 // The short side spans 2 × atan(200 / 400) = 53.13°, and the long side 90°.
 const VIEWPORT = { width: 400, height: 800, focalLengthDp: 400, centerX: 200, centerY: 400 };
