@@ -1,4 +1,5 @@
 import { useNavigationContainerRef } from 'expo-router';
+import type { NavigationContainerRef, ParamListBase } from 'expo-router/react-navigation';
 import { useAtomValue } from 'jotai';
 import { useEffect, useRef } from 'react';
 
@@ -11,7 +12,8 @@ const HOME_ROUTE_NAMES = { loading: null, trial: 'index', purchased: 'index', ex
  * one, which would leave a screen such as Settings with nothing to go back to.
  */
 export function useEntitlementRedirect(): void {
-  const navigation = useNavigationContainerRef();
+  // expo-router's own type declares no route names.
+  const navigation = useNavigationContainerRef() as NavigationContainerRef<ParamListBase>;
   const homeName = HOME_ROUTE_NAMES[useAtomValue(entitlementStatusAtom)];
   const previousHomeNameRef = useRef(homeName);
 
@@ -21,9 +23,7 @@ export function useEntitlementRedirect(): void {
     if (homeName === null || previousHomeName === null || homeName === previousHomeName) {
       return;
     }
-    // expo-router declares no root route names, which makes the route's type `never`.
-    const currentRoute = navigation.getCurrentRoute() as { name: string } | undefined;
-    if (currentRoute?.name !== homeName) {
+    if (navigation.getCurrentRoute()?.name !== homeName) {
       navigation.reset({ routes: [{ name: homeName }] });
     }
   }, [homeName, navigation]);
