@@ -49,7 +49,7 @@ export function SignpostIllustration({ icon, style }: SignpostIllustrationProps)
 
 const styles = StyleSheet.create({
   sky: { alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
-  ridges: { position: 'absolute', bottom: 0, width: '100%', height: '55%', maxHeight: 180 },
+  ridges: { position: 'absolute', bottom: -1, width: '100%', height: '55%', maxHeight: 180 },
   poleTop: { width: 8, height: 8 },
   sign: { flexDirection: 'row' },
   signFace: { paddingHorizontal: SPACING.xxl, paddingVertical: SPACING.sm },
