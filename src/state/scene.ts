@@ -20,7 +20,10 @@ import { databaseAtom } from './services';
 import { settingsAtom } from './settings';
 import { viewpointAtom } from './viewpoint';
 
-const tileCacheAtom = atom((get) => createTileCache(get(databaseAtom)));
+const sceneSourcesAtom = atom((get) => ({
+  packRegistry: get(packRegistryAtom),
+  tileCache: createTileCache(get(databaseAtom)),
+}));
 const sceneLoaderAtom = atom<SceneLoader | null>(null);
 const sceneStateAtom = atom(EMPTY_SCENE_STATE);
 const maxDistanceAtom = atom((get) => get(settingsAtom).maxDistanceM);
@@ -50,7 +53,7 @@ export const emptyViewReasonAtom = atom((get) => {
 /** Loads the scene if it is stale or its last load failed. */
 export const retrySceneAtom = atom(null, (get, set) => {
   const request = get(sceneRequestAtom);
-  const sources = { packRegistry: get(packRegistryAtom), tileCache: get(tileCacheAtom) };
+  const sources = get(sceneSourcesAtom);
   const loader =
     get(sceneLoaderAtom) ?? createSceneLoader(sources, (state) => set(sceneStateAtom, state));
   set(sceneLoaderAtom, loader);
@@ -78,7 +81,11 @@ function createScenePlaceAtom(getPlace: (get: Getter) => Place | null) {
     atom((get) => {
       const place = getPlace(get);
       const observer = place && get(observerAtom);
-      return observer ? locatePlace(get(tileCacheAtom), observer, place) : null;
+      // A rejection would throw during rendering. The scene reads the same storage and reports its
+      // failures, and each new load locates the place again.
+      return observer
+        ? locatePlace(get(sceneSourcesAtom), observer, place).catch(() => null)
+        : null;
     }),
     (previous) => previous ?? null,
   );

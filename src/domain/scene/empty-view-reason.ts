@@ -1,5 +1,5 @@
-import type { Settings } from '../settings/settings';
 import type { Scene } from './scene';
+import type { Settings } from '../settings/settings';
 
 /**
  * `filters`: the categories or the nearest distance exclude every visible place. `terrain`: terrain

@@ -1,7 +1,7 @@
-import { computeSlope, sampleSlope } from '../terrain/ray';
-import { traceRay } from '../terrain/trace-ray';
-import type { Terrain } from '../terrain/terrain';
 import type { Observer, Visibility } from './scene';
+import { computeSlope, sampleSlope } from '../terrain/ray';
+import type { Terrain } from '../terrain/terrain';
+import { traceRay } from '../terrain/trace-ray';
 
 const HINT_SECTOR_WIDTH_DEG = 1;
 

@@ -1,5 +1,5 @@
-import { computeDistanceM } from '../geometry/great-circle';
 import type { Anchor, Scene, ScenePlace } from './scene';
+import { computeDistanceM } from '../geometry/great-circle';
 
 export interface SceneProgress {
   scene: Scene;

@@ -1,10 +1,10 @@
+import { resolvePlaceElevation } from './place-elevation';
+import type { Observer } from './scene';
+import type { Viewpoint } from './viewpoint';
 import { computeDistanceM } from '../geometry/great-circle';
 import type { PlacePoint } from '../places/place';
 import { SEA_LEVEL_M } from '../terrain/elevation';
 import { getGroundElevationM, type Terrain } from '../terrain/terrain';
-import { resolvePlaceElevation } from './place-elevation';
-import type { Observer } from './scene';
-import type { Viewpoint } from './viewpoint';
 
 /** A viewer this close to a listed summit stands on it. Covers the GPS and the listing error. */
 const SUMMIT_RADIUS_M = 100;

@@ -1,9 +1,9 @@
+import type { Scene } from './scene';
+import type { Viewpoint } from './viewpoint';
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
 import { clampNumber } from '../geometry/clamp';
 import type { Coordinates } from '../geometry/coordinates';
 import { computeDistanceM } from '../geometry/great-circle';
-import type { Scene } from './scene';
-import type { Viewpoint } from './viewpoint';
 
 const MIN_LABEL_DISTANCE_M = 50;
 // At twice the accuracy radius, the position error turns a bearing by up to 30°.

@@ -1,11 +1,11 @@
+import { computeVisibility, type SightTarget, type Surroundings } from './line-of-sight';
+import { type PlaceElevation, resolvePlaceElevation } from './place-elevation';
+import type { Anchor, Observer, ScenePlace } from './scene';
 import type { Coordinates } from '../geometry/coordinates';
 import { computeElevationAngleDeg } from '../geometry/elevation-angle';
 import { computeBearingDeg } from '../geometry/great-circle';
 import type { PlacePoint } from '../places/place';
 import { sampleCircleM, type Terrain } from '../terrain/terrain';
-import { computeVisibility, type SightTarget, type Surroundings } from './line-of-sight';
-import { type PlaceElevation, resolvePlaceElevation } from './place-elevation';
-import type { Anchor, Observer, ScenePlace } from './scene';
 
 // Covers terrain error at the place and the height of its buildings.
 const TARGET_TOLERANCE_M = 20;

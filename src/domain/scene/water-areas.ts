@@ -1,11 +1,11 @@
+import { computeVisibility, type Surroundings } from './line-of-sight';
+import type { ScenePlace, Visibility } from './scene';
+import { createAnchor, type Sighting } from './sighting';
 import type { Coordinates } from '../geometry/coordinates';
 import { computeBearingDeg } from '../geometry/great-circle';
 import type { Place } from '../places/place';
 import { SEA_LEVEL_M } from '../terrain/elevation';
 import { getGroundElevationM, sampleCircleM, type Terrain } from '../terrain/terrain';
-import { computeVisibility, type Surroundings } from './line-of-sight';
-import type { ScenePlace, Visibility } from './scene';
-import { createAnchor, type Sighting } from './sighting';
 
 // Narrow enough that a view at full zoom holds several anchors.
 const SECTOR_WIDTH_DEG = 2;

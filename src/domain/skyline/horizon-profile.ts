@@ -1,8 +1,8 @@
 import { DEGREES_PER_RADIAN } from '../geometry/angles';
 import type { Observer, RidgePoint } from '../scene/scene';
 import { type Ray, SAMPLE_SPACING_M, sampleSlope } from '../terrain/ray';
-import { traceRay } from '../terrain/trace-ray';
 import type { Terrain } from '../terrain/terrain';
+import { traceRay } from '../terrain/trace-ray';
 
 export const PROFILE_STEP_DEG = 0.5;
 export const LAYER_DISTANCES_M = [400, 900, 1800, 3200, 5500, 9000, 14_000, 22_000, 35_000, 60_000];

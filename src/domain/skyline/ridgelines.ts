@@ -1,9 +1,9 @@
 import simplify from 'simplify-js';
 
-import type { Anchor, Ridgeline, RidgePoint } from '../scene/scene';
 import { type Crest, PROFILE_STEP_DEG } from './horizon-profile';
 import { isSameRidge } from './link-crests';
 import { raiseToSummits } from './ridge-points';
+import type { Anchor, Ridgeline, RidgePoint } from '../scene/scene';
 
 /** Over 360°. The overlay projects the points in view on every frame. */
 export const RIDGELINE_POINT_LIMIT = 900;

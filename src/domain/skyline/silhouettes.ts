@@ -1,11 +1,6 @@
-import type { Anchor, RidgePoint, TerrainLayer } from '../scene/scene';
-import {
-  type Crest,
-  type HorizonProfile,
-  LAYER_DISTANCES_M,
-  PROFILE_STEP_DEG,
-} from './horizon-profile';
+import { type Crest, type HorizonProfile, LAYER_DISTANCES_M } from './horizon-profile';
 import { interpolateAngleDeg, raiseToSummits } from './ridge-points';
+import type { Anchor, RidgePoint, TerrainLayer } from '../scene/scene';
 
 const FULL_TURN_DEG = 360;
 

@@ -1,8 +1,8 @@
-import { clampNumber } from '../geometry/clamp';
-import type { Coordinates } from '../geometry/coordinates';
 import { DEPRESSIONS } from './depressions';
 import { NO_DATA, SEA_LEVEL_M } from './elevation';
 import { projectToWorldPixel, TILE_SIZE_PX, type TileCoordinates } from './tile-coordinates';
+import { clampNumber } from '../geometry/clamp';
+import type { Coordinates } from '../geometry/coordinates';
 
 // Real summits and gorges stay within this height of their window's median. Smaller deviations are
 // kept, because replacing every pixel with its median would flatten the ridges.

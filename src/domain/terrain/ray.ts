@@ -1,9 +1,9 @@
+import type { Terrain } from './terrain';
+import { projectToWorldPixel, type WorldPixel } from './tile-coordinates';
 import { normalizeSignedAngleDeg } from '../geometry/angles';
 import type { Coordinates } from '../geometry/coordinates';
 import { CURVATURE_DROP_FACTOR } from '../geometry/elevation-angle';
 import { computeDestination } from '../geometry/great-circle';
-import type { Terrain } from './terrain';
-import { projectToWorldPixel, type WorldPixel } from './tile-coordinates';
 
 export const SAMPLE_SPACING_M = 90;
 

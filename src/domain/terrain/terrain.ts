@@ -1,8 +1,8 @@
+import { NO_DATA } from './elevation';
+import { getTileKey, projectToWorldPixel, TILE_SIZE_PX, WORLD_SIZE_PX } from './tile-coordinates';
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
 import type { Coordinates } from '../geometry/coordinates';
 import { EARTH_RADIUS_M } from '../geometry/great-circle';
-import { NO_DATA } from './elevation';
-import { getTileKey, projectToWorldPixel, TILE_SIZE_PX, WORLD_SIZE_PX } from './tile-coordinates';
 
 const LAST_PIXEL_INDEX = TILE_SIZE_PX - 1;
 const EQUATOR_PIXEL_SIZE_M = (2 * Math.PI * EARTH_RADIUS_M) / WORLD_SIZE_PX;

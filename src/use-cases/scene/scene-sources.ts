@@ -1,5 +1,5 @@
-import type { PackRegistry } from '../packs/pack-registry';
 import type { TileCache } from './tile-cache';
+import type { PackRegistry } from '../packs/pack-registry';
 
 /** The stored data that scenes and skylines are computed from. */
 export interface SceneSources {
