@@ -1,6 +1,7 @@
 import { KeyObject } from 'node:crypto';
 
 import {
+  AuthorityInfoAccessExtension,
   BasicConstraintsExtension,
   Extension,
   type X509Certificate,
@@ -53,17 +54,18 @@ async function createIdentity(
 }
 
 /** Generates, in memory, a chain with the structure of the App Store's. */
-export async function generateCertificateChain(): Promise<CertificateChain> {
+export async function generateCertificateChain(ocspUrl?: string): Promise<CertificateChain> {
+  const ocspExtensions = ocspUrl ? [new AuthorityInfoAccessExtension({ ocsp: ocspUrl })] : [];
   const authorityExtension = new BasicConstraintsExtension(true);
   const root = await createIdentity('CN=Stand-in Root', [authorityExtension]);
   const intermediate = await createIdentity(
     'CN=Stand-in Intermediate',
-    [authorityExtension, new Extension(APPLE_INTERMEDIATE_OID, false, DER_NULL)],
+    [authorityExtension, new Extension(APPLE_INTERMEDIATE_OID, false, DER_NULL), ...ocspExtensions],
     root,
   );
   const leaf = await createIdentity(
     'CN=Stand-in Signer',
-    [new Extension(APPLE_RECEIPT_SIGNING_OID, false, DER_NULL)],
+    [new Extension(APPLE_RECEIPT_SIGNING_OID, false, DER_NULL), ...ocspExtensions],
     intermediate,
   );
   return {

@@ -41,7 +41,7 @@ export interface AppStoreOptions {
   enableOnlineChecks: boolean;
 }
 
-/** Each method throws StoreUnavailableError when Apple's OCSP responder cannot be reached. */
+/** Each method throws StoreUnavailableError unless Apple's OCSP responder confirms the chain. */
 export interface AppStore {
   verifyPurchase: (signedTransaction: string) => Promise<PurchaseReport | 'rejected'>;
   verifyNotification: (signedPayload: string) => Promise<PurchaseReport | 'ignored' | 'rejected'>;
@@ -79,32 +79,50 @@ async function decodeNotification(verifier: SignedDataVerifier, signedPayload: s
   return createReport(transaction, status) ?? 'ignored';
 }
 
-export function createAppStore(options: AppStoreOptions): AppStore {
-  const { bundleId, appAppleId, rootCertificates, enableOnlineChecks } = options;
-  const verifiers = ENVIRONMENTS.map(
-    (environment) =>
-      new SignedDataVerifier(
-        rootCertificates,
-        enableOnlineChecks,
-        environment,
-        bundleId,
-        appAppleId,
-      ),
+function createVerifier(options: AppStoreOptions, environment: Environment): SignedDataVerifier {
+  const { rootCertificates, enableOnlineChecks, bundleId, appAppleId } = options;
+  return new SignedDataVerifier(
+    rootCertificates,
+    enableOnlineChecks,
+    environment,
+    bundleId,
+    appAppleId,
   );
+}
 
-  async function tryEachEnvironment<Result>(
+function convertOfflineError(error: unknown): 'rejected' {
+  if (error instanceof VerificationException) {
+    return 'rejected';
+  }
+  throw error;
+}
+
+function convertOnlineError(error: unknown): 'rejected' {
+  // The certificate has expired since the signature. Restore fetches a newly signed transaction.
+  if (
+    error instanceof VerificationException &&
+    error.status === VerificationStatus.INVALID_CERTIFICATE
+  ) {
+    return 'rejected';
+  }
+  throw new StoreUnavailableError('apple', error);
+}
+
+export function createAppStore(options: AppStoreOptions): AppStore {
+  const verifiers = ENVIRONMENTS.map((environment) => ({
+    offlineVerifier: createVerifier({ ...options, enableOnlineChecks: false }, environment),
+    onlineVerifier: options.enableOnlineChecks ? createVerifier(options, environment) : null,
+  }));
+
+  // The library reports an OCSP responder's `tryLater` or truncated response with the same status
+  // as a forged signature. Verifying offline first separates the two.
+  async function verifyPayload<Result>(
     decodePayload: (verifier: SignedDataVerifier) => Promise<Result>,
   ): Promise<Result | 'rejected'> {
-    for (const verifier of verifiers) {
-      try {
-        return await decodePayload(verifier);
-      } catch (error) {
-        if (!(error instanceof VerificationException)) {
-          throw error;
-        }
-        if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) {
-          throw new StoreUnavailableError('apple', error);
-        }
+    for (const { offlineVerifier, onlineVerifier } of verifiers) {
+      const result = await decodePayload(offlineVerifier).catch(convertOfflineError);
+      if (result !== 'rejected') {
+        return onlineVerifier ? decodePayload(onlineVerifier).catch(convertOnlineError) : result;
       }
     }
     return 'rejected';
@@ -112,8 +130,8 @@ export function createAppStore(options: AppStoreOptions): AppStore {
 
   return {
     verifyPurchase: (signedTransaction) =>
-      tryEachEnvironment((verifier) => decodePurchase(verifier, signedTransaction)),
+      verifyPayload((verifier) => decodePurchase(verifier, signedTransaction)),
     verifyNotification: (signedPayload) =>
-      tryEachEnvironment((verifier) => decodeNotification(verifier, signedPayload)),
+      verifyPayload((verifier) => decodeNotification(verifier, signedPayload)),
   };
 }
