@@ -27,9 +27,9 @@ async function runReconciliation(): Promise<void> {
   await otherInstance.stopInstance();
 }
 
-async function buyDuringAcknowledgementOutage() {
+async function buyDuringAcknowledgementOutage(token = TOKEN) {
   backend.playApi.failures.set('acknowledge', createPlayError(500, 'backendError'));
-  const response = await instance.submitProof('google', TOKEN);
+  const response = await instance.submitProof('google', token);
   backend.playApi.failures.delete('acknowledge');
   return response.body;
 }
@@ -50,6 +50,19 @@ test('another instance retries a failed acknowledgement', async () => {
   await runReconciliation();
 
   expect(backend.playApi.getPurchase(TOKEN).isAcknowledged).toBe(true);
+});
+
+test('a token that cannot be verified does not block the next acknowledgement', async () => {
+  const [failingToken, nextToken] = [`${TOKEN}-1`, `${TOKEN}-2`];
+  await buyDuringAcknowledgementOutage(failingToken);
+  await buyDuringAcknowledgementOutage(nextToken);
+  const { verifyPurchase } = backend.stores.google;
+  backend.stores.google.verifyPurchase = (token) =>
+    token === failingToken ? Promise.reject(new Error('HTTP 500')) : verifyPurchase(token);
+
+  await runReconciliation();
+
+  expect(backend.playApi.getPurchase(nextToken).isAcknowledged).toBe(true);
 });
 
 test('the stored Play token is deleted when the app has acknowledged the purchase', async () => {

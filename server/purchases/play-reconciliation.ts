@@ -21,15 +21,25 @@ export async function acknowledgePlayPurchase(
   }
 }
 
+async function retryAcknowledgement(
+  context: PurchaseContext,
+  purchaseToken: string,
+): Promise<void> {
+  // Since the failure, the app may have acknowledged the purchase, or Play may have refunded it.
+  const result = await context.stores.google.verifyPurchase(purchaseToken);
+  if (typeof result === 'object' && result.unacknowledgedPlayToken !== undefined) {
+    await acknowledgePlayPurchase(context, purchaseToken);
+  } else {
+    await deletePlayToken(context.database, purchaseToken);
+  }
+}
+
 async function retryAcknowledgements(context: PurchaseContext): Promise<void> {
   for (const purchaseToken of await listUnacknowledgedPlayTokens(context.database)) {
-    // Since the failure, the app may have acknowledged the purchase, or Play may have refunded it.
-    const result = await context.stores.google.verifyPurchase(purchaseToken);
-    if (typeof result === 'object' && result.unacknowledgedPlayToken !== undefined) {
-      await acknowledgePlayPurchase(context, purchaseToken);
-    } else {
-      await deletePlayToken(context.database, purchaseToken);
-    }
+    // A token that always fails must not block the tokens after it.
+    await retryAcknowledgement(context, purchaseToken).catch((error: unknown) => {
+      context.logger.warn({ err: error }, 'Play acknowledgement failed');
+    });
   }
 }
 
@@ -40,11 +50,11 @@ async function importRefunds({ database, stores }: PurchaseContext): Promise<voi
 }
 
 async function reconcilePlayPurchases(context: PurchaseContext): Promise<void> {
-  // The steps need different Play permissions, so the failure of one must not skip the other.
-  for (const runStep of [retryAcknowledgements, importRefunds]) {
-    await runStep(context).catch((error: unknown) => {
-      context.logger.error({ err: error, step: runStep.name }, 'Play reconciliation failed');
-    });
+  try {
+    await retryAcknowledgements(context);
+    await importRefunds(context);
+  } catch (error) {
+    context.logger.error({ err: error }, 'Play reconciliation failed');
   }
 }
 
