@@ -17,6 +17,7 @@ test('unset and empty optional variables take their defaults', () => {
     PORT: 8080,
     LOG_LEVEL: 'info',
     RATE_LIMIT_PER_MINUTE: 120,
+    TRUSTED_PROXIES: ['127.0.0.1', '::1'],
   });
 });
 
@@ -42,6 +43,7 @@ test.each([
   ['TRUSTED_PROXIES', 'true'],
   ['TRUSTED_PROXIES', '10.0.0.0/33'],
   ['PACK_DIRECTORY', __filename],
+  ['PACK_DIRECTORY', `${__filename}/packs`],
   ['APPLE_BUNDLE_ID', 'labeler'],
   ['APPLE_APP_ID', 'com.example.labeler'],
   ['APPLE_ROOT_CERTIFICATE_FILES', __filename],

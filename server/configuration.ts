@@ -1,5 +1,5 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
-import { readFileSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import { isIP } from 'node:net';
 
 import * as v from 'valibot';
@@ -13,7 +13,7 @@ function splitList(text: string): string[] {
 }
 
 function isDirectory(directoryPath: string): boolean {
-  return statSync(directoryPath, { throwIfNoEntry: false })?.isDirectory() ?? false;
+  return existsSync(directoryPath) && statSync(directoryPath).isDirectory();
 }
 
 function isAddressRange(text: string): boolean {
@@ -84,6 +84,8 @@ const configurationSchema = v.object(
         v.transform(splitList),
         v.everyItem(isAddressRange, 'expected comma-separated IP addresses or CIDR ranges'),
       ),
+      // With the default HOST, every request comes from a proxy on loopback.
+      '127.0.0.1,::1',
     ),
     PACK_DIRECTORY: v.optional(
       v.pipe(

@@ -20,7 +20,7 @@ export interface ServerOptions {
   stores: Stores;
   /** Omit it when a static host serves the packs. */
   packDirectory?: string;
-  /** For each client address, on each instance. */
+  /** For each client address and purchase route, on each instance. */
   rateLimitPerMinute: number;
   /** Addresses or CIDR ranges whose X-Forwarded-For header names the client. */
   trustedProxies?: string[];
@@ -31,7 +31,9 @@ export interface ServerOptions {
 /** Migrates the database and builds the server. The caller calls `listen`, and later `close`. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
   const { databaseUrl, stores, packDirectory } = options;
-  await applyMigrations(databaseUrl);
+  await applyMigrations(databaseUrl).catch((error: unknown) => {
+    throw new Error('Could not migrate the database at DATABASE_URL', { cause: error });
+  });
 
   const app = fastify({
     bodyLimit: BODY_LIMIT_BYTES,
@@ -44,7 +46,11 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   });
   const context = { database, stores, logger: app.log };
 
-  await app.register(fastifyRateLimit, { max: options.rateLimitPerMinute, timeWindow: '1 minute' });
+  await app.register(fastifyRateLimit, {
+    global: false,
+    max: options.rateLimitPerMinute,
+    timeWindow: '1 minute',
+  });
   app.setErrorHandler(handleError);
   // Fastify's own handler logs the requested URL.
   app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'Not found' }));
@@ -58,12 +64,13 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     context,
     options.playReconciliationIntervalMs ?? DEFAULT_PLAY_RECONCILIATION_INTERVAL_MS,
   );
-  app.addHook('onSend', async (_request, reply) => {
+  app.addHook('onResponse', (request, _reply, done) => {
     // `close` ends only the connections that are idle at that moment. One with a request in
     // progress would be kept alive afterwards, and delay the shutdown.
     if (!app.server.listening) {
-      reply.header('connection', 'close');
+      request.socket.destroySoon();
     }
+    done();
   });
   app.addHook('onClose', async () => {
     await stopReconciliation();

@@ -15,13 +15,13 @@ export async function applyMigrations(databaseUrl: string): Promise<void> {
     connectionString: databaseUrl,
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
   });
+  // A lost connection also rejects the query. Without a listener, this event would end the process.
+  client.on('error', () => undefined);
   try {
     await client.connect();
     // Drizzle's migrator takes no lock, so instances that start together would both migrate.
     await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
     await migrate(drizzle(client), { migrationsFolder: path.join(__dirname, 'migrations') });
-  } catch (error) {
-    throw new Error('Could not migrate the database at DATABASE_URL', { cause: error });
   } finally {
     await client.end();
   }

@@ -10,10 +10,11 @@ const PACK_FILE_NAME = 'IL-0123abcd.sqlite';
 let backend: TestBackend;
 let serverUrl: string;
 let temporaryDirectory: string;
+let packDirectory: string;
 
 beforeAll(async () => {
   temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'pack-routes-'));
-  const packDirectory = path.join(temporaryDirectory, '.packs');
+  packDirectory = path.join(temporaryDirectory, '.packs');
   await mkdir(packDirectory);
   await writeFile(path.join(packDirectory, PACK_FILE_NAME), '0123456789');
   await writeFile(path.join(packDirectory, 'catalog.json'), '{"packs":[]}');
@@ -72,4 +73,24 @@ test('the 404 of a missing pack is not marked immutable', async () => {
 
 test.each(['service-account.json', '..%2FXX-00.sqlite', ''])('"%s" is not served', async (name) => {
   expect((await getFile(name)).status).toBe(404);
+});
+
+test.each([PACK_FILE_NAME, 'catalog.json'])('%s has no rate limit', async (fileName) => {
+  const instance = await backend.startInstance({ packDirectory, rateLimitPerMinute: 1 });
+  const request = { url: `${instance.url}/packs/${fileName}` };
+  await createNodeHttpClient().getResource(request);
+
+  expect((await createNodeHttpClient().getResource(request)).status).toBe(200);
+});
+
+test('closing the server completes a download in progress, then ends its connection', async () => {
+  // This exceeds the socket buffers, so the download is in progress until its body is read.
+  const sizeBytes = 32_000_000;
+  await writeFile(path.join(packDirectory, 'US-00.sqlite'), Buffer.alloc(sizeBytes));
+  const instance = await backend.startInstance({ packDirectory });
+  const response = await fetch(`${instance.url}/packs/US-00.sqlite`);
+
+  const [, body] = await Promise.all([instance.stopInstance(), response.arrayBuffer()]);
+
+  expect(body.byteLength).toBe(sizeBytes);
 });
