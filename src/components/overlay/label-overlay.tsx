@@ -67,7 +67,6 @@ function Signs(props: LabelOverlayProps & { view: CameraView }) {
           scenePlace={label.scenePlace}
           content={label.content}
           signStyle={signStyle}
-          poleLength={Math.round(-label.offsetY - label.height)}
           isPinned={label.isPinned}
           isOnScreen={label.isOnScreen}
           onPress={onPressPlace}

@@ -1,59 +1,57 @@
 import { StyleSheet, View } from 'react-native';
-
-import { MAX_NUDGE_DP } from '@/domain/labels/sign';
+import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { getPlateColors } from './label-plate';
 import { DARK_COLORS, OVERLAY_COLORS } from '../theme/tokens';
 
 // One dp of white beside one of ink: one of the two contrasts with any background.
 const POLE_WIDTH = 2;
+// A transform stretches the pole from this length, so a new length causes no layout.
+const UNSCALED_POLE_LENGTH = 100;
 const FOOT_SIZE = 7;
 const BRACKET_SIZE = 8;
+
+interface LabelPoleProps {
+  length: DerivedValue<number>;
+  isPinned: boolean;
+}
 
 /**
  * A leader line that rises `length` from its parent's origin, which is the anchor. The bracket at
  * its top tells a sign's own pole from those that pass behind it.
  */
-export function LabelPole({ length, isPinned }: { length: number; isPinned: boolean }) {
-  const backgroundColor = isPinned ? DARK_COLORS.accent : OVERLAY_COLORS.line;
-  // The excess is hidden behind the sign until a neighbor pushes the sign up.
-  const height = length + MAX_NUDGE_DP;
+export function LabelPole({ length, isPinned }: LabelPoleProps) {
+  const lineColor = { backgroundColor: isPinned ? DARK_COLORS.accent : OVERLAY_COLORS.line };
+  const bracketColor = { backgroundColor: getPlateColors(isPinned).plate };
+  const poleStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: -length.get() / 2 }, { scaleY: length.get() / UNSCALED_POLE_LENGTH }],
+  }));
+  const bracketStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: -length.get() }, { rotate: '45deg' }],
+  }));
 
   return (
     <>
-      <View style={[styles.pole, { top: -height, height, backgroundColor }]} />
-      <View
-        style={[
-          styles.bracket,
-          { top: -length - BRACKET_SIZE / 2, backgroundColor: getPlateColors(isPinned).plate },
-        ]}
-      />
-      <View style={[styles.foot, { backgroundColor }]} />
+      <Animated.View style={[styles.pole, lineColor, poleStyle]} />
+      <Animated.View style={[styles.bracket, bracketColor, bracketStyle]} />
+      <View style={[styles.foot, lineColor]} />
     </>
   );
 }
 
+function createCenteredBox(width: number, height: number) {
+  return { position: 'absolute', left: -width / 2, top: -height / 2, width, height } as const;
+}
+
 const styles = StyleSheet.create({
   pole: {
-    position: 'absolute',
-    left: -POLE_WIDTH / 2,
-    width: POLE_WIDTH,
+    ...createCenteredBox(POLE_WIDTH, UNSCALED_POLE_LENGTH),
     borderRightWidth: 1,
     borderColor: OVERLAY_COLORS.lineOutline,
   },
-  bracket: {
-    position: 'absolute',
-    left: -BRACKET_SIZE / 2,
-    width: BRACKET_SIZE,
-    height: BRACKET_SIZE,
-    transform: [{ rotate: '45deg' }],
-  },
+  bracket: createCenteredBox(BRACKET_SIZE, BRACKET_SIZE),
   foot: {
-    position: 'absolute',
-    left: -FOOT_SIZE / 2,
-    top: -FOOT_SIZE / 2,
-    width: FOOT_SIZE,
-    height: FOOT_SIZE,
+    ...createCenteredBox(FOOT_SIZE, FOOT_SIZE),
     borderRadius: FOOT_SIZE / 2,
     borderWidth: 1,
     borderColor: DARK_COLORS.background,

@@ -1,6 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import type { LabelContent, SignStyle } from '@/domain/labels/label-content';
 import type { SignFrame } from '@/domain/labels/project-signs';
@@ -20,7 +24,6 @@ interface PlaceLabelProps {
   scenePlace: ScenePlace;
   content: LabelContent;
   signStyle: SignStyle;
-  poleLength: number;
   isPinned: boolean;
   isOnScreen: boolean;
   onPress: (scenePlace: ScenePlace) => void;
@@ -37,6 +40,13 @@ export const PlaceLabel = memo(function PlaceLabel(props: PlaceLabelProps) {
   const anchorStyle = useAnimatedStyle(() =>
     createTranslationStyle(frame.get()[signKey]?.anchorPoint),
   );
+  // Rounded, so that the pole updates only when its sign moves relative to the anchor.
+  const poleLength = useDerivedValue(() => {
+    const position = frame.get()[signKey];
+    return position
+      ? Math.round(position.anchorPoint.y - position.rect.y - position.rect.height)
+      : 1;
+  });
 
   return (
     <>
@@ -44,7 +54,7 @@ export const PlaceLabel = memo(function PlaceLabel(props: PlaceLabelProps) {
         testID={`label-anchor-${place.id}`}
         style={[styles.anchor, fadeStyle, anchorStyle]}
       >
-        <LabelPole length={props.poleLength} isPinned={isPinned} />
+        <LabelPole length={poleLength} isPinned={isPinned} />
       </Animated.View>
       <SignButton
         testID={signKey}

@@ -12,29 +12,31 @@ export interface IndexEntry {
 
 /** Finds the places in a direction without visiting the others. */
 export interface BearingIndex {
-  /** In priority order. The other fields hold indexes into it. */
-  entries: IndexEntry[];
-  bins: number[][];
-  /** Water areas span many bearings, so every query returns them. */
-  areaIndexes: number[];
+  /** Returns the entries in `sector`, some just outside it and every water area, by priority. */
+  queryEntries: (sector: BearingSector) => IndexEntry[];
 }
 
 /** `places` must be in priority order. */
 export function createBearingIndex(places: readonly ScenePlace[]): BearingIndex {
-  const bins = Array.from({ length: BIN_COUNT }, (): number[] => []);
-  const areaIndexes: number[] = [];
-  const entries = places.map((scenePlace, entryIndex) => {
-    const binIndex = Math.floor(scenePlace.anchor.bearingDeg / BIN_WIDTH_DEG) % BIN_COUNT;
-    (scenePlace.areaAnchors ? areaIndexes : bins[binIndex])?.push(entryIndex);
-    return { scenePlace, direction: createDirection(scenePlace.anchor) };
+  const ranksByBin = Array.from({ length: BIN_COUNT }, (): number[] => []);
+  const areaRanks: number[] = [];
+  places.forEach(({ anchor, areaAnchors }, rank) => {
+    const binIndex = Math.floor(anchor.bearingDeg / BIN_WIDTH_DEG) % BIN_COUNT;
+    (areaAnchors ? areaRanks : ranksByBin[binIndex])?.push(rank);
   });
-  return { entries, bins, areaIndexes };
-}
 
-/** Returns the entries in `sector`, and some just outside it, in priority order. */
-export function queryBearingIndex(index: BearingIndex, sector: BearingSector): IndexEntry[] {
-  const bins = listBinIndexes(sector, BIN_COUNT).map((binIndex) => index.bins[binIndex] ?? []);
-  // A typed array sorts numerically in native code, with no comparator calls.
-  const entryIndexes = Uint32Array.from(index.areaIndexes.concat(...bins)).sort();
-  return Array.from(entryIndexes, (entryIndex) => index.entries[entryIndex] as IndexEntry);
+  // Entries are created on first use, so a filter change pays only for the direction in view.
+  const entries = new Array<IndexEntry | undefined>(places.length);
+  function getEntry(rank: number): IndexEntry {
+    const scenePlace = places[rank] as ScenePlace;
+    return (entries[rank] ??= { scenePlace, direction: createDirection(scenePlace.anchor) });
+  }
+
+  return {
+    queryEntries(sector) {
+      const bins = listBinIndexes(sector, BIN_COUNT).map((binIndex) => ranksByBin[binIndex] ?? []);
+      // A typed array sorts numerically in native code, with no comparator calls.
+      return Array.from(new Uint32Array(areaRanks.concat(...bins)).sort(), getEntry);
+    },
+  };
 }

@@ -12,14 +12,16 @@ export type LabelSettings = Pick<
   'enabledCategories' | 'minDistanceM' | 'maxDistanceM' | 'labelOrder'
 >;
 
+function isInRange({ distanceM }: Anchor, settings: LabelSettings): boolean {
+  return distanceM >= settings.minDistanceM && distanceM <= settings.maxDistanceM;
+}
+
 /** Returns the part of `scenePlace` that lies within the distance settings, or null. */
 function restrictToRange(scenePlace: ScenePlace, settings: LabelSettings): ScenePlace | null {
-  const isInRange = ({ distanceM }: Anchor) =>
-    distanceM >= settings.minDistanceM && distanceM <= settings.maxDistanceM;
   if (!scenePlace.areaAnchors) {
-    return isInRange(scenePlace.anchor) ? scenePlace : null;
+    return isInRange(scenePlace.anchor, settings) ? scenePlace : null;
   }
-  const areaAnchors = scenePlace.areaAnchors.filter(isInRange);
+  const areaAnchors = scenePlace.areaAnchors.filter((anchor) => isInRange(anchor, settings));
   const [anchor] = [...areaAnchors].sort((first, second) => first.distanceM - second.distanceM);
   return anchor ? { ...scenePlace, anchor, areaAnchors } : null;
 }
@@ -29,24 +31,26 @@ function computeBestKnownScore({ place, reliefM = 0 }: ScenePlace): number {
   return computeFameScore(place) + reliefScore;
 }
 
+/** The sort is stable, so places with equal scores keep their order. */
+function sortByBestKnown(scenePlaces: readonly ScenePlace[]): ScenePlace[] {
+  return scenePlaces
+    .map((scenePlace) => ({ scenePlace, score: computeBestKnownScore(scenePlace) }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ scenePlace }) => scenePlace);
+}
+
 /** Returns the places that may get a label, in priority order. Distance breaks ties. */
 export function listLabelCandidates(
   scenePlaces: readonly ScenePlace[],
   settings: LabelSettings,
 ): ScenePlace[] {
   const enabledCategories = new Set(settings.enabledCategories);
-  const scoredCandidates: { candidate: ScenePlace; score: number; distanceM: number }[] = [];
-  for (const scenePlace of scenePlaces) {
-    const candidate =
-      scenePlace.visibility !== 'hidden' &&
-      enabledCategories.has(scenePlace.place.category) &&
-      restrictToRange(scenePlace, settings);
-    if (candidate) {
-      const score = settings.labelOrder === 'bestKnown' ? computeBestKnownScore(candidate) : 0;
-      scoredCandidates.push({ candidate, score, distanceM: candidate.anchor.distanceM });
-    }
-  }
-  return scoredCandidates
-    .sort((first, second) => second.score - first.score || first.distanceM - second.distanceM)
-    .map(({ candidate }) => candidate);
+  const candidates = scenePlaces
+    .filter(
+      ({ place, visibility }) => visibility !== 'hidden' && enabledCategories.has(place.category),
+    )
+    .map((scenePlace) => restrictToRange(scenePlace, settings))
+    .filter((scenePlace) => scenePlace !== null)
+    .sort((first, second) => first.anchor.distanceM - second.anchor.distanceM);
+  return settings.labelOrder === 'bestKnown' ? sortByBestKnown(candidates) : candidates;
 }

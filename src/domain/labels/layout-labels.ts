@@ -7,7 +7,7 @@ import type { ProjectedPlace } from './select-labels';
 import { MAX_LABEL_COUNT, type Sign } from './sign';
 import type { ScreenPoint } from '../projection/projection';
 
-const MAX_OFF_SCREEN_LABEL_COUNT = 20;
+const MAX_OFF_SCREEN_LABEL_COUNT = 24;
 const COLUMN_WIDTH_DP = 50;
 // A column of the screen counts as full once this many of its places have found no room. That
 // bounds the work, whatever the number of places.

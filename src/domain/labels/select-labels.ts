@@ -1,4 +1,4 @@
-import { type BearingIndex, queryBearingIndex } from './bearing-index';
+import type { BearingIndex } from './bearing-index';
 import { type CameraView, computeViewRadiusDp, computeViewSector } from './camera-view';
 import { isPointInViewport } from './rect';
 import { createDirection, type Vector3 } from '../orientation/camera-pose';
@@ -7,7 +7,7 @@ import type { Anchor, ScenePlace } from '../scene/scene';
 
 // Places compete for space this far outside the screen, so an important label has its position
 // before a less important neighbor appears there.
-const SELECTION_MARGIN_DP = 140;
+const SELECTION_MARGIN_DP = 220;
 
 export interface ProjectedPlace {
   scenePlace: ScenePlace;
@@ -66,7 +66,7 @@ function projectWaterArea(
 export function selectLabels(index: BearingIndex, options: SelectionOptions): ProjectedPlace[] {
   const { view, pinnedPlace } = options;
   const radiusDp = computeViewRadiusDp(view.viewport) + SELECTION_MARGIN_DP;
-  const entries = queryBearingIndex(index, computeViewSector(view, radiusDp));
+  const entries = index.queryEntries(computeViewSector(view, radiusDp));
   const orderedEntries = pinnedPlace
     ? [
         { scenePlace: pinnedPlace, direction: createDirection(pinnedPlace.anchor) },
