@@ -5,11 +5,11 @@ import path from 'node:path';
 import type { Coordinates } from '@/domain/geometry/coordinates';
 import { listRegionsInRange } from '@/domain/regions/find-regions';
 
-import { createDataHost } from '../data-host/data-host';
 import { publishCachedPacks } from './cached-packs';
 import { downloadViewArea } from './download-view-area';
 import { startLoopbackServer } from './loopback-server';
 import { type NodeStorage, openNodeStorage } from './node-storage';
+import { createDataHost } from '../data-host/data-host';
 
 interface LocalDataOptions {
   /** Source files. A country with no dump is unavailable, and a tile with no file is absent. */
