@@ -19,6 +19,9 @@ interface SignTextProps {
  */
 export function SignText({ lineStyle, color, writingDirection, lines }: SignTextProps) {
   const overhang = lineStyle.fontSize * OVERHANG_EM;
+  // The lower overhang is content, not padding: with no spare height, a rounding error makes iOS
+  // shrink the font to its minimum.
+  const height = lines.length * lineStyle.lineHeight + 2 * overhang;
   return (
     <Text
       allowFontScaling={false}
@@ -28,7 +31,7 @@ export function SignText({ lineStyle, color, writingDirection, lines }: SignText
       style={[
         lineStyle,
         { color, writingDirection },
-        { paddingVertical: overhang, marginVertical: -overhang },
+        { height, paddingTop: overhang, marginVertical: -overhang },
       ]}
     >
       {lines.join('\n')}
