@@ -187,6 +187,16 @@ describe('an interrupted purchase', () => {
       expect(await backend.listRows()).toMatchObject([{ entitlement_token: token }]);
     },
   );
+
+  test('unlocks offline when it follows a refund and only its token was stored', async () => {
+    await buyAndGetRefund();
+    await device.launchOnDay(1).reconcilePurchase();
+    interruptions['before the record is stored']();
+
+    await device.launchOnDay(1).buyUnlock();
+
+    expect(await device.launchOnDay(2).loadIsPurchased()).toBe(true);
+  });
 });
 
 describe('a buyer stays unlocked', () => {
@@ -257,6 +267,16 @@ describe('the background check', () => {
 
     expect(await device.launchOnDay(day).reconcilePurchase()).toBe('refunded');
     expect(await device.launchOnDay(day).loadIsPurchased()).toBe(false);
+  });
+
+  test('locks at the next check when the refunded token could not be deleted', async () => {
+    await buyAndGetRefund();
+    jest.spyOn(device.secureStorage, 'deleteSecret').mockRejectedValueOnce(new Error('Killed'));
+    await device.launchOnDay(1).reconcilePurchase();
+
+    await device.launchOnDay(2).reconcilePurchase();
+
+    expect(await device.launchOnDay(2).loadIsPurchased()).toBe(false);
   });
 
   test('unlocks again after a reversed refund', async () => {

@@ -34,8 +34,8 @@ export function createPurchaseManager(
 
   async function loadIsPurchased(): Promise<boolean> {
     const record = await storage.readRecord();
-    // A token without a record remains after an iOS reinstall, or a kill between the two writes.
-    return record?.isPurchased ?? (await storage.readToken()) !== null;
+    // Only the token remains after an iOS reinstall, or after a kill between the two writes.
+    return record?.isPurchased === true || (await storage.readToken()) !== null;
   }
 
   async function saveOutcome(outcome: PurchaseOutcome): Promise<PurchaseStatus> {
