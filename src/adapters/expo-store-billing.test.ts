@@ -65,6 +65,8 @@ beforeEach(() => {
     .mockReturnValue(nativeModule);
 });
 
+afterEach(() => jest.useRealTimers());
+
 test('creating the adapter makes no native call', () => {
   createExpoStoreBilling();
 
@@ -106,6 +108,22 @@ describe('the connection', () => {
   );
 });
 
+test.each([
+  ['getPrice', 'initConnection'],
+  ['getPrice', 'fetchProducts'],
+  ['listOwnedTransactions', 'getAvailableItems'],
+] as const)('%s times out when %s never settles', async (methodName, nativeMethodName) => {
+  jest.useFakeTimers();
+  nativeModule[nativeMethodName].mockReturnValue(new Promise(() => undefined));
+
+  const result = createExpoStoreBilling()
+    [methodName]()
+    .catch((error: unknown) => error);
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(await result).toMatchObject({ name: 'TimeoutError' });
+});
+
 describe('requestPayment', () => {
   test("returns the unlock's transaction from the purchase events", async () => {
     const otherPurchase = createPurchase({ productId: 'other', purchaseToken: 'other-token' });
@@ -123,6 +141,17 @@ describe('requestPayment', () => {
     expect(await createExpoStoreBilling().requestPayment()).toMatchObject({ status: 'accepted' });
   });
 
+  test('has no timeout while the payment sheet is open', async () => {
+    jest.useFakeTimers();
+    nativeModule.requestPurchase.mockReturnValue(new Promise(() => undefined));
+    const payment = createExpoStoreBilling().requestPayment();
+
+    await jest.advanceTimersByTimeAsync(600_000);
+    events.emit('purchase-updated', createPurchase());
+
+    expect(await payment).toMatchObject({ status: 'accepted' });
+  });
+
   test('marks a pending purchase', async () => {
     answerRequestWithEvents('purchase-updated', createPurchase({ purchaseState: 'pending' }));
 
@@ -133,7 +162,8 @@ describe('requestPayment', () => {
 
   describe.each([
     ['user-cancelled', 'cancelled'],
-    ['deferred-payment', 'pending'],
+    ['deferred-payment', 'deferred'],
+    ['pending', 'pending'],
     ['already-owned', 'alreadyOwned'],
     ['billing-unavailable', 'declined'],
   ])('maps the code %s to %s', (code, status) => {

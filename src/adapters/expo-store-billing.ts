@@ -2,12 +2,15 @@ import { UNLOCK_PRODUCT_ID } from '@camera-place-labeler/contracts/purchase-api'
 import * as Iap from 'expo-iap';
 import * as v from 'valibot';
 
+import { runWithTimeout } from '@/services/run-with-timeout';
 import type { PaymentResult, StoreBilling, StoreTransaction } from '@/services/store-billing';
+
+const STORE_TIMEOUT_MS = 30_000;
 
 /** Any other code means that the store could not be reached. */
 const PAYMENT_RESULTS_BY_ERROR_CODE: Partial<Record<string, PaymentResult>> = {
   [Iap.ErrorCode.UserCancelled]: { status: 'cancelled' },
-  [Iap.ErrorCode.DeferredPayment]: { status: 'pending' },
+  [Iap.ErrorCode.DeferredPayment]: { status: 'deferred' },
   [Iap.ErrorCode.Pending]: { status: 'pending' },
   [Iap.ErrorCode.AlreadyOwned]: { status: 'alreadyOwned' },
   [Iap.ErrorCode.DuplicatePurchase]: { status: 'alreadyOwned' },
@@ -43,6 +46,11 @@ function convertPurchase(purchase: Iap.Purchase): StoreTransaction {
     isPending: purchase.purchaseState === 'pending',
     finishTransaction: () => Iap.finishTransaction({ purchase, isConsumable: false }),
   };
+}
+
+/** Bounds a call that shows no prompt. One that never settled would block every later recovery. */
+function runSilentCall<Result>(operation: () => Promise<Result>): Promise<Result> {
+  return runWithTimeout(operation, { timeoutMs: STORE_TIMEOUT_MS });
 }
 
 async function getPrice(): Promise<string> {
@@ -103,7 +111,7 @@ export function createExpoStoreBilling(): StoreBilling {
 
   async function runConnected<Result>(operation: () => Promise<Result>): Promise<Result> {
     try {
-      connection ??= Iap.initConnection();
+      connection ??= runSilentCall(() => Iap.initConnection());
       await connection;
       return await operation();
     } catch (error) {
@@ -114,9 +122,9 @@ export function createExpoStoreBilling(): StoreBilling {
   }
 
   return {
-    getPrice: () => runConnected(getPrice),
+    getPrice: () => runConnected(() => runSilentCall(getPrice)),
     requestPayment: () => runConnected(requestPayment),
-    listOwnedTransactions: () => runConnected(listOwnedTransactions),
+    listOwnedTransactions: () => runConnected(() => runSilentCall(listOwnedTransactions)),
     syncTransactions: () => runConnected(syncTransactions),
     watchTransactions(listener) {
       const subscription = Iap.purchaseUpdatedListener((purchase) => {

@@ -18,7 +18,7 @@ interface StorePurchaseServiceOptions {
 
 /**
  * Takes payment through the store, and has the backend verify and record it. It keeps no state: the
- * store lists an owned transaction for good, so an interrupted purchase resumes from that list.
+ * store lists an owned transaction permanently, so an interrupted purchase resumes from that list.
  */
 export function createStorePurchaseService(options: StorePurchaseServiceOptions): PurchaseService {
   const { storeBilling, httpClient, backendUrl } = options;

@@ -5,8 +5,10 @@ import type { Unsubscribe } from './subscription';
 /** Why a purchase or a restore did not unlock the app. */
 export type PurchaseFailure =
   | 'cancelled'
-  /** The store awaits a guardian's approval or a slow payment method. */
+  /** Google Play lists a payment that awaits approval or a slow payment method. */
   | 'pending'
+  /** The App Store has asked a guardian. It lists nothing meanwhile, and never reports a refusal. */
+  | 'deferred'
   | 'nothingToRestore'
   /** The store could not be reached. */
   | 'unreachable'

@@ -11,7 +11,7 @@ export interface StoreTransaction {
 
 export type PaymentResult =
   | { status: 'accepted'; transaction: StoreTransaction }
-  | { status: 'alreadyOwned' | 'cancelled' | 'declined' | 'pending' };
+  | { status: 'alreadyOwned' | 'cancelled' | 'declined' | 'deferred' | 'pending' };
 
 /** The device's store, for the unlock product only. A method rejects when it is unreachable. */
 export interface StoreBilling {

@@ -7,6 +7,7 @@ const APPEARANCES = {
   purchased: { icon: 'check-bold' },
   cancelled: { icon: 'information' },
   pending: { icon: 'timer-sand' },
+  deferred: { icon: 'timer-sand' },
   unrecorded: { icon: 'timer-sand' },
   nothingToRestore: { icon: 'information' },
   refunded: { icon: 'information' },

@@ -124,6 +124,30 @@ describe('the paywall', () => {
     expect(screen.getByTestId('paywall-screen')).toBeOnTheScreen();
   });
 
+  test('keeps explaining a deferred request, which the store does not list', async () => {
+    jest.spyOn(phone.purchaseService, 'buyUnlock').mockResolvedValue({ status: 'deferred' });
+    await launchOnTrialDay(8);
+    await pressButton(/^Buy/);
+
+    await spendTimeInBackground(0);
+
+    expect(await screen.findByText(/sent for approval/)).toBeOnTheScreen();
+  });
+
+  test('replaces a store error when the payment turns out to have been taken', async () => {
+    phone.purchaseService.setOutcome('unreachable');
+    await launchOnTrialDay(8);
+    await pressButton(/^Buy/);
+    await screen.findByText(/store can’t be reached/);
+    jest
+      .spyOn(phone.purchaseService, 'recoverPurchase')
+      .mockResolvedValue({ status: 'unrecorded' });
+
+    await spendTimeInBackground(0);
+
+    expect(await screen.findByText(/won’t be charged again/)).toBeOnTheScreen();
+  });
+
   test('explains that there is nothing to restore', async () => {
     await launchOnTrialDay(8);
 

@@ -2,7 +2,12 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useState } from 'react';
 
 import type { PurchaseStatus } from '@/services/purchase-service';
-import { paymentProblemAtom, type PurchaseAction, runPurchaseActionAtom } from '@/state/purchase';
+import {
+  isPaymentIncompleteAtom,
+  paymentProblemAtom,
+  type PurchaseAction,
+  runPurchaseActionAtom,
+} from '@/state/purchase';
 import { useServices } from '@/state/services';
 import { isInForegroundAtom, isOnlineAtom } from '@/state/session';
 import { isPaymentProblem } from '@/use-cases/purchase/payment-problem';
@@ -10,7 +15,7 @@ import { isPaymentProblem } from '@/use-cases/purchase/payment-problem';
 export interface PurchaseFlow {
   price: string | null;
   runningAction: PurchaseAction | null;
-  /** The result of the user's last action, or else the state of an earlier payment. */
+  /** An incomplete payment, or else the result of the user's last action, or else a refund. */
   status: PurchaseStatus | null;
   runAction: (action: PurchaseAction) => Promise<void>;
 }
@@ -36,6 +41,7 @@ function usePrice(): string | null {
 export function usePurchaseFlow(): PurchaseFlow {
   const price = usePrice();
   const paymentProblem = useAtomValue(paymentProblemAtom);
+  const isPaymentIncomplete = useAtomValue(isPaymentIncompleteAtom);
   const runPurchaseAction = useSetAtom(runPurchaseActionAtom);
   const [runningAction, setRunningAction] = useState<PurchaseAction | null>(null);
   const [actionStatus, setActionStatus] = useState<PurchaseStatus | null>(null);
@@ -48,6 +54,6 @@ export function usePurchaseFlow(): PurchaseFlow {
     setRunningAction(null);
   }
 
-  const status = runningAction ? null : (actionStatus ?? paymentProblem);
-  return { price, runningAction, status, runAction };
+  const status = isPaymentIncomplete ? paymentProblem : (actionStatus ?? paymentProblem);
+  return { price, runningAction, status: runningAction ? null : status, runAction };
 }

@@ -29,6 +29,7 @@ export const purchaseMessages = defineMessages({
       cancelled: 'Cancelled. You have not been charged.',
       pending:
         'Your payment is waiting for approval. The app will unlock as soon as it goes through.',
+      deferred: 'Your request was sent for approval. The app will unlock once it is approved.',
       nothingToRestore:
         'No purchase was found. Check that you are signed in to the store account you bought with.',
       unreachable: 'The store can’t be reached. Check your connection and try again.',
@@ -67,6 +68,7 @@ export const purchaseMessages = defineMessages({
       purchased: 'האפליקציה שלכם לתמיד. תודה!',
       cancelled: 'הפעולה בוטלה. לא חויבתם.',
       pending: 'התשלום ממתין לאישור. האפליקציה תיפתח ברגע שיאושר.',
+      deferred: 'הבקשה נשלחה לאישור. האפליקציה תיפתח ברגע שהבקשה תאושר.',
       nothingToRestore: 'לא נמצאה רכישה. ודאו שאתם מחוברים לחשבון החנות שבו רכשתם.',
       unreachable: 'אין גישה לחנות. בדקו את החיבור ונסו שוב.',
       declined:
@@ -104,6 +106,7 @@ export const purchaseMessages = defineMessages({
       purchased: 'التطبيق لك إلى الأبد. شكرًا لك!',
       cancelled: 'أُلغيت العملية، ولم يُخصم منك أي مبلغ.',
       pending: 'دفعتك بانتظار الموافقة. سيُفتح التطبيق فور إتمامها.',
+      deferred: 'أُرسل طلبك للموافقة. سيُفتح التطبيق فور الموافقة عليه.',
       nothingToRestore:
         'لم نعثر على عملية شراء. تأكد من تسجيل الدخول إلى حساب المتجر الذي اشتريت به.',
       unreachable: 'تعذّر الوصول إلى المتجر. تحقق من الاتصال وحاول مجددًا.',

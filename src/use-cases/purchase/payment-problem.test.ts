@@ -6,7 +6,7 @@ test.each([
   ['pending', 'unreachable', 'pending'],
   ['pending', 'nothingToRestore', null],
   ['unrecorded', 'unreachable', 'unrecorded'],
-  ['unrecorded', 'nothingToRestore', 'unrecorded'],
+  ['unrecorded', 'nothingToRestore', null],
   ['unrecorded', 'rejected', null],
   ['refunded', 'nothingToRestore', 'refunded'],
   ['refunded', 'purchased', null],

@@ -14,8 +14,9 @@ export function getNextPaymentProblem(
   if (isPaymentProblem(status)) {
     return status;
   }
-  const hasBackendVerdict = status === 'purchased' || status === 'rejected';
-  // The store stops listing a pending payment that was refused or has lapsed.
-  const hasPendingEnded = problem === 'pending' && status !== 'unreachable';
-  return hasBackendVerdict || hasPendingEnded ? null : problem;
+  if (problem === 'refunded') {
+    return status === 'purchased' ? null : problem;
+  }
+  // The store stops listing an incomplete payment that was refused, has lapsed or was refunded.
+  return status === 'unreachable' ? problem : null;
 }
