@@ -10,9 +10,10 @@ function readVariable(name: string): string | undefined {
   return value === '' ? undefined : value;
 }
 
-// eas.json sets BUILD_PROFILE, because EAS_BUILD_PROFILE exists only on the build machine.
+// Only the build machine sets EAS_BUILD_PROFILE. A variable from eas.json would fail every build,
+// because EAS CLI evaluates this file once before it has fetched BACKEND_URL.
 function isReleaseBuild(): boolean {
-  const profile = readVariable('BUILD_PROFILE') ?? readVariable('EAS_BUILD_PROFILE');
+  const profile = readVariable('EAS_BUILD_PROFILE');
   return profile !== undefined && profile !== 'development';
 }
 

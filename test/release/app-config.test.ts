@@ -3,7 +3,8 @@ import appJson from '../../app.json';
 import easJson from '../../eas.json';
 
 function readConfiguration(profile, variables) {
-  jest.replaceProperty(process, 'env', { ...easJson.build[profile].env, ...variables });
+  const profileVariables = { EAS_BUILD_PROFILE: profile, ...easJson.build[profile].env };
+  jest.replaceProperty(process, 'env', { ...profileVariables, ...variables });
   return createAppConfig({ config: appJson.expo }).extra.configuration;
 }
 
@@ -44,4 +45,8 @@ test('packs come from the backend by default, whose URL may end with a slash', (
 
 test('a development build needs no variable', () => {
   expect(readConfiguration('development', {}).appVersion).toBe(appJson.expo.version);
+});
+
+test("EAS CLI can evaluate the production config before it fetches the profile's variables", () => {
+  expect(() => readConfiguration('production', { EAS_BUILD_PROFILE: undefined })).not.toThrow();
 });

@@ -51,7 +51,7 @@ beforeAll(() => {
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      BUILD_PROFILE: 'production',
+      EAS_BUILD_PROFILE: 'production',
       BACKEND_URL: 'https://api.example.com',
     },
   });
@@ -132,6 +132,17 @@ test('iOS supports portrait and both landscape orientations', () => {
       'UIInterfaceOrientationLandscapeRight',
     ]),
   );
+});
+
+test('iOS allows frame rates above 60 Hz', () => {
+  expect(readPropertyList('Info.plist').CADisableMinimumFrameDurationOnPhone).toBe(true);
+});
+
+test('iOS allows HTTP on the local network only', () => {
+  expect(readPropertyList('Info.plist').NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
 });
 
 test('the privacy manifest declares no tracking', () => {
