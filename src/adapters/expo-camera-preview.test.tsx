@@ -39,11 +39,27 @@ async function takeAndRenderPicture(pictureSize = PORTRAIT_PICTURE, rollDeg = 0)
   return { picture, pictureRef, imageProps: screen.UNSAFE_getByType(Image).props };
 }
 
-test.each(['zoom', 'ratio', 'pictureSize'])('the preview leaves %s unset', (propName) => {
+test.each(['zoom', 'ratio'])('the preview leaves %s unset', (propName) => {
   renderPreview();
 
   expect(screen.UNSAFE_getByType(CameraView).props).not.toHaveProperty(propName);
 });
+
+if (Platform.OS === 'android') {
+  test("the picture's bitmap fits the 100 MB that an Android canvas can draw", () => {
+    renderPreview();
+
+    const [width, height] = screen.UNSAFE_getByType(CameraView).props.pictureSize.split('x');
+
+    expect(width * height * 4).toBeLessThan(100 * 2 ** 20);
+  });
+} else {
+  test('the preview leaves pictureSize unset', () => {
+    renderPreview();
+
+    expect(screen.UNSAFE_getByType(CameraView).props.pictureSize).toBeUndefined();
+  });
+}
 
 test.each([
   ['cameraReady', 'onReady'],

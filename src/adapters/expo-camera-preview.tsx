@@ -1,10 +1,14 @@
 import { CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { CameraPreviewProps } from '@/services/camera-preview';
 
 import { createCameraPicture } from './expo-camera-picture';
+
+// Android would take the largest size, and crashes on drawing a bitmap above 100 MB (26 megapixels).
+// It reads this as an upper bound and keeps 4:3. On iOS the prop would change the field of view.
+const PICTURE_SIZE = Platform.select({ android: '4096x3072' });
 
 export function ExpoCameraPreview({ ref, onReady, onError }: CameraPreviewProps) {
   const cameraViewRef = useRef<CameraView>(null);
@@ -22,12 +26,12 @@ export function ExpoCameraPreview({ ref, onReady, onError }: CameraPreviewProps)
     },
   }));
 
-  // `zoom`, `ratio` and `pictureSize` stay unset: each changes the field of view by an amount that
-  // cannot be read back.
+  // `zoom` and `ratio` stay unset: each changes the field of view by an amount that cannot be read.
   return (
     <CameraView
       ref={cameraViewRef}
       facing="back"
+      pictureSize={PICTURE_SIZE}
       animateShutter={false}
       onCameraReady={onReady}
       onMountError={onError}
