@@ -4,6 +4,8 @@ import { cleanElevations } from '@/domain/terrain/clean-elevations';
 import { decodeTerrariumPng } from '@/domain/terrain/terrarium-png';
 import type { TileCoordinates } from '@/domain/terrain/tile-coordinates';
 
+import { yieldToEventLoop } from './yield-to-event-loop';
+
 interface DownloadedTile {
   tile: TileCoordinates;
   pngBytes: Uint8Array;
@@ -15,6 +17,9 @@ export async function storeTerrainTile(
   database: AppDatabase,
   { tile, pngBytes, fetchedAtMs }: DownloadedTile,
 ): Promise<void> {
-  const elevationsM = cleanElevations(tile, decodeTerrariumPng(pngBytes));
+  const decodedElevationsM = decodeTerrariumPng(pngBytes);
+  // Decoding is one long library call, so the rest goes in another task.
+  await yieldToEventLoop();
+  const elevationsM = cleanElevations(tile, decodedElevationsM);
   await writeTerrainTile(database, { tile, elevationsM, fetchedAtMs });
 }

@@ -1,9 +1,11 @@
 import { createTerrain, type Terrain } from '@/domain/terrain/terrain';
 
 import type { TileCache } from './tile-cache';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
-// Leaves room for touch handling and rendering within a frame or two.
-const TIME_SLICE_MS = 16;
+// React Native fires a timer only at a display frame, so a slice must end shortly before one
+// (16.7 ms at 60 Hz), or the thread idles until the next.
+const TIME_SLICE_MS = 13;
 
 /**
  * Runs synchronous terrain computations over tiles that load asynchronously, in short time slices.
@@ -43,7 +45,7 @@ export async function startTerrainJob(
 
   async function yieldIfDue(): Promise<void> {
     if (performance.now() >= sliceEndMs) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceEndMs = performance.now() + TIME_SLICE_MS;
     }
     if (signal?.aborted) {
