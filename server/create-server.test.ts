@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 
 import { startDatabaseProxy } from './test-support/database-proxy';
 import {
@@ -190,6 +192,17 @@ test('closing the server lets a purchase in progress finish', async () => {
   await shutdown;
 
   expect(response.body).toMatchObject({ status: 'purchased' });
+});
+
+test('closing the server ends a connection that has sent no request', async () => {
+  const instance = await backend.startInstance();
+  const socket = connect(Number(new URL(instance.url).port), '127.0.0.1').resume();
+  // Connections are accepted in order, so this response shows that `socket` has been accepted.
+  await getHealthStatus(instance);
+
+  await Promise.all([instance.stopInstance(), once(socket, 'close')]);
+
+  expect(socket.readableEnded).toBe(true);
 });
 
 test('the server allows no other origin', async () => {

@@ -1,6 +1,7 @@
 import fastifyRateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
 
+import { addConnectionDraining } from './connection-draining';
 import { applyMigrations, openDatabase } from './database/database';
 import { LOG_SERIALIZERS } from './log-serializers';
 import { schedulePlayReconciliation } from './purchases/play-reconciliation';
@@ -64,14 +65,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     context,
     options.playReconciliationIntervalMs ?? DEFAULT_PLAY_RECONCILIATION_INTERVAL_MS,
   );
-  app.addHook('onResponse', (request, _reply, done) => {
-    // `close` ends only the connections that are idle at that moment. One with a request in
-    // progress would be kept alive afterwards, and delay the shutdown.
-    if (!app.server.listening) {
-      request.socket.destroySoon();
-    }
-    done();
-  });
+  addConnectionDraining(app);
   app.addHook('onClose', async () => {
     await stopReconciliation();
     await database.$client.end();
