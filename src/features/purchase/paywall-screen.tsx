@@ -50,7 +50,6 @@ export function PaywallScreen() {
           <AppText color="secondaryText">{messages.trialEnded}</AppText>
           <IconText icon="check-bold" text={messages.benefits.payOnce} />
           <IconText icon="image-filter-hdr" text={messages.benefits.worldwide} />
-          <IconText icon="signal-off" text={messages.benefits.offline} />
         </>
       )}
     </GateScreen>

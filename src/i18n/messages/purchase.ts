@@ -10,8 +10,7 @@ export const purchaseMessages = defineMessages({
     trialEnded: 'Your free trial has ended.',
     benefits: {
       payOnce: 'Pay once. No subscription, no ads, no account.',
-      worldwide: 'Peaks, lakes, towns and ruins around the world.',
-      offline: 'Downloaded areas work with no signal.',
+      worldwide: 'Peaks, lakes, towns and ruins worldwide. Downloaded areas need no signal.',
     },
     buy: 'Buy',
     buyFor: (price: string) => `Buy for ${price}`,
@@ -49,8 +48,7 @@ export const purchaseMessages = defineMessages({
     trialEnded: 'תקופת הניסיון הסתיימה.',
     benefits: {
       payOnce: 'משלמים פעם אחת. בלי מינוי, בלי פרסומות, בלי חשבון.',
-      worldwide: 'פסגות, אגמים, יישובים ועתיקות בכל העולם.',
-      offline: 'אזורים שהורדתם זמינים גם בלי קליטה.',
+      worldwide: 'פסגות, אגמים, יישובים ועתיקות בכל העולם. אזורים שהורדתם זמינים גם בלי קליטה.',
     },
     buy: 'רכישה',
     buyFor: (price) => `רכישה ב־${isolateText(price)}`,
@@ -86,8 +84,7 @@ export const purchaseMessages = defineMessages({
     trialEnded: 'انتهت فترتك التجريبية المجانية.',
     benefits: {
       payOnce: 'ادفع مرة واحدة. بلا اشتراك ولا إعلانات ولا حساب.',
-      worldwide: 'قمم وبحيرات وبلدات وآثار حول العالم.',
-      offline: 'المناطق التي نزّلتها تعمل دون تغطية.',
+      worldwide: 'قمم وبحيرات وبلدات وآثار حول العالم. المناطق التي نزّلتها تعمل دون تغطية.',
     },
     buy: 'شراء',
     buyFor: (price) => `شراء بسعر ${isolateText(price)}`,
