@@ -1,5 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { commonMessages } from '@/i18n/messages/common';
 import { useMessages } from '@/i18n/use-messages';
@@ -12,7 +18,10 @@ import { OVERLAY_COLORS, SPACING, TOUCH_TARGET_SIZE } from './theme/tokens';
 import { useColors } from './theme/use-colors';
 import { Touchable } from './touchable';
 
-export interface BannerAction {
+// A single action moves under the message when it would leave the message less than this.
+const MIN_MESSAGE_WIDTH_DP = 230;
+
+interface BannerAction {
   label: string;
   onPress: () => void;
 }
@@ -34,6 +43,7 @@ export function Banner(props: BannerContent) {
   const { icon, text, progress, isBusy = false, action, secondaryAction, onDismiss } = props;
   const messages = useMessages(commonMessages);
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
 
   // A percentage or a GPS accuracy changes every second, which is no reason for an announcement.
   const announcementKey = text.replace(/\d/g, '');
@@ -45,25 +55,28 @@ export function Banner(props: BannerContent) {
   return (
     <View style={styles.banner}>
       <View style={styles.row}>
-        <View style={styles.message}>
-          {isBusy ? (
-            <ActivityIndicator color={colors.accent} />
-          ) : (
-            <Icon name={icon} size={22} color="accent" />
-          )}
-          <AppText variant="label" style={styles.text}>
-            {text}
-          </AppText>
+        <View style={styles.content}>
+          <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH_DP * fontScale }]}>
+            {isBusy ? (
+              <ActivityIndicator color={colors.accent} />
+            ) : (
+              <Icon name={icon} size={22} color="accent" />
+            )}
+            <AppText variant="label" style={styles.text}>
+              {text}
+            </AppText>
+          </View>
+          {action && !secondaryAction && <BannerButton {...action} />}
         </View>
         {onDismiss && <IconButton icon="close" label={messages.close} onPress={onDismiss} />}
       </View>
-      {progress !== undefined && <ProgressBar progress={progress} label={text} />}
-      {action && (
-        <View style={[styles.actions, { borderColor: colors.border }]}>
+      {action && secondaryAction && (
+        <View style={styles.actions}>
           <BannerButton {...action} />
-          {secondaryAction && <BannerButton {...secondaryAction} />}
+          <BannerButton {...secondaryAction} />
         </View>
       )}
+      {progress !== undefined && <ProgressBar progress={progress} label={text} />}
     </View>
   );
 }
@@ -80,9 +93,12 @@ function BannerButton({ label, onPress }: BannerAction) {
 
 const styles = StyleSheet.create({
   banner: { backgroundColor: OVERLAY_COLORS.plate },
-  row: { flexDirection: 'row', minHeight: TOUCH_TARGET_SIZE },
+  row: { flexDirection: 'row' },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   message: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -90,12 +106,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1 },
-  button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
-  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  button: { maxWidth: '100%', justifyContent: 'center', paddingHorizontal: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './app-text';
@@ -7,12 +7,13 @@ import type { IconName } from './icon';
 import { SignpostIllustration } from './signpost-illustration';
 import { SPACING } from './theme/tokens';
 import { useColors } from './theme/use-colors';
+import { useIsLandscape, useIsLargeText, useSideInsetDp } from './window-layout';
 
 interface GateScreenProps {
   testID: string;
   icon: IconName;
   title: string;
-  /** The actions, which stay visible under the scrolling children. */
+  /** The actions. They stay visible under the children, or scroll with them at large text sizes. */
   footer: ReactNode;
 }
 
@@ -21,9 +22,11 @@ export function GateScreen(props: PropsWithChildren<GateScreenProps>) {
   const { testID, icon, title, footer, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
-  const paddingHorizontal = Math.max(insets.left, insets.right, SPACING.xl);
+  const isLandscape = useIsLandscape();
+  const isLargeText = useIsLargeText();
+  const paddingHorizontal = Math.max(useSideInsetDp(), SPACING.xl);
+  const orientedStyles = isLandscape ? landscapeStyles : portraitStyles;
+  const actions = <View style={[orientedStyles.footer, { paddingHorizontal }]}>{footer}</View>;
 
   return (
     <View testID={testID} style={[styles.screen, { backgroundColor: colors.background }]}>
@@ -34,7 +37,7 @@ export function GateScreen(props: PropsWithChildren<GateScreenProps>) {
         />
         <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
           {!isLandscape && <SignpostIllustration icon={icon} style={styles.topIllustration} />}
-          <View style={[styles.body, { paddingHorizontal }]}>
+          <View style={[orientedStyles.body, { paddingHorizontal }]}>
             <AppText
               role="heading"
               variant={isLandscape ? 'title' : 'display'}
@@ -44,8 +47,9 @@ export function GateScreen(props: PropsWithChildren<GateScreenProps>) {
             </AppText>
             {children}
           </View>
+          {isLargeText && actions}
         </ScrollView>
-        <View style={[styles.footer, { paddingHorizontal }]}>{footer}</View>
+        {!isLargeText && actions}
       </View>
     </View>
   );
@@ -56,7 +60,15 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   sideIllustration: { width: '30%' },
   topIllustration: { flexGrow: 1, flexBasis: 140 },
-  scrollContent: { flexGrow: 1 },
+  scrollContent: { flexGrow: 1, justifyContent: 'space-between' },
+});
+
+const portraitStyles = StyleSheet.create({
   body: { gap: SPACING.lg, paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
   footer: { gap: SPACING.sm, paddingVertical: SPACING.lg },
+});
+
+const landscapeStyles = StyleSheet.create({
+  body: { gap: SPACING.md, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingVertical: SPACING.sm },
 });

@@ -20,7 +20,7 @@ export function IconText({ icon, text }: { icon: IconName; text: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  row: { flexDirection: 'row', gap: SPACING.lg },
   tile: { width: TILE_SIZE, height: TILE_SIZE, alignItems: 'center', justifyContent: 'center' },
-  text: { flex: 1 },
+  text: { flex: 1, alignSelf: 'center' },
 });

@@ -1,17 +1,15 @@
-import type { PropsWithChildren } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useDirection } from '@/i18n/direction';
 
 /** The root of the app and of each modal, which inherits neither gestures nor layout direction. */
-export function RootView({ style, children }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+export function RootView({ style, ...viewProps }: ViewProps) {
   return (
     <GestureHandlerRootView
       testID="root-view"
       style={[{ flex: 1, direction: useDirection() }, style]}
-    >
-      {children}
-    </GestureHandlerRootView>
+      {...viewProps}
+    />
   );
 }

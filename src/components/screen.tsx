@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from './theme/tokens';
+import { useSideInsetDp } from './window-layout';
 
 type ScreenProps = PropsWithChildren<{ title: string }>;
 
@@ -17,8 +18,7 @@ interface ScrollScreenProps extends ScreenProps {
 /** Returns the style of a centered column of content that stays inside the safe area. */
 export function useContentStyle(): ViewStyle {
   const insets = useSafeAreaInsets();
-  // Equal side padding needs no mapping of physical insets to start and end.
-  const paddingHorizontal = Math.max(insets.left, insets.right) + SPACING.lg;
+  const paddingHorizontal = useSideInsetDp() + SPACING.lg;
   return {
     alignSelf: 'center',
     width: '100%',

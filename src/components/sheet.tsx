@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { commonMessages } from '@/i18n/messages/common';
@@ -13,9 +13,10 @@ import { IconButton } from './icon-button';
 import { RootView } from './root-view';
 import { SPACING } from './theme/tokens';
 import { useColors } from './theme/use-colors';
+import { useIsLandscape, useSideInsetDp } from './window-layout';
 
 const DISMISS_DISTANCE_DP = 90;
-const LANDSCAPE_WIDTH_DP = 440;
+const LANDSCAPE_WIDTH_DP = 420;
 // The header does not scroll, so a larger title would leave no room for the content in landscape.
 const MAX_TITLE_FONT_SCALE = 1.3;
 
@@ -34,7 +35,10 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   const messages = useMessages(commonMessages);
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  // The padding of the header, content and footer covers part of the side inset.
+  const extraPaddingDp = Math.max(useSideInsetDp() - SPACING.lg, 0);
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.md };
+  const isLandscape = useIsLandscape();
 
   const dragOffsetDp = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffsetDp.get() }] }));
@@ -50,20 +54,22 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
     });
 
   return (
-    <RootView style={StyleSheet.absoluteFill}>
+    <RootView aria-modal style={StyleSheet.absoluteFill}>
       <Pressable
         aria-hidden
         onPress={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
-      <SafeAreaView aria-modal edges={['top', 'left', 'right']} style={styles.container}>
+      <View style={[styles.container, { paddingTop: insets.top }]}>
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            width > height ? styles.landscapePanel : styles.portraitPanel,
+            isLandscape
+              ? [styles.landscapePanel, { width: LANDSCAPE_WIDTH_DP + 2 * extraPaddingDp }]
+              : styles.portraitPanel,
             { backgroundColor: colors.background, borderColor: colors.accent },
-            { paddingBottom: insets.bottom },
+            { paddingHorizontal: extraPaddingDp },
             dragStyle,
           ]}
         >
@@ -93,10 +99,16 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
               />
             </View>
           </GestureDetector>
-          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-          {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
+          <ScrollView contentContainerStyle={[styles.content, !footer && bottomPadding]}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <View style={[styles.footer, bottomPadding, { borderColor: colors.border }]}>
+              {footer}
+            </View>
+          )}
         </Animated.View>
-      </SafeAreaView>
+      </View>
     </RootView>
   );
 }
@@ -105,7 +117,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { borderTopWidth: 6 },
   portraitPanel: { maxHeight: '82%' },
-  landscapePanel: { maxHeight: '100%', width: LANDSCAPE_WIDTH_DP, alignSelf: 'flex-end' },
+  landscapePanel: { maxHeight: '100%', maxWidth: '100%', alignSelf: 'flex-end' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -119,6 +131,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingTop: SPACING.md,
   },
 });

@@ -9,6 +9,7 @@ import { viewpointAtom } from '@/state/viewpoint';
 
 // An error of 50 m moves the label of a place 3 km away by 1°.
 const MAX_GOOD_ACCURACY_M = 50;
+const NO_BREAK_SPACE = '\u00A0';
 const WARNINGS = ['disturbance', 'compassAccuracy', 'gpsAccuracy'] as const;
 
 // Some phones never report a good accuracy, so a dismissal lasts until the next launch.
@@ -31,10 +32,11 @@ export function useAccuracyBanner(): BannerContent | null {
   if (!warning) {
     return null;
   }
+  const accuracyText = formatLength(accuracyM).replace(' ', NO_BREAK_SPACE);
   const contents = {
     disturbance: { icon: 'magnet-on', text: messages.magneticDisturbance },
     compassAccuracy: { icon: 'infinity', text: messages.lowCompassAccuracy },
-    gpsAccuracy: { icon: 'crosshairs-gps', text: messages.lowGpsAccuracy(formatLength(accuracyM)) },
+    gpsAccuracy: { icon: 'crosshairs-gps', text: messages.lowGpsAccuracy(accuracyText) },
   } as const;
   const onDismiss = () => setDismissedWarnings([...dismissedWarnings, warning]);
   return { ...contents[warning], onDismiss };

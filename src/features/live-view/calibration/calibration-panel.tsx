@@ -3,13 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { OVERLAY_COLORS, SPACING } from '@/components/theme/tokens';
+import { useIsLandscape } from '@/components/window-layout';
 import { calibrationMessages } from '@/i18n/messages/calibration';
 import { commonMessages } from '@/i18n/messages/common';
 import { useMessages } from '@/i18n/use-messages';
 import { isCalibratedAtom } from '@/state/calibration';
 
 import { CompactScrollView } from '../controls/compact-scroll-view';
-import { useIsLandscape } from '../controls/controls-layout';
 import { ReservedArea } from '../controls/reserved-area';
 import { FreezeButton } from '../freeze/freeze-button';
 import type { LiveView } from '../use-live-view';

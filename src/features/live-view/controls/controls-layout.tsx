@@ -1,24 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/components/theme/tokens';
+import { useIsLandscape, useSideInsetDp } from '@/components/window-layout';
 
-const MAX_BANNER_WIDTH_DP = 480;
+export const MAX_BANNER_WIDTH_DP = 520;
 
 interface ControlsLayoutProps {
   /** Hides the controls from screen readers while a menu or a sheet is above them. */
   isCovered: boolean;
   compass: ReactNode;
-  banners: ReactNode;
+  /** Shown with the compass, at the top. */
+  banners?: ReactNode;
   footer: ReactNode;
   /** Within reach of the thumb: at the bottom in portrait, at the trailing side in landscape. */
   toolbar?: ReactNode;
-}
-
-export function useIsLandscape(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width > height;
 }
 
 export function useControlsPadding(): ViewStyle {
@@ -26,7 +23,7 @@ export function useControlsPadding(): ViewStyle {
   return {
     paddingTop: insets.top + SPACING.sm,
     paddingBottom: insets.bottom + SPACING.sm,
-    paddingHorizontal: Math.max(insets.left, insets.right, SPACING.sm),
+    paddingHorizontal: Math.max(useSideInsetDp(), SPACING.sm),
   };
 }
 

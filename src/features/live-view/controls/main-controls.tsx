@@ -8,7 +8,7 @@ import { FreezeIndicator } from '../freeze/freeze-indicator';
 import { GuideIndicator } from '../guide/guide-indicator';
 import type { LiveView } from '../use-live-view';
 import { CompassControl } from './compass-control';
-import { ControlsLayout, useIsLandscape } from './controls-layout';
+import { ControlsLayout, MAX_BANNER_WIDTH_DP } from './controls-layout';
 import { Menu } from './menu';
 import { Toolbar } from './toolbar';
 import { useMenuItems } from './use-menu-items';
@@ -20,11 +20,12 @@ export function MainControls({ liveView }: { liveView: LiveView }) {
   const { freeze, shareAction, geometry, isBusy, isTerrainPreview } = liveView;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuItems = useMenuItems(liveView);
-  const isLandscape = useIsLandscape();
 
-  const indicators = (
-    <View style={[styles.indicators, isLandscape && styles.landscapeIndicators]}>
+  // Labels stack upward from the horizon, so the footer covers none of their space.
+  const footer = (
+    <View style={styles.footer}>
       <ZoomIndicator framing={geometry.framing} />
+      <StatusBanners liveView={liveView} />
       <GuideIndicator />
       <ViewpointIndicator isTerrainPreview={isTerrainPreview} />
       {freeze.isFrozen && <FreezeIndicator onResume={freeze.resumeCamera} />}
@@ -42,8 +43,7 @@ export function MainControls({ liveView }: { liveView: LiveView }) {
       <ControlsLayout
         isCovered={isMenuOpen}
         compass={<CompassControl liveView={liveView} />}
-        banners={<StatusBanners liveView={liveView} />}
-        footer={indicators}
+        footer={footer}
         toolbar={toolbar}
       />
       {isMenuOpen && <Menu items={menuItems} onClose={() => setIsMenuOpen(false)} />}
@@ -52,6 +52,10 @@ export function MainControls({ liveView }: { liveView: LiveView }) {
 }
 
 const styles = StyleSheet.create({
-  indicators: { gap: SPACING.xs, pointerEvents: 'box-none' },
-  landscapeIndicators: { maxWidth: 360 },
+  footer: {
+    flexShrink: 1,
+    maxWidth: MAX_BANNER_WIDTH_DP,
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
 });

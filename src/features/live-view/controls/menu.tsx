@@ -5,12 +5,13 @@ import { Icon, type IconName } from '@/components/icon';
 import { SPACING } from '@/components/theme/tokens';
 import { useColors } from '@/components/theme/use-colors';
 import { Touchable } from '@/components/touchable';
+import { useIsLandscape } from '@/components/window-layout';
 import { commonMessages } from '@/i18n/messages/common';
 import { useMessages } from '@/i18n/use-messages';
 
 import { useBackButton } from '../use-back-button';
 import { CompactScrollView } from './compact-scroll-view';
-import { useControlsPadding, useIsLandscape } from './controls-layout';
+import { useControlsPadding } from './controls-layout';
 import { TOOLBAR_THICKNESS_DP } from './toolbar';
 
 export interface MenuItem {
@@ -34,7 +35,7 @@ export function Menu({ items, onClose }: { items: MenuItem[]; onClose: () => voi
         role="button"
         aria-label={messages.close}
         onPress={onClose}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <View style={[styles.container, padding, { flexDirection }]}>
         <View

@@ -5,10 +5,10 @@ import { Icon, type IconName } from '@/components/icon';
 import { OVERLAY_COLORS } from '@/components/theme/tokens';
 import { useColors } from '@/components/theme/use-colors';
 import { Touchable } from '@/components/touchable';
+import { useIsLandscape } from '@/components/window-layout';
 import { liveViewMessages } from '@/i18n/messages/live-view';
 import { useMessages } from '@/i18n/use-messages';
 
-import { useIsLandscape } from './controls-layout';
 import { ReservedArea } from './reserved-area';
 
 export const TOOLBAR_THICKNESS_DP = 56;
