@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { commonMessages } from '@/i18n/messages/common';
 import { linkMessages } from '@/i18n/messages/links';
@@ -20,14 +20,24 @@ export function useLinkOpener(): LinkOpener {
   const { linkService } = useServices();
   const isOnline = useAtomValue(isOnlineAtom);
   const [failure, setFailure] = useState<'offline' | 'rejected' | null>(null);
+  const openingUrlRef = useRef<string | null>(null);
 
   function openUrl(url: string, openWithService: (url: string) => Promise<void>) {
     if (!isOnline) {
       setFailure('offline');
       return;
     }
+    // The in-app browser rejects the second request of a double tap.
+    if (openingUrlRef.current === url) {
+      return;
+    }
+    openingUrlRef.current = url;
     setFailure(null);
-    openWithService(url).catch(() => setFailure('rejected'));
+    void openWithService(url)
+      .catch(() => setFailure('rejected'))
+      .finally(() => {
+        openingUrlRef.current = null;
+      });
   }
 
   const failureTexts = { offline: isOnline ? null : needsInternet, rejected: openFailed };

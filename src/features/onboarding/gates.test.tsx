@@ -1,7 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { ScrollView } from 'react-native';
 
-import { launchApp, launchPastGates, passGate } from '../../../test/support/launch-app';
+import {
+  launchApp,
+  launchPastGates,
+  passGate,
+  setWindowSize,
+} from '../../../test/support/launch-app';
 import { createTestPhone } from '../../../test/support/test-phone';
 
 async function requestPermissions(promptResult) {
@@ -40,7 +46,7 @@ test('choosing Arabic applies right-to-left at once, with no second warning', as
   expect(screen.queryByTestId('warning-screen')).not.toBeOnTheScreen();
 });
 
-test.each(['/settings', '/place/99000001', '/permissions', '/paywall', '/unknown'])(
+test.each(['/settings', '/place/99000001', '/permissions', '/paywall', '/unknown', '/_sitemap'])(
   'a launch from the link %s stops at the warning',
   async (initialUrl) => {
     const app = await launchApp(await createTestPhone(), { initialUrl });
@@ -49,7 +55,7 @@ test.each(['/settings', '/place/99000001', '/permissions', '/paywall', '/unknown
   },
 );
 
-test('a link that arrives at the Language screen does not leave it', async () => {
+test('a navigation from the Language screen does not leave it', async () => {
   const app = await launchApp(await createTestPhone());
   await passGate('warning');
 
@@ -74,6 +80,28 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(phone.camera.isRunning()).toBe(false);
+});
+
+test('a second tap during the system prompt requests nothing', async () => {
+  const phone = await createTestPhone();
+  phone.permissionService.requestPermissions = jest.fn(() => new Promise(() => undefined));
+  await launchApp(phone);
+  await passGate('warning');
+  await passGate('language');
+
+  await passGate('permissions');
+  await passGate('permissions');
+
+  expect(phone.permissionService.requestPermissions).toHaveBeenCalledTimes(1);
+});
+
+test('at 200% text, "I understand" scrolls with the warning instead of covering it', async () => {
+  setWindowSize({ width: 360, height: 640, fontScale: 2 });
+
+  await launchApp(await createTestPhone());
+
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  expect(within(scrollView).getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
 });
 
 test('a denial offers the system settings', async () => {

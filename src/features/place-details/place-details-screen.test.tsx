@@ -5,7 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { OFFLINE, WIFI } from '../../../dev/fakes/fake-network-monitor';
 import { openNodeSqliteConnection } from '../../../dev/node/node-sqlite-connection';
-import { findLabels, launchPastGates } from '../../../test/support/launch-app';
+import { findLabels, launchPastGates, setWindowSize } from '../../../test/support/launch-app';
 import { getLayoutDirection } from '../../../test/support/layout-direction';
 import { createTestPhone } from '../../../test/support/test-phone';
 import { openRoute, pressButton, pressControl } from '../../../test/support/user-actions';
@@ -97,7 +97,7 @@ describe('facts', () => {
     await openEnrichedPlaceInHebrew();
 
     expect(await screen.findByText('הר בגליל')).toBeOnTheScreen();
-    expect(screen.getByText(/תרגום מכונה/)).toBeOnTheScreen();
+    expect(screen.getByText(/תורגמו אוטומטית/)).toBeOnTheScreen();
   });
 
   test.each(['123', '9.9000002e7'])('the id "%s" gets a clear message', async (placeId) => {
@@ -209,6 +209,27 @@ describe('actions', () => {
 
     expect(screen.getByText('Needs internet')).toBeOnTheScreen();
     expect(phone.linkService).toMatchObject({ externalUrls: [], inAppBrowserUrls: [] });
+  });
+
+  test('a double tap on Read more opens the browser once', async () => {
+    // The real promise settles when the user closes the browser.
+    phone.linkService.openInAppBrowser = jest.fn(() => new Promise<void>(() => undefined));
+    await openPlace();
+    await screen.findByText(EXTRACT);
+
+    await pressButton('Read more');
+    await pressButton('Read more');
+
+    expect(phone.linkService.openInAppBrowser).toHaveBeenCalledTimes(1);
+  });
+
+  test('Navigate is available at 200% text', async () => {
+    setWindowSize({ fontScale: 2 });
+    await openPlace();
+
+    await pressButton('Navigate');
+
+    expect(phone.linkService.externalUrls).toHaveLength(1);
   });
 
   test('a link that no app can open is reported', async () => {

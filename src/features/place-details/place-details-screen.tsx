@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useCallback } from 'react';
 
-import { closeSheet } from '@/components/close-sheet';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
+import { useCloseSheet } from '@/components/use-close-sheet';
 import { commonMessages } from '@/i18n/messages/common';
 import { placeDetailsMessages } from '@/i18n/messages/place-details';
 import { useMessages } from '@/i18n/use-messages';
@@ -21,6 +21,7 @@ export function PlaceDetailsScreen() {
   const { retry } = useMessages(commonMessages);
   const packRegistry = useAtomValue(packRegistryAtom);
   const { placeId } = useLocalSearchParams<{ placeId: string }>();
+  const closeSheet = useCloseSheet();
 
   const loadPlace = useCallback(
     async () =>

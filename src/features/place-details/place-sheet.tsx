@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { CategoryIcon } from '@/components/category-icon';
-import { closeSheet } from '@/components/close-sheet';
 import { Notice } from '@/components/notice';
 import { Paragraph } from '@/components/paragraph';
 import { Sheet } from '@/components/sheet';
 import { SPACING } from '@/components/theme/tokens';
+import { useCloseSheet } from '@/components/use-close-sheet';
 import { useLinkOpener } from '@/components/use-link-opener';
+import { useIsLargeText } from '@/components/window-layout';
 import { createDirectionsUrl } from '@/domain/links/directions-url';
 import { getPlaceName, type PlaceDetails } from '@/domain/places/place';
 import { useStartGuidance } from '@/features/search/use-start-guidance';
@@ -32,12 +33,32 @@ export function PlaceSheet({ place }: { place: PlaceDetails }) {
   const { state, reloadDescription } = useDescription(place);
   const { openExternalUrl, openInAppBrowser, failureText } = useLinkOpener();
   const startGuidance = useStartGuidance();
+  const closeSheet = useCloseSheet();
+  const isLargeText = useIsLargeText();
 
   const summaryLanguage = place.texts[language].shortDescription === null ? 'en' : language;
   const { shortDescription } = place.texts[summaryLanguage];
   // The anchor of a sea is its nearest water, whereas its listed center may be far offshore.
   const destination = scenePlace?.areaAnchors ? scenePlace.anchor : place;
 
+  const failureNotice = failureText !== null && <Notice tone="error" text={failureText} />;
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        variant="secondary"
+        icon="crosshairs"
+        label={messages.guide}
+        onPress={() => startGuidance(place)}
+        style={styles.action}
+      />
+      <Button
+        icon="directions"
+        label={messages.navigate}
+        onPress={() => openExternalUrl(createDirectionsUrl(destination))}
+        style={styles.action}
+      />
+    </View>
+  );
   return (
     <Sheet
       title={getPlaceName(place, language)}
@@ -45,24 +66,14 @@ export function PlaceSheet({ place }: { place: PlaceDetails }) {
       leading={<CategoryIcon category={place.category} size={48} />}
       onClose={closeSheet}
       footer={
-        <>
-          {failureText !== null && <Notice tone="error" text={failureText} />}
-          <View style={styles.actions}>
-            <Button
-              variant="secondary"
-              icon="crosshairs"
-              label={messages.guide}
-              onPress={() => startGuidance(place)}
-              style={styles.action}
-            />
-            <Button
-              icon="directions"
-              label={messages.navigate}
-              onPress={() => openExternalUrl(createDirectionsUrl(destination))}
-              style={styles.action}
-            />
-          </View>
-        </>
+        isLargeText ? (
+          failureNotice
+        ) : (
+          <>
+            {failureNotice}
+            {actions}
+          </>
+        )
       }
     >
       {shortDescription !== null && (
@@ -72,6 +83,7 @@ export function PlaceSheet({ place }: { place: PlaceDetails }) {
       {place.texts[language].isMachineTranslated && (
         <PlaceNote icon="translate" text={messages.machineTranslated} />
       )}
+      {isLargeText && actions}
       <PlaceDescription state={state} onRetry={reloadDescription} onOpenLink={openInAppBrowser} />
       <ReadMoreButton place={place} state={state} onOpenLink={openInAppBrowser} />
     </Sheet>

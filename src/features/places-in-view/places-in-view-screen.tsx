@@ -27,7 +27,7 @@ function VisiblePlaceRow({ scenePlace }: { scenePlace: ScenePlace }) {
       place={place}
       anchor={isElevationAssumed ? { ...anchor, elevationM: undefined } : anchor}
       note={visibility === 'visible' ? undefined : visibilityNotes[visibility]}
-      onPress={() => router.push(`/place/${place.id}`)}
+      onPress={() => router.navigate(`/place/${place.id}`)}
     />
   );
 }
@@ -63,7 +63,7 @@ export function PlacesInViewScreen() {
         ListEmptyComponent={
           <Notice
             text={messages.empty}
-            action={{ label: messages.changeFilter, onPress: () => router.push('/filter') }}
+            action={{ label: messages.changeFilter, onPress: () => router.navigate('/filter') }}
           />
         }
       />

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 
-import { closeSheet } from '@/components/close-sheet';
 import { Sheet } from '@/components/sheet';
+import { useCloseSheet } from '@/components/use-close-sheet';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { useMessages } from '@/i18n/use-messages';
 import { hasSettingsSaveFailedAtom } from '@/state/settings';
@@ -13,6 +13,7 @@ import { SaveFailureNotice } from './save-failure-notice';
 export function FilterSheet() {
   const messages = useMessages(settingsMessages);
   const hasSaveFailed = useAtomValue(hasSettingsSaveFailedAtom);
+  const closeSheet = useCloseSheet();
 
   return (
     <Sheet
