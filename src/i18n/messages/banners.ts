@@ -27,7 +27,7 @@ export const bannerMessages = defineMessages({
     },
   },
   he: {
-    cameraFailed: 'המצלמה לא הופעלה. סגרו אפליקציות אחרות שמשתמשות בה.',
+    cameraFailed: 'המצלמה לא הופעלה. סגרו אפליקציות שמשתמשות בה.',
     calibrationNotSaved: 'הכיול פעיל, אבל לא הצלחנו לשמור אותו לפעם הבאה.',
     freezeFailed: 'לא הצלחנו להקפיא את התמונה.',
     shareFailed: 'לא הצלחנו לשתף את הנוף.',
@@ -35,7 +35,7 @@ export const bannerMessages = defineMessages({
     locating: 'מאתרים את המיקום שלכם…',
     locationUnavailable: 'עדיין אין מיקום. עברו למקום שרואים ממנו את השמיים.',
     positionJumped: (distance) =>
-      `מיקום ה־GPS קפץ ${distance}. ייתכן שהאות משובש, ולכן התוויות מוצגות לפי המיקום הקודם.`,
+      `מיקום ה־GPS קפץ ב־${distance}. ייתכן שהאות משובש, ולכן התוויות מוצגות לפי המיקום הקודם.`,
     useNewPosition: 'שימוש במיקום החדש',
     lowCompassAccuracy: 'דיוק המצפן נמוך — הניעו את הטלפון בצורת שמונה',
     magneticDisturbance: 'יש הפרעה למצפן — התרחקו ממתכת, ממגנטים וממכוניות',
@@ -60,7 +60,7 @@ export const bannerMessages = defineMessages({
     locating: 'جارٍ تحديد موقعك…',
     locationUnavailable: 'لم يُحدَّد موقعك بعد. انتقل إلى مكان مكشوف.',
     positionJumped: (distance) =>
-      `قفز موقع GPS مسافة ${distance}. قد تكون الإشارة مشوَّشة، لذا تعتمد التسميات على موقعك السابق.`,
+      `تغيّر موقع GPS فجأة بمقدار ${distance}. قد تكون الإشارة مشوَّشة، لذا تعتمد التسميات على موقعك السابق.`,
     useNewPosition: 'استخدام الموقع الجديد',
     lowCompassAccuracy: 'دقة البوصلة منخفضة — حرّك الهاتف على شكل الرقم 8',
     magneticDisturbance: 'تشويش على البوصلة — ابتعد عن المعادن والمغناطيس والسيارات',

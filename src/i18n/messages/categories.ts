@@ -24,7 +24,7 @@ export const categoryMessages = defineMessages<
     water: { singular: 'אגם או ים', plural: 'אגמים וימים' },
     ruin: { singular: 'אתר עתיקות', plural: 'אתרי עתיקות' },
     castle: { singular: 'מבצר', plural: 'מבצרים וטירות' },
-    religious: { singular: 'אתר דתי', plural: 'אתרי דת' },
+    religious: { singular: 'אתר דתי', plural: 'אתרים דתיים' },
     monument: { singular: 'אנדרטה', plural: 'אנדרטאות' },
     museum: { singular: 'מוזיאון', plural: 'מוזיאונים' },
     reserve: { singular: 'שמורת טבע', plural: 'שמורות טבע' },

@@ -11,15 +11,15 @@ export const warningMessages = defineMessages({
   he: {
     title: 'קודם עוצרים, אחר כך מביטים',
     surroundings: 'שימו לב לסביבה: מצוקים, כלי רכב ואנשים אחרים.',
-    walking: 'אין ללכת או לנהוג בזמן ההתבוננות במסך.',
+    walking: 'אל תלכו ואל תנהגו כשאתם מביטים במסך.',
     children: 'ילדים ישתמשו באפליקציה רק בליווי הורה או אפוטרופוס.',
     acknowledge: 'הבנתי',
   },
   ar: {
     title: 'توقّف، ثم انظر',
-    surroundings: 'انتبه لما حولك: المنحدرات وحركة السير والأشخاص الآخرين.',
+    surroundings: 'انتبه لما حولك: المنحدرات الحادة وحركة السير والمارّة.',
     walking: 'لا تمشِ ولا تقُد السيارة وأنت تنظر إلى الشاشة.',
-    children: 'لا يستخدم الأطفال التطبيق إلا برفقة أحد الوالدين أو وليّ الأمر.',
+    children: 'ينبغي ألا يستخدم الأطفال التطبيق إلا برفقة أحد الوالدين أو وليّ الأمر.',
     acknowledge: 'فهمت',
   },
 });
@@ -35,7 +35,6 @@ export const permissionMessages = defineMessages({
     title: 'Camera and location',
     cameraUse: 'The camera shows the view behind the labels. Nothing is recorded or sent.',
     locationUse: 'Your location tells the app which places are around you.',
-    request: 'Continue',
     openSettings: 'Open system settings',
     requestFailed: 'The phone did not respond. Try again.',
     problems: {
@@ -50,7 +49,6 @@ export const permissionMessages = defineMessages({
     title: 'מצלמה ומיקום',
     cameraUse: 'המצלמה מציגה את הנוף שמאחורי התוויות. שום דבר לא מוקלט ולא נשלח.',
     locationUse: 'לפי המיקום שלכם האפליקציה יודעת אילו מקומות נמצאים סביבכם.',
-    request: 'המשך',
     openSettings: 'פתיחת הגדרות המערכת',
     requestFailed: 'הטלפון לא הגיב. נסו שוב.',
     problems: {
@@ -64,16 +62,15 @@ export const permissionMessages = defineMessages({
   ar: {
     title: 'الكاميرا والموقع',
     cameraUse: 'تعرض الكاميرا المشهد خلف التسميات. لا يُسجَّل أي شيء ولا يُرسَل.',
-    locationUse: 'يعرف التطبيق من موقعك ما هي الأماكن المحيطة بك.',
-    request: 'متابعة',
+    locationUse: 'يستخدم التطبيق موقعك لمعرفة الأماكن من حولك.',
     openSettings: 'فتح إعدادات النظام',
     requestFailed: 'لم يستجب الهاتف. حاول مرة أخرى.',
     problems: {
-      cameraDenied: 'الوصول إلى الكاميرا متوقف. اسمح به لرؤية التسميات فوق المشهد.',
-      locationDenied: 'الوصول إلى الموقع متوقف. اسمح به للعثور على الأماكن من حولك.',
+      cameraDenied: 'إذن الكاميرا غير مفعّل. فعّله لرؤية التسميات فوق المشهد.',
+      locationDenied: 'إذن الموقع غير مفعّل. فعّله للعثور على الأماكن من حولك.',
       locationApproximate:
         'قد يخطئ الموقع التقريبي بعدة كيلومترات، فتظهر التسميات على أماكن خاطئة. فعّل الموقع الدقيق.',
-      locationServicesOff: 'خدمات الموقع متوقفة في هذا الهاتف. فعّلها للمتابعة.',
+      locationServicesOff: 'خدمات الموقع متوقفة على هذا الهاتف. فعّلها للمتابعة.',
     },
   },
 });

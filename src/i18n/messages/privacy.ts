@@ -12,7 +12,7 @@ export const privacyMessages = defineMessages({
       },
       terrainHost: {
         name: 'Amazon Web Services',
-        data: 'Which squares of terrain you download. They can reveal your area to within about 30 km (20 miles).',
+        data: 'Which squares of terrain you download. They can reveal your area to within about 30\u00A0km (20\u00A0miles).',
       },
       wikipedia: { name: 'Wikipedia', data: 'The places whose details you open.' },
       maps: { name: 'Google Maps', data: 'The destination, when you tap Navigate.' },
@@ -34,10 +34,10 @@ export const privacyMessages = defineMessages({
       },
       terrainHost: {
         name: 'שירותי הענן של אמזון',
-        data: 'אילו משבצות שטח הורדתם. אפשר להסיק מהן היכן אתם, בדיוק של כ־30 ק״מ (20 מייל).',
+        data: 'אילו משבצות שטח הורדתם. אפשר להסיק מהן היכן אתם, ברמת דיוק של כ־30 ק״מ (20 מייל).',
       },
       wikipedia: { name: 'ויקיפדיה', data: 'המקומות שאת פרטיהם פתחתם.' },
-      maps: { name: 'מפות Google', data: 'היעד, כשאתם מקישים על „ניווט”.' },
+      maps: { name: 'מפות Google', data: 'היעד, כשאתם מקישים על ״ניווט״.' },
       store: {
         name: 'החנות של Apple או של Google',
         data: 'בדיקת המחיר והרכישה עצמה. פרטי התשלום שלכם לא מגיעים אלינו.',

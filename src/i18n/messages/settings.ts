@@ -68,7 +68,7 @@ export const settingsMessages = defineMessages({
     labelOrder: 'عندما لا تتسع الشاشة لكل التسميات',
     labelOrders: { nearest: 'الأقرب أولًا', bestKnown: 'الأشهر أولًا' },
     skyline: 'خط الأفق',
-    skylineHint: 'رسم حواف الجبال فوق صورة الكاميرا',
+    skylineHint: 'رسم خطوط الجبال فوق صورة الكاميرا',
     languageAndUnits: 'اللغة والوحدات',
     language: 'اللغة',
     unit: 'وحدات القياس',
@@ -78,6 +78,6 @@ export const settingsMessages = defineMessages({
     downloadsHint: 'مناطق تعمل بلا تغطية',
     about: 'حول التطبيق',
     aboutHint: 'الخصوصية والمصادر والتراخيص',
-    saveFailed: 'طُبّقت تغييراتك، لكن تعذّر حفظها للمرة القادمة. تأكد من وجود مساحة خالية في الهاتف.',
+    saveFailed: 'طُبّقت تغييراتك، لكن تعذّر حفظها للمرة القادمة. تأكد من وجود مساحة كافية على الهاتف.',
   },
 });
