@@ -4,13 +4,13 @@ import type { Ring } from '@/domain/regions/polygon-distance';
 
 // Where GeoNames lists an area's places under another code than the border package gives it.
 // These entries select data and state nothing about sovereignty.
-const REGION_IDS_BY_WIKIDATA_ID: Record<string, string> = {
-  Q1246: 'XK', // Kosovo
-  Q7835: 'UA', // Crimea
-  Q23681: 'CY', // Northern Cyprus
-  Q620634: 'SD', // Bir Tawil
-  Q9143535: 'CY', // Akrotiri
-  Q9206745: 'CY', // Dhekelia
+const REGION_IDS_BY_WIKIDATA_ID: Record<string, string[]> = {
+  Q1246: ['XK'], // Kosovo
+  Q7835: ['UA'], // Crimea
+  Q23681: ['CY'], // Northern Cyprus
+  Q620634: ['SD'], // Bir Tawil
+  Q9143535: ['CY', 'GB'], // Akrotiri: the village is under GB, its surroundings under CY
+  Q9206745: ['CY'], // Dhekelia
 };
 
 // GeoNames lists this whole area under EH, which the border package has only east of the berm.
@@ -25,10 +25,7 @@ function findRegionId({ properties }: RegionFeature, officialCodes: Map<string, 
   const codes = [properties.id, ...properties.groups].flatMap(
     (featureId) => officialCodes.get(featureId) ?? [],
   );
-  const regionId =
-    REGION_IDS_BY_WIKIDATA_ID[properties.wikidata] ??
-    codes.find((code) => code !== properties.country) ??
-    codes[0];
+  const regionId = codes.find((code) => code !== properties.country) ?? codes[0];
   if (regionId === undefined) {
     throw new Error(
       `No GeoNames country code for "${properties.nameEn}": ` +
@@ -53,11 +50,15 @@ export function collectRegionPolygons(features: RegionFeature[]): Map<string, Ri
     if (feature.geometry?.type !== 'MultiPolygon') {
       continue;
     }
-    const regionId = findRegionId(feature, officialCodes);
+    const regionIds = REGION_IDS_BY_WIKIDATA_ID[feature.properties.wikidata] ?? [
+      findRegionId(feature, officialCodes),
+    ];
     const polygons = (feature.geometry.coordinates as Ring[][]).map((rings) =>
       rings.map((ring): Ring => ring.map(([longitude, latitude]) => [latitude, longitude])),
     );
-    polygonsByRegionId.set(regionId, [...(polygonsByRegionId.get(regionId) ?? []), ...polygons]);
+    for (const regionId of regionIds) {
+      polygonsByRegionId.set(regionId, [...(polygonsByRegionId.get(regionId) ?? []), ...polygons]);
+    }
   }
   return polygonsByRegionId;
 }

@@ -1,61 +1,12 @@
 import type { Language } from '@camera-place-labeler/contracts/language';
 import { encode } from '@googlemaps/polyline-codec';
 
-import type { BoundingBox } from '@/domain/geometry/bounding-box';
-import { computeDistanceM } from '@/domain/geometry/great-circle';
-import { computePolygonDistanceM, type Ring } from '@/domain/regions/polygon-distance';
+import type { Ring } from '@/domain/regions/polygon-distance';
 import { type RegionRecord, RING_PRECISION } from '@/domain/regions/region-record';
-import {
-  computeTileBounds,
-  getTileKey,
-  listTilesInBox,
-  type TileCoordinates,
-} from '@/domain/terrain/tile-coordinates';
+
+import { computePolygonBox, type RegionTiles } from './region-tiles';
 
 const MAX_WHOLE_REGION_TILE_COUNT = 300;
-// A viewer at the border needs the terrain just beyond it.
-const TERRAIN_MARGIN_M = 15_000;
-// Wider than TERRAIN_MARGIN_M up to 80° of latitude.
-const CANDIDATE_MARGIN_DEG = 1;
-
-function computeBox(rings: Ring[], marginDeg = 0): BoundingBox {
-  const latitudes = rings.flat().map(([latitude]) => latitude);
-  const longitudes = rings.flat().map(([, longitude]) => longitude);
-  return {
-    west: Math.max(Math.floor(Math.min(...longitudes) - marginDeg), -180),
-    south: Math.floor(Math.min(...latitudes) - marginDeg),
-    east: Math.min(Math.ceil(Math.max(...longitudes) + marginDeg), 180),
-    north: Math.ceil(Math.max(...latitudes) + marginDeg),
-  };
-}
-
-/** Approximates the tile by its inscribed circle. */
-function computeTileDistanceM(tile: TileCoordinates, rings: Ring[]): number {
-  const { west, south, east, north } = computeTileBounds(tile);
-  const center = { latitude: (south + north) / 2, longitude: (west + east) / 2 };
-  const radiusM = computeDistanceM(center, { ...center, latitude: north });
-  return computePolygonDistanceM(center, rings) - radiusM;
-}
-
-function listTileKeys(polygons: Ring[][]): number[] | null {
-  const ownTileKeys = new Set<number>();
-  const tileKeys = new Set<number>();
-  for (const rings of polygons) {
-    for (const tile of listTilesInBox(computeBox(rings, CANDIDATE_MARGIN_DEG))) {
-      const distanceM = computeTileDistanceM(tile, rings);
-      if (distanceM <= TERRAIN_MARGIN_M) {
-        tileKeys.add(getTileKey(tile));
-      }
-      if (distanceM <= 0) {
-        ownTileKeys.add(getTileKey(tile));
-      }
-      if (ownTileKeys.size > MAX_WHOLE_REGION_TILE_COUNT) {
-        return null;
-      }
-    }
-  }
-  return [...tileKeys].sort((first, second) => first - second);
-}
 
 function createTileRuns(sortedTileKeys: number[]): RegionRecord['tileRuns'] {
   const runs: { firstKey: number; count: number }[] = [];
@@ -80,10 +31,10 @@ function getDisplayName(regionId: string, language: Language): string {
 }
 
 export function createRegionRecord(
-  regionId: string,
-  { polygons, neighborIds }: { polygons: Ring[][]; neighborIds: string[] },
+  { regionId, polygons, tiles }: { regionId: string; polygons: Ring[][]; tiles: RegionTiles },
+  neighborIds: string[],
 ): RegionRecord {
-  const tileKeys = listTileKeys(polygons);
+  const isSmallRegion = tiles.landTileKeys.length <= MAX_WHOLE_REGION_TILE_COUNT;
   return {
     id: regionId,
     names: {
@@ -92,10 +43,10 @@ export function createRegionRecord(
       ar: getDisplayName(regionId, 'ar'),
     },
     polygons: polygons.map((rings) => ({
-      box: computeBox(rings),
+      box: computePolygonBox(rings),
       rings: rings.map((ring) => encode(ring, RING_PRECISION)),
     })),
     neighborIds,
-    tileRuns: tileKeys && createTileRuns(tileKeys),
+    tileRuns: isSmallRegion ? createTileRuns(tiles.viewTileKeys) : null,
   };
 }

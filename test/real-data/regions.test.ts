@@ -4,8 +4,9 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import type { Coordinates } from '@/domain/geometry/coordinates';
 import { listRegionsInRange } from '@/domain/regions/find-regions';
-import { REGION_TABLE } from '@/domain/regions/region-table';
+import { listRegionTileKeys, REGION_TABLE } from '@/domain/regions/region-table';
 import { DEFAULT_EYE_HEIGHT_M } from '@/domain/scene/viewpoint';
+import { getTileKey, listTilesInRange } from '@/domain/terrain/tile-coordinates';
 import { loadScene } from '@/use-cases/scene/load-scene';
 import { createTileCache } from '@/use-cases/scene/tile-cache';
 
@@ -28,6 +29,13 @@ function readTowns(regionId: string) {
       latitude: Number(columns[4]),
       longitude: Number(columns[5]),
     }));
+}
+
+function listUncoveredTowns(regionId: string, radiusM: number) {
+  const tileKeys = new Set(listRegionTileKeys(regionId));
+  return readTowns(regionId).filter((town) =>
+    listTilesInRange(town, radiusM).some((tile) => !tileKeys.has(getTileKey(tile))),
+  );
 }
 
 async function loadScenePlaces(center: Coordinates, rangeM: number) {
@@ -69,6 +77,20 @@ describe('the towns of the GeoNames dumps', () => {
     expect(unmatchedTowns).toEqual([]);
   });
 });
+
+test.each(['CH', 'AT', 'LI'])(
+  'the terrain of %s covers 50 km around each of its towns',
+  (regionId) => {
+    expect(listUncoveredTowns(regionId, 50_000)).toEqual([]);
+  },
+);
+
+test.each(['FJ', 'IL', 'LB'])(
+  'the terrain of %s covers 20 km of sea off each of its towns',
+  (regionId) => {
+    expect(listUncoveredTowns(regionId, 20_000)).toEqual([]);
+  },
+);
 
 test('at Manara the current region is IL, and Lebanese places are visible', async () => {
   const manara = { latitude: 33.196, longitude: 35.545 };

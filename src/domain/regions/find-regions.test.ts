@@ -20,6 +20,10 @@ test.each([
   expect(listRegionsInRange({ latitude, longitude }, 50_000)[0]).toBe(expectedRegionId);
 });
 
+test('Akrotiri also selects GB, under which GeoNames lists the village', () => {
+  expect(listRegionsInRange({ latitude: 34.601, longitude: 32.955 }, 1000)).toEqual(['CY', 'GB']);
+});
+
 test('neighbors follow the current region, nearest first', () => {
   // Lebanon is under 1 km from Manara, Syria about 25 km, and Jordan over 50 km.
   const regionIds = listRegionsInRange({ latitude: 33.196, longitude: 35.545 }, 40_000);
@@ -45,7 +49,8 @@ test('no position in or around Israel selects a distant country, even at 300 km'
     }
   }
 
-  const nearbyRegionIds = ['CY', 'EG', 'IL', 'IQ', 'JO', 'LB', 'PS', 'SA', 'SY', 'TR'];
+  // GB is for Akrotiri, on Cyprus.
+  const nearbyRegionIds = ['CY', 'EG', 'GB', 'IL', 'IQ', 'JO', 'LB', 'PS', 'SA', 'SY', 'TR'];
   expect(regionIds).toContain('IL');
   expect([...regionIds].filter((id) => !nearbyRegionIds.includes(id))).toEqual([]);
 });

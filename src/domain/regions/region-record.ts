@@ -14,7 +14,7 @@ export interface RegionRecord {
   id: string;
   names: Record<Language, string>;
   polygons: RegionPolygon[];
-  /** The regions that share a land or sea border with this one. */
+  /** The regions that come within the default range of this one. */
   neighborIds: string[];
   /** Runs of consecutive tile keys; null when the terrain is too large to download whole. */
   tileRuns: { firstKey: number; count: number }[] | null;

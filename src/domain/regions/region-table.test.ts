@@ -15,16 +15,39 @@ test('an unknown region is named by its code', () => {
 });
 
 test.each([
-  ['Eilat', 29.55, 34.95],
-  ['Metula', 33.28, 35.58],
-  ['Tel Aviv', 32.08, 34.78],
-  ['the Dead Sea', 31.3, 35.45],
-])('the terrain of IL includes %s', (_name, latitude, longitude) => {
-  expect(listRegionTileKeys('IL')).toContain(getTileKey(getTileAt({ latitude, longitude })));
+  ['IL', 'Eilat', 29.55, 34.95],
+  ['IL', 'Metula', 33.28, 35.58],
+  ['IL', 'the sea off Haifa', 32.83, 34.75],
+  ['CH', 'Annecy, 35 km from Geneva', 45.9, 6.13],
+  ['CH', 'Milan, 42 km from Chiasso', 45.47, 9.19],
+  ['FJ', 'Suva', -18.142, 178.441],
+  ['FJ', 'Lakeba, east of the antimeridian', -18.21, -178.79],
+  ['FJ', 'Rotuma', -12.5, 177.07],
+  ['MU', 'Rodrigues', -19.7, 63.42],
+  ['PF', 'Bora Bora', -16.5, -151.74],
+  ['PT', 'Pico in the Azores', 38.47, -28.4],
+  ['SC', 'Mahé', -4.65, 55.45],
+])('the terrain of %s includes %s', (regionId, _name, latitude, longitude) => {
+  expect(listRegionTileKeys(regionId)).toContain(getTileKey(getTileAt({ latitude, longitude })));
 });
 
-test.each(['US', 'FR', 'DE'])('%s is too large for its whole terrain', (regionId) => {
+test('the terrain of FJ leaves out the open sea on the way to Rotuma', () => {
+  const tileKey = getTileKey(getTileAt({ latitude: -14.5, longitude: 177.5 }));
+
+  expect(listRegionTileKeys('FJ')).not.toContain(tileKey);
+});
+
+test.each(['US', 'RU', 'FR', 'DE', 'SJ'])('%s is too large for its whole terrain', (regionId) => {
   expect(listRegionTileKeys(regionId)).toBeNull();
+});
+
+test('a country in view is a neighbor without a shared border', () => {
+  // The Saudi coast begins 20 km from Eilat.
+  expect(listNeighborIds('IL')).toContain('SA');
+});
+
+test('a sea border hundreds of kilometers from land makes no neighbor', () => {
+  expect(listNeighborIds('FJ')).not.toContain('VU');
 });
 
 test('the neighbors of CH are the five countries that it borders', () => {

@@ -1,3 +1,4 @@
+import { listRegionTileKeys } from './region-table';
 import type { Coordinates } from '../geometry/coordinates';
 import type { Place } from '../places/place';
 import { getTileKey, listTilesInRange } from '../terrain/tile-coordinates';
@@ -28,7 +29,7 @@ export interface Region {
   tileKeys: readonly number[];
 }
 
-/** Adds a region if it is new, and adds `tileKeys` to its requested tiles. */
+/** A request for a region's pack and for `tileKeys`. */
 export interface RegionRequest {
   regionId: string;
   tileKeys: number[];
@@ -36,6 +37,10 @@ export interface RegionRequest {
 
 export function listAreaTileKeys(area: TerrainArea): number[] {
   return listTilesInRange(area, area.radiusM).map(getTileKey);
+}
+
+export function isWholeTerrainRequested({ id, requestedTileKeys }: Region): boolean {
+  return listRegionTileKeys(id)?.every((tileKey) => requestedTileKeys.has(tileKey)) ?? false;
 }
 
 export function createEmptyRegion(regionId: string): Region {
