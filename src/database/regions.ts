@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import * as v from 'valibot';
 
 import {
   type InstalledPack,
@@ -10,6 +11,10 @@ import {
 
 import type { AppDatabase } from './app-database';
 import { regionAreas, regionPacks, regions, regionTiles } from './schema/regions';
+import { readStoredValue, writeStoredValue } from './stored-values';
+
+const DISMISSALS_KEY = 'downloads.dismissalTimesMs';
+const dismissalTimesSchema = v.fallback(v.record(v.string(), v.number()), {});
 
 export async function readRegions(database: AppDatabase): Promise<Region[]> {
   const { fileName, sizeBytes, downloadedAtMs } = regionPacks;
@@ -65,6 +70,16 @@ export async function writeRegionRequests(
       .onConflictDoNothing(),
     ...requests.map((request) => createTileInsertion(database, request)),
   ]);
+}
+
+export async function deleteTileRequests(
+  database: AppDatabase,
+  { regionId, tileKeys }: RegionRequest,
+): Promise<void> {
+  const keyRows = sql`(SELECT value FROM json_each(${JSON.stringify(tileKeys)}))`;
+  await database
+    .delete(regionTiles)
+    .where(and(eq(regionTiles.regionId, regionId), inArray(regionTiles.tileKey, keyRows)));
 }
 
 export async function writeUpdateRequest(database: AppDatabase, regionId: string): Promise<void> {
@@ -129,4 +144,15 @@ export async function withdrawRegionRequests(
 
 export async function deleteRegionRows(database: AppDatabase, regionId: string): Promise<void> {
   await database.delete(regions).where(eq(regions.id, regionId));
+}
+
+export async function readDismissalTimes(database: AppDatabase): Promise<Record<string, number>> {
+  return v.parse(dismissalTimesSchema, await readStoredValue(database, DISMISSALS_KEY));
+}
+
+export async function writeDismissalTimes(
+  database: AppDatabase,
+  dismissalTimesMs: Record<string, number>,
+): Promise<void> {
+  await writeStoredValue(database, DISMISSALS_KEY, dismissalTimesMs);
 }

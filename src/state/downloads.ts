@@ -1,14 +1,10 @@
 import isDeepEqual from 'fast-deep-equal';
-import { type Atom, atom, useAtomValue, useStore } from 'jotai';
+import { atom, useAtomValue, useStore } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 import { useEffect, useMemo } from 'react';
 
 import { getAreaStatus } from '@/domain/downloads/area-status';
-import { type DownloadState, INITIAL_DOWNLOAD_STATE } from '@/domain/downloads/download-state';
-import {
-  partitionBatchesByConsent,
-  type PartitionedBatches,
-} from '@/domain/downloads/metered-consent';
+import { INITIAL_DOWNLOAD_STATE } from '@/domain/downloads/download-state';
 import { getRegionOverview, type RegionOverview } from '@/domain/downloads/region-overview';
 import { createDownloadManager } from '@/use-cases/downloads/download-manager';
 
@@ -39,22 +35,15 @@ export const currentRegionIdAtom = atom(
   (get) => get(downloadStateAtom).viewArea?.regionIds[0] ?? null,
 );
 
-const batchesAtom = atom((get) => partitionBatchesByConsent(get(downloadStateAtom)));
-
-/** The state changes ten times a second in a download, so an equal value must not render again. */
-function createStatusAtom<Value>(
-  selectValue: (state: DownloadState, batches: PartitionedBatches) => Value,
-): Atom<Value> {
-  const valueAtom = atom((get) => selectValue(get(downloadStateAtom), get(batchesAtom)));
-  return selectAtom(valueAtom, (value) => value, isDeepEqual);
-}
-
-/** The state of the data around the viewpoint. */
-export const areaStatusAtom = createStatusAtom(getAreaStatus);
+/**
+ * The state of the data around the viewpoint. Compared by value, because the download state changes
+ * many times a second in a transfer.
+ */
+export const areaStatusAtom = selectAtom(downloadStateAtom, getAreaStatus, isDeepEqual);
 
 export function useRegionOverview(regionId: string): RegionOverview {
   const overviewAtom = useMemo(
-    () => createStatusAtom((state, batches) => getRegionOverview(state, regionId, batches)),
+    () => selectAtom(downloadStateAtom, (state) => getRegionOverview(state, regionId), isDeepEqual),
     [regionId],
   );
   return useAtomValue(overviewAtom);
@@ -88,7 +77,7 @@ export function useDownloadResumption(): void {
 
   useEffect(() => {
     if (isInForeground) {
-      manager.resumeDownloads();
+      manager.retryDownloads();
     }
   }, [manager, isInForeground]);
 }

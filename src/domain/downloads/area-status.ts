@@ -1,30 +1,40 @@
-import { computeProgress } from './download-sizes';
+import { computeProgressPercent } from './download-sizes';
 import { type DownloadState, findRegion } from './download-state';
-import { listHeldTransfers, type PartitionedBatches } from './metered-consent';
-import { findFailedStatus, getRegionStatus, type RegionStatus } from './region-status';
-import { sumTransferBytes } from './transfer-batches';
+import { findCatalogEntry } from './pack-availability';
+import {
+  findConsentStatus,
+  findFailedStatus,
+  getRegionStatus,
+  type RegionStatus,
+} from './region-status';
+import type { ViewArea } from './view-area';
 import { createEmptyRegion } from '../regions/region';
 
-export type AreaStatus = RegionStatus | { kind: 'unknown' | 'openSea' | 'notDownloaded' };
+export type AreaStatus =
+  RegionStatus | { kind: 'unknown' | 'openSea' | 'notDownloaded' | 'incomplete' };
 
-function getCurrentRegionStatus(
-  state: DownloadState,
-  regionId: string,
-  batches: PartitionedBatches,
-): AreaStatus {
-  const region = findRegion(state, regionId);
-  if (state.connection === 'offline') {
-    // Labels work without the missing tiles, and nothing can be done about those now.
-    return { kind: region?.pack ? 'ready' : 'offline' };
+/** A missing tile farther away is not reported: the dashed labels behind it show that. */
+function getOfflineStatus(state: DownloadState, { regionIds, tileKeys }: ViewArea): AreaStatus {
+  const missingRegionIds = regionIds.filter((regionId) => !findRegion(state, regionId)?.pack);
+  if (missingRegionIds.length === regionIds.length) {
+    return { kind: 'offline' };
   }
+  const isPackMissing = missingRegionIds.some((id) => findCatalogEntry(state.catalog, id));
+  const [viewerTileKey] = tileKeys;
+  const isTerrainMissing = viewerTileKey !== undefined && !state.storedTileKeys.has(viewerTileKey);
+  return { kind: isPackMissing || isTerrainMissing ? 'incomplete' : 'ready' };
+}
+
+function getCurrentRegionStatus(state: DownloadState, regionId: string): AreaStatus {
+  const region = findRegion(state, regionId);
   if (!region && regionId in state.dismissalTimesMs) {
     return { kind: 'notDownloaded' };
   }
-  return getRegionStatus(state, region ?? createEmptyRegion(regionId), batches);
+  return getRegionStatus(state, region ?? createEmptyRegion(regionId));
 }
 
 /** Summarizes the regions in range. Only the current region's failures are reported. */
-export function getAreaStatus(state: DownloadState, batches: PartitionedBatches): AreaStatus {
+export function getAreaStatus(state: DownloadState): AreaStatus {
   const storageStatus = findFailedStatus(state, ['storage']);
   if (storageStatus) {
     return storageStatus;
@@ -36,24 +46,26 @@ export function getAreaStatus(state: DownloadState, batches: PartitionedBatches)
   if (regionIds[0] === undefined) {
     return { kind: 'openSea' };
   }
+  if (state.connection === 'offline') {
+    return getOfflineStatus(state, state.viewArea);
+  }
 
-  const currentStatus = getCurrentRegionStatus(state, regionIds[0], batches);
-  const heldBytes = sumTransferBytes(listHeldTransfers(batches, regionIds));
-  const consentStatus: AreaStatus = { kind: 'needsConsent', sizeBytes: heldBytes, regionIds };
+  const currentStatus = getCurrentRegionStatus(state, regionIds[0]);
   if (currentStatus.kind === 'failed') {
     return currentStatus;
   }
   if (currentStatus.kind === 'needsConsent') {
-    return consentStatus;
+    return findConsentStatus(state, regionIds) ?? currentStatus;
   }
 
-  const healthyRegions = state.regions
+  const activeRegions = state.regions
     .filter((region) => regionIds.includes(region.id))
-    .map((region) => ({ region, status: getRegionStatus(state, region, batches) }))
+    .map((region) => ({ region, status: getRegionStatus(state, region) }))
     .filter(({ status }) => status.kind === 'ready' || status.kind === 'downloading');
-  if (healthyRegions.some(({ status }) => status.kind === 'downloading')) {
-    const regions = healthyRegions.map(({ region }) => region);
-    return { kind: 'downloading', progress: computeProgress(state, regions) };
+  if (activeRegions.some(({ status }) => status.kind === 'downloading')) {
+    const regions = activeRegions.map(({ region }) => region);
+    return { kind: 'downloading', progressPercent: computeProgressPercent(state, regions) };
   }
-  return heldBytes > 0 && currentStatus.kind === 'ready' ? consentStatus : currentStatus;
+  const consentStatus = currentStatus.kind === 'ready' ? findConsentStatus(state, regionIds) : null;
+  return consentStatus ?? currentStatus;
 }

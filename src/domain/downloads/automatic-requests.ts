@@ -1,13 +1,10 @@
 import { type DownloadState, findRegion } from './download-state';
 import { findCatalogEntry } from './pack-availability';
-import type { RegionRequest } from '../regions/region';
+import { isWholeTerrainRequested, type RegionRequest } from '../regions/region';
 import { listRegionTileKeys } from '../regions/region-table';
 
-const HOUR_MS = 3_600_000;
-/** How long a deleted or canceled region is not requested again: longer than a typical trip. */
-export const DISMISSAL_DURATION_MS = 30 * 24 * HOUR_MS;
 /** A region that was kept after Cancel resumes fetching the tiles around the viewer this soon. */
-const TILE_PAUSE_MS = HOUR_MS;
+const TILE_PAUSE_MS = 3_600_000;
 
 /** Returns the regions in range that are neither on the device nor dismissed. */
 export function listNewRegionIds(state: DownloadState): string[] {
@@ -34,9 +31,30 @@ export function listAutomaticRequests(state: DownloadState, nowMs: number): Regi
     }
 
     const wholeTileKeys = index === 0 && !isDismissed ? (listRegionTileKeys(regionId) ?? []) : [];
-    const tileKeys = [...viewTileKeys, ...wholeTileKeys].filter(
-      (tileKey) => !region?.requestedTileKeys.has(tileKey),
-    );
+    const tileKeys = viewTileKeys
+      .concat(wholeTileKeys)
+      .filter((tileKey) => !region?.requestedTileKeys.has(tileKey));
     return region && tileKeys.length === 0 ? [] : { regionId, tileKeys };
+  });
+}
+
+/**
+ * Returns the tiles that an earlier view requested and that left the range before they arrived.
+ * If they stayed requested, a moment at a range of 300 km would commit the user to over 40 MB.
+ */
+export function listStaleRequests(state: DownloadState): RegionRequest[] {
+  const { viewArea, storedTileKeys } = state;
+  if (!viewArea) {
+    return [];
+  }
+  const viewTileKeys = new Set(viewArea.tileKeys);
+  return state.regions.flatMap((region) => {
+    const outOfViewKeys = [...region.requestedTileKeys].filter(
+      (tileKey) => !viewTileKeys.has(tileKey) && !storedTileKeys.has(tileKey),
+    );
+    const isWholeRequested = outOfViewKeys.length > 0 && isWholeTerrainRequested(region);
+    const wholeTileKeys = new Set(isWholeRequested ? listRegionTileKeys(region.id) : []);
+    const tileKeys = outOfViewKeys.filter((tileKey) => !wholeTileKeys.has(tileKey));
+    return tileKeys.length > 0 ? { regionId: region.id, tileKeys } : [];
   });
 }

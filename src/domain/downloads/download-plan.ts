@@ -1,8 +1,9 @@
-import { listAutomaticRequests, listNewRegionIds } from './automatic-requests';
+import type { CatalogEntry } from '@camera-place-labeler/contracts/catalog';
+
+import { listAutomaticRequests, listNewRegionIds, listStaleRequests } from './automatic-requests';
 import { type DownloadState, type FailureScope, findRegion, isOnline } from './download-state';
-import { partitionBatchesByConsent } from './metered-consent';
-import { listUniqueTransfers, type Transfer } from './transfer-batches';
-import type { RegionRequest } from '../regions/region';
+import { getPendingBatches } from './metered-consent';
+import { collectTileKeys } from './transfer-batches';
 
 const MAX_RUNNING_PACK_COUNT = 2;
 const MAX_RUNNING_TILE_COUNT = 4;
@@ -11,11 +12,11 @@ const FIRST_TILE_COUNT = 4;
 /** A tile that has failed this often moves to the end, so that it cannot block the others. */
 const DEMOTION_FAILURE_COUNT = 2;
 
+/** The key of a pack is its file name. */
 export type DownloadTask =
-  | Transfer
-  | { kind: 'load'; key: 'load' }
-  | { kind: 'catalog'; key: 'catalog' }
-  | { kind: 'request'; key: 'request'; requests: RegionRequest[] };
+  | { kind: 'load' | 'catalog' | 'request'; key: string }
+  | { kind: 'pack'; key: string; entry: CatalogEntry }
+  | { kind: 'tile'; key: number };
 
 export function getFailureScope(task: DownloadTask): FailureScope {
   switch (task.kind) {
@@ -38,8 +39,26 @@ function isCatalogNeeded(state: DownloadState): boolean {
   return state.isCatalogRequested || (isPackNeeded && !state.isCatalogCurrent);
 }
 
-/** Returns every task that may run, in priority order. A running task not in the list must stop. */
-export function listPendingTasks(state: DownloadState, nowMs: number): DownloadTask[] {
+/** Thousands of tiles can be pending, so only the running ones and the next few become tasks. */
+function listTileTasks(state: DownloadState, runningTasks: DownloadTask[]): DownloadTask[] {
+  const pendingKeys = collectTileKeys(getPendingBatches(state).allowedBatches);
+  const runningKeys = runningTasks.flatMap((task) => (task.kind === 'tile' ? task.key : []));
+  const demotedKeys = [...state.tileFailureCounts]
+    .filter(([, failureCount]) => failureCount >= DEMOTION_FAILURE_COUNT)
+    .map(([tileKey]) => tileKey);
+  const nextKeys = [...pendingKeys]
+    .slice(0, MAX_RUNNING_TILE_COUNT + demotedKeys.length)
+    .filter((key) => !demotedKeys.includes(key));
+  return [...new Set([...runningKeys, ...nextKeys, ...demotedKeys])]
+    .filter((key) => pendingKeys.has(key))
+    .map((key) => ({ kind: 'tile', key }));
+}
+
+/** Returns the tasks that may run, in priority order. A running task not in the list must stop. */
+export function listPendingTasks(
+  state: DownloadState,
+  { runningTasks, nowMs }: { runningTasks: DownloadTask[]; nowMs: number },
+): DownloadTask[] {
   if (!state.isLoaded) {
     return [{ kind: 'load', key: 'load' }];
   }
@@ -51,18 +70,15 @@ export function listPendingTasks(state: DownloadState, nowMs: number): DownloadT
   if (isCatalogNeeded(state)) {
     tasks.push({ kind: 'catalog', key: 'catalog' });
   }
-  const requests = listAutomaticRequests(state, nowMs);
-  if (requests.length > 0) {
-    tasks.push({ kind: 'request', key: 'request', requests });
+  if (listAutomaticRequests(state, nowMs).length > 0 || listStaleRequests(state).length > 0) {
+    tasks.push({ kind: 'request', key: 'request' });
   }
-  const transfers = listUniqueTransfers(partitionBatchesByConsent(state).allowedBatches);
-  const isDemoted = (transfer: Transfer) =>
-    transfer.kind === 'tile' &&
-    (state.tileFailureCounts[transfer.tileKey] ?? 0) >= DEMOTION_FAILURE_COUNT;
-  return tasks.concat(
-    transfers.filter((transfer) => !isDemoted(transfer)),
-    transfers.filter(isDemoted),
-  );
+  for (const { packEntry: entry } of getPendingBatches(state).allowedBatches) {
+    if (entry) {
+      tasks.push({ kind: 'pack', key: entry.fileName, entry });
+    }
+  }
+  return [...tasks, ...listTileTasks(state, runningTasks)];
 }
 
 /** Returns the tasks that the first labels need, or null when they are not waiting for a pack. */
@@ -80,7 +96,7 @@ function selectFirstLabelTasks(state: DownloadState, tasks: DownloadTask[]): Dow
   const firstTileKeys = tileKeys.slice(0, FIRST_TILE_COUNT);
   return tasks.filter((task) =>
     task.kind === 'tile'
-      ? firstTileKeys.includes(task.tileKey)
+      ? firstTileKeys.includes(task.key)
       : task.kind !== 'pack' || task === firstPackTask,
   );
 }

@@ -1,6 +1,6 @@
 import { type DownloadState, findRegion, listMissingTileKeys } from './download-state';
 import { findCatalogEntry, findPendingEntry } from './pack-availability';
-import { ESTIMATED_TILE_BYTES } from './transfer-batches';
+import { collectTileKeys, ESTIMATED_TILE_BYTES } from './transfer-batches';
 import {
   createEmptyRegion,
   listAreaTileKeys,
@@ -10,14 +10,12 @@ import {
 import { listRegionTileKeys } from '../regions/region-table';
 import { STORED_TILE_SIZE_BYTES } from '../terrain/tile-coordinates';
 
-function listUniqueTileKeys(regions: readonly Region[]): number[] {
-  return [...new Set(regions.flatMap((region) => region.tileKeys))];
-}
-
 /** Returns the space that `regions` take on the device. A shared tile counts once. */
 export function computeStoredBytes(state: DownloadState, regions: readonly Region[]): number {
   const packBytes = regions.reduce((total, region) => total + (region.pack?.sizeBytes ?? 0), 0);
-  const storedTileKeys = listUniqueTileKeys(regions).filter((key) => state.storedTileKeys.has(key));
+  const storedTileKeys = [...collectTileKeys(regions)].filter((key) =>
+    state.storedTileKeys.has(key),
+  );
   return packBytes + storedTileKeys.length * STORED_TILE_SIZE_BYTES;
 }
 
@@ -37,9 +35,9 @@ export function estimateDownloadBytes(state: DownloadState, regionId: string): n
   return packBytes + missingTileKeys.length * ESTIMATED_TILE_BYTES;
 }
 
-/** Returns the fraction of the bytes of `regions` that has arrived. */
-export function computeProgress(state: DownloadState, regions: readonly Region[]): number {
-  const tileKeys = listUniqueTileKeys(regions);
+/** Returns how much of `regions` has arrived, by bytes. An unfinished download is never at 100. */
+export function computeProgressPercent(state: DownloadState, regions: readonly Region[]): number {
+  const tileKeys = [...collectTileKeys(regions)];
   let totalBytes = tileKeys.length * ESTIMATED_TILE_BYTES;
   let missingBytes = listMissingTileKeys(state, tileKeys).length * ESTIMATED_TILE_BYTES;
   for (const region of regions) {
@@ -49,5 +47,5 @@ export function computeProgress(state: DownloadState, regions: readonly Region[]
       missingBytes += entry.sizeBytes - (state.receivedPackBytes.get(entry.fileName) ?? 0);
     }
   }
-  return totalBytes === 0 ? 0 : 1 - missingBytes / totalBytes;
+  return totalBytes === 0 ? 0 : Math.min(Math.floor(100 * (1 - missingBytes / totalBytes)), 99);
 }

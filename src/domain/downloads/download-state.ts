@@ -6,6 +6,9 @@ import type { Region } from '../regions/region';
 /** Tasks that share a cause of failure back off together. Each region's pack has its own scope. */
 export type FailureScope = 'storage' | 'catalog' | 'terrain' | `pack:${string}`;
 
+/** A pack's file name, or a tile's key. */
+export type TransferKey = string | number;
+
 export interface Failure {
   reason: 'transfer' | 'noSpace';
   error: unknown;
@@ -20,8 +23,6 @@ export interface DownloadState {
   isLoaded: boolean;
   regions: readonly Region[];
   storedTileKeys: ReadonlySet<number>;
-  /** When the terrain host answered 403 or 404, by tile key. */
-  absentTileTimesMs: Readonly<Record<number, number>>;
   /** When the user deleted a region or canceled its download, by region id. */
   dismissalTimesMs: Readonly<Record<string, number>>;
   catalog: Catalog | null;
@@ -32,11 +33,13 @@ export interface DownloadState {
   connection: 'unknown' | 'offline' | 'metered' | 'unmetered';
   viewArea: ViewArea | null;
   failures: Readonly<Partial<Record<FailureScope, Failure>>>;
-  tileFailureCounts: Readonly<Record<number, number>>;
+  /** The tiles that got 403 or 404. A proxy can answer so too, so this is never stored. */
+  refusedTileKeys: ReadonlySet<number>;
+  tileFailureCounts: ReadonlyMap<number, number>;
   /** One entry for each running pack transfer, by file name. */
   receivedPackBytes: ReadonlyMap<string, number>;
   /** The transfers that the user has allowed on a metered connection. */
-  approvedTransferKeys: ReadonlySet<string>;
+  approvedTransferKeys: ReadonlySet<TransferKey>;
   /** Bytes transferred on a metered connection without approval since the last approval. */
   unapprovedMeteredBytes: number;
 }
@@ -45,7 +48,6 @@ export const INITIAL_DOWNLOAD_STATE: DownloadState = {
   isLoaded: false,
   regions: [],
   storedTileKeys: new Set(),
-  absentTileTimesMs: {},
   dismissalTimesMs: {},
   catalog: null,
   isCatalogCurrent: false,
@@ -53,7 +55,8 @@ export const INITIAL_DOWNLOAD_STATE: DownloadState = {
   connection: 'unknown',
   viewArea: null,
   failures: {},
-  tileFailureCounts: {},
+  refusedTileKeys: new Set(),
+  tileFailureCounts: new Map(),
   receivedPackBytes: new Map(),
   approvedTransferKeys: new Set(),
   unapprovedMeteredBytes: 0,
@@ -67,9 +70,8 @@ export function isOnline({ connection }: DownloadState): boolean {
   return connection === 'metered' || connection === 'unmetered';
 }
 
-/** Returns the tiles of `tileKeys` that are neither stored nor absent from the host. */
+/** Returns the tiles of `tileKeys` that are neither stored nor refused. */
 export function listMissingTileKeys(state: DownloadState, tileKeys: readonly number[]): number[] {
-  return tileKeys.filter(
-    (tileKey) => !state.storedTileKeys.has(tileKey) && !(tileKey in state.absentTileTimesMs),
-  );
+  const { storedTileKeys, refusedTileKeys } = state;
+  return tileKeys.filter((key) => !storedTileKeys.has(key) && !refusedTileKeys.has(key));
 }

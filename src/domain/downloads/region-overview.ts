@@ -1,10 +1,11 @@
+import type { CatalogEntry } from '@camera-place-labeler/contracts/catalog';
+
 import { computeStoredBytes, estimateDownloadBytes } from './download-sizes';
 import { type DownloadState, findRegion } from './download-state';
-import type { PartitionedBatches } from './metered-consent';
-import { isAppUpdateRequired, isUpdateAvailable } from './pack-availability';
+import { findCatalogEntry, isAppUpdateRequired, isUpdateAvailable } from './pack-availability';
 import { getRegionStatus, type RegionStatus } from './region-status';
-import type { Region } from '../regions/region';
-import { listRegionTileKeys } from '../regions/region-table';
+import { isWholeTerrainRequested, type Region } from '../regions/region';
+import { listNeighborIds } from '../regions/region-table';
 
 /** What the screens show about any region, requested or not. */
 export interface RegionOverview {
@@ -14,9 +15,11 @@ export interface RegionOverview {
   storage: { sizeBytes: number; downloadedAtMs: number } | null;
   /** What downloading the whole region would still transfer; null when no pack is known. */
   downloadBytes: number | null;
-  /** How much of the region's terrain has been requested. */
-  terrainCoverage: 'whole' | 'partial' | 'none';
-  hasAbsentTiles: boolean;
+  /** Which terrain has been requested: all, around chosen places, or only around past views. */
+  terrainCoverage: 'whole' | 'areas' | 'views' | 'none';
+  hasRefusedTiles: boolean;
+  /** The neighbors' packs that have not been requested along with the region. */
+  missingNeighborEntries: CatalogEntry[];
   isUnavailable: boolean;
   needsAppUpdate: boolean;
   canUpdate: boolean;
@@ -26,21 +29,17 @@ function getTerrainCoverage(region: Region | undefined): RegionOverview['terrain
   if (!region?.tileKeys.length) {
     return 'none';
   }
-  const isWhole = listRegionTileKeys(region.id)?.every((key) => region.requestedTileKeys.has(key));
-  return isWhole ? 'whole' : 'partial';
+  if (isWholeTerrainRequested(region)) {
+    return 'whole';
+  }
+  return region.areas.length > 0 ? 'areas' : 'views';
 }
 
-export function getRegionOverview(
-  state: DownloadState,
-  regionId: string,
-  batches: PartitionedBatches,
-): RegionOverview {
+export function getRegionOverview(state: DownloadState, regionId: string): RegionOverview {
   const region = findRegion(state, regionId);
-  const status = region ? getRegionStatus(state, region, batches) : null;
   const downloadBytes = estimateDownloadBytes(state, regionId);
-  const hasUnstoredTiles = region?.tileKeys.some((key) => !state.storedTileKeys.has(key)) ?? false;
   return {
-    status,
+    status: region ? getRegionStatus(state, region) : null,
     storage: region?.pack
       ? {
           sizeBytes: computeStoredBytes(state, [region]),
@@ -49,7 +48,10 @@ export function getRegionOverview(
       : null,
     downloadBytes,
     terrainCoverage: getTerrainCoverage(region),
-    hasAbsentTiles: status?.kind === 'ready' && hasUnstoredTiles,
+    hasRefusedTiles: region?.tileKeys.some((key) => state.refusedTileKeys.has(key)) ?? false,
+    missingNeighborEntries: (region ? listNeighborIds(regionId) : [])
+      .filter((neighborId) => !findRegion(state, neighborId))
+      .flatMap((neighborId) => findCatalogEntry(state.catalog, neighborId) ?? []),
     isUnavailable: state.catalog !== null && downloadBytes === null,
     needsAppUpdate: isAppUpdateRequired(state.catalog, regionId),
     canUpdate: region?.isUpdateRequested === false && isUpdateAvailable(state.catalog, region),

@@ -1,21 +1,18 @@
-import { getFailureScope } from './download-plan';
-import { computeProgress } from './download-sizes';
+import { computeProgressPercent } from './download-sizes';
 import type { DownloadState, Failure, FailureScope } from './download-state';
-import { listHeldTransfers, type PartitionedBatches } from './metered-consent';
-import { isAppUpdateRequired } from './pack-availability';
-import { listRegionTransfers, sumTransferBytes } from './transfer-batches';
+import { getPendingBatches, listHeldBatches } from './metered-consent';
+import { findCatalogEntry, isAppUpdateRequired } from './pack-availability';
+import { sumBatchBytes } from './transfer-batches';
 import type { Region } from '../regions/region';
 
 /** Earlier failures are retried within seconds, so showing them would only flicker. */
 const REPORTED_ATTEMPT_COUNT = 3;
 
-export type FailureReason = Failure['reason'] | 'terrainRefused';
-
 export type RegionStatus =
   | { kind: 'ready' | 'offline' | 'unavailable' | 'needsAppUpdate' }
-  | { kind: 'downloading' | 'updating'; progress: number }
+  | { kind: 'downloading' | 'updating'; progressPercent: number }
   | { kind: 'needsConsent'; sizeBytes: number; regionIds: string[] }
-  | { kind: 'failed'; reason: FailureReason };
+  | { kind: 'failed'; reason: Failure['reason'] | 'terrainRefused' };
 
 /** Returns the first failure of `scopes` that the user should know about. */
 export function findFailedStatus(state: DownloadState, scopes: FailureScope[]) {
@@ -27,6 +24,11 @@ export function findFailedStatus(state: DownloadState, scopes: FailureScope[]) {
   return reportedFailure ? ({ kind: 'failed', reason: reportedFailure.reason } as const) : null;
 }
 
+export function findConsentStatus(state: DownloadState, regionIds: string[]): RegionStatus | null {
+  const sizeBytes = sumBatchBytes(listHeldBatches(state, regionIds));
+  return sizeBytes > 0 ? { kind: 'needsConsent', sizeBytes, regionIds } : null;
+}
+
 /** Returns the status of a region that has a pack and nothing left to transfer. */
 function getCompletedStatus(state: DownloadState, { tileKeys }: Region): RegionStatus {
   const isEveryTileRefused =
@@ -34,16 +36,15 @@ function getCompletedStatus(state: DownloadState, { tileKeys }: Region): RegionS
   return isEveryTileRefused ? { kind: 'failed', reason: 'terrainRefused' } : { kind: 'ready' };
 }
 
-export function getRegionStatus(
-  state: DownloadState,
-  region: Region,
-  batches: PartitionedBatches,
-): RegionStatus {
-  const transfers = listRegionTransfers(state, region);
-  if (transfers.length === 0 && region.pack) {
+export function getRegionStatus(state: DownloadState, region: Region): RegionStatus {
+  const { allowedBatches } = getPendingBatches(state);
+  const batches = allowedBatches.filter((batch) => batch.regionId === region.id);
+  const consentStatus = batches.length === 0 ? findConsentStatus(state, [region.id]) : null;
+  const hasTransfers = batches.length > 0 || consentStatus !== null;
+  if (!hasTransfers && region.pack) {
     return getCompletedStatus(state, region);
   }
-  if (transfers.length === 0 && state.isCatalogCurrent) {
+  if (!region.pack && state.isCatalogCurrent && !findCatalogEntry(state.catalog, region.id)) {
     return {
       kind: isAppUpdateRequired(state.catalog, region.id) ? 'needsAppUpdate' : 'unavailable',
     };
@@ -51,20 +52,17 @@ export function getRegionStatus(
   if (state.connection === 'offline') {
     return { kind: 'offline' };
   }
-
-  const regionIds = [region.id];
-  const heldTransfers = listHeldTransfers(batches, regionIds);
-  const hasAllowedBatch = batches.allowedBatches.some((batch) => batch.region.id === region.id);
-  if (heldTransfers.length > 0 && !hasAllowedBatch) {
-    return { kind: 'needsConsent', sizeBytes: sumTransferBytes(heldTransfers), regionIds };
+  if (consentStatus) {
+    return consentStatus;
   }
 
-  const needsPack = !region.pack || transfers.some((transfer) => transfer.kind === 'pack');
-  const scopes = [...new Set(transfers.map(getFailureScope))];
+  const needsPack = !region.pack || batches.some((batch) => batch.packEntry);
+  const needsTerrain = batches.some((batch) => batch.tileKeys.length > 0);
+  const scopes: FailureScope[] = needsPack ? [`pack:${region.id}`, 'catalog'] : [];
   return (
-    findFailedStatus(state, needsPack ? [...scopes, 'catalog'] : scopes) ?? {
+    findFailedStatus(state, needsTerrain ? [...scopes, 'terrain'] : scopes) ?? {
       kind: needsPack && region.pack ? 'updating' : 'downloading',
-      progress: computeProgress(state, [region]),
+      progressPercent: computeProgressPercent(state, [region]),
     }
   );
 }

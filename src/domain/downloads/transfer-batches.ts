@@ -7,29 +7,18 @@ import type { Region } from '../regions/region';
 /** The terrain host publishes no sizes. Tiles range from about 30 kB at sea to 140 kB in the Alps. */
 export const ESTIMATED_TILE_BYTES = 100_000;
 
-export type Transfer = { key: string; sizeBytes: number } & (
-  { kind: 'pack'; entry: CatalogEntry } | { kind: 'tile'; tileKey: number }
-);
-
 /** Transfers of one region that are allowed, or held back for consent, as a whole. */
 export interface TransferBatch {
-  region: Region;
-  transfers: Transfer[];
+  regionId: string;
+  packEntry: CatalogEntry | null;
+  tileKeys: number[];
 }
 
-function createTileTransfer(tileKey: number): Transfer {
-  return { kind: 'tile', key: `tile:${tileKey}`, sizeBytes: ESTIMATED_TILE_BYTES, tileKey };
-}
-
-/** Returns what `region` still needs, the pack first. Terrain is useless without any pack. */
-export function listRegionTransfers(state: DownloadState, region: Region): Transfer[] {
-  const entry = findPendingEntry(state.catalog, region);
-  const tileTransfers = listMissingTileKeys(state, region.tileKeys).map(createTileTransfer);
-  if (entry) {
-    const { fileName: key, sizeBytes } = entry;
-    return [{ kind: 'pack', key, sizeBytes, entry }, ...tileTransfers];
-  }
-  return region.pack ? tileTransfers : [];
+/** Returns what `region` still needs. Terrain is useless without any pack. */
+function createRegionBatch(state: DownloadState, region: Region): TransferBatch {
+  const packEntry = findPendingEntry(state.catalog, region);
+  const tileKeys = packEntry || region.pack ? listMissingTileKeys(state, region.tileKeys) : [];
+  return { regionId: region.id, packEntry, tileKeys };
 }
 
 /**
@@ -37,34 +26,33 @@ export function listRegionTransfers(state: DownloadState, region: Region): Trans
  * the other terrain of those regions; then the regions that are out of range.
  */
 export function listTransferBatches(state: DownloadState): TransferBatch[] {
-  const { regionIds = [], tileKeys = [] } = state.viewArea ?? {};
-  const tileRanks = new Map(tileKeys.map((tileKey, index) => [tileKey, index]));
-  const getRank = (transfer: Transfer) =>
-    transfer.kind === 'pack' ? -1 : (tileRanks.get(transfer.tileKey) ?? Infinity);
-
+  const { regionIds = [], tileKeys: viewTileKeys = [] } = state.viewArea ?? {};
+  const viewTileKeySet = new Set(viewTileKeys);
   const nearBatches = [];
   const farBatches = [];
   for (const region of regionIds.flatMap((regionId) => findRegion(state, regionId) ?? [])) {
-    const transfers = listRegionTransfers(state, region);
-    const nearTransfers = transfers
-      .filter((transfer) => getRank(transfer) !== Infinity)
-      .sort((first, second) => getRank(first) - getRank(second));
-    const farTransfers = transfers.filter((transfer) => getRank(transfer) === Infinity);
-    nearBatches.push({ region, transfers: nearTransfers });
-    farBatches.push({ region, transfers: farTransfers });
+    const batch = createRegionBatch(state, region);
+    const missingTileKeys = new Set(batch.tileKeys);
+    const nearTileKeys = viewTileKeys.filter((tileKey) => missingTileKeys.has(tileKey));
+    const farTileKeys = batch.tileKeys.filter((tileKey) => !viewTileKeySet.has(tileKey));
+    nearBatches.push({ ...batch, tileKeys: nearTileKeys });
+    farBatches.push({ ...batch, packEntry: null, tileKeys: farTileKeys });
   }
   for (const region of state.regions.filter(({ id }) => !regionIds.includes(id))) {
-    farBatches.push({ region, transfers: listRegionTransfers(state, region) });
+    farBatches.push(createRegionBatch(state, region));
   }
-  return [...nearBatches, ...farBatches].filter((batch) => batch.transfers.length > 0);
+  return [...nearBatches, ...farBatches].filter(
+    (batch) => batch.packEntry !== null || batch.tileKeys.length > 0,
+  );
 }
 
-/** Returns the transfers of `batches` in order. A tile that regions share appears once. */
-export function listUniqueTransfers(batches: TransferBatch[]): Transfer[] {
-  const transfers = batches.flatMap((batch) => batch.transfers);
-  return [...new Map(transfers.map((transfer) => [transfer.key, transfer])).values()];
+/** Returns the tiles of regions or batches in order. A tile that several share appears once. */
+export function collectTileKeys(owners: readonly { tileKeys: readonly number[] }[]): Set<number> {
+  // concat copies whole arrays, and is several times faster than flatMap without a JIT.
+  return new Set(new Array<number>().concat(...owners.map((owner) => owner.tileKeys)));
 }
 
-export function sumTransferBytes(transfers: Transfer[]): number {
-  return transfers.reduce((totalBytes, transfer) => totalBytes + transfer.sizeBytes, 0);
+export function sumBatchBytes(batches: TransferBatch[]): number {
+  const packBytes = batches.reduce((total, batch) => total + (batch.packEntry?.sizeBytes ?? 0), 0);
+  return packBytes + collectTileKeys(batches).size * ESTIMATED_TILE_BYTES;
 }

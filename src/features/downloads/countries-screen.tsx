@@ -20,13 +20,15 @@ import { RegionRow } from './region-row';
 function useCountrySearch(query: string): string[] {
   const language = useAtomValue(languageAtom);
   const catalog = useAtomValue(catalogAtom);
+  const sortedRegionIds = useMemo(() => {
+    const regionIds = sortRegionIds(searchRegionIds(''), language);
+    const availableRegionIds = regionIds.filter((regionId) => findCatalogEntry(catalog, regionId));
+    return [...new Set([...availableRegionIds, ...regionIds])];
+  }, [language, catalog]);
   return useMemo(() => {
-    const regionIds = sortRegionIds(searchRegionIds(query), language);
-    return [
-      ...regionIds.filter((regionId) => findCatalogEntry(catalog, regionId)),
-      ...regionIds.filter((regionId) => !findCatalogEntry(catalog, regionId)),
-    ];
-  }, [query, language, catalog]);
+    const matchingRegionIds = new Set(searchRegionIds(query));
+    return sortedRegionIds.filter((regionId) => matchingRegionIds.has(regionId));
+  }, [sortedRegionIds, query]);
 }
 
 export function CountriesScreen() {

@@ -2,8 +2,6 @@ import type { RegionOverview } from '@/domain/downloads/region-overview';
 import type { Formatter } from '@/i18n/formatter';
 import type { downloadMessages } from '@/i18n/messages/downloads';
 
-import { formatProgress } from './format-progress';
-
 interface Localization {
   messages: typeof downloadMessages.en;
   formatter: Formatter;
@@ -18,10 +16,12 @@ function describeStatus(overview: RegionOverview, { messages, formatter }: Local
       }
       return messages.approximateSize(formatter.formatByteSize(downloadBytes));
     case 'ready':
-      return messages.ready[overview.terrainCoverage];
+      return overview.hasRefusedTiles
+        ? messages.missingTerrain
+        : messages.ready[overview.terrainCoverage];
     case 'downloading':
     case 'updating':
-      return messages[status.kind](formatProgress(status.progress));
+      return messages[status.kind](`${status.progressPercent}%`);
     case 'offline':
       return messages.waitingForInternet;
     case 'needsConsent':
@@ -34,13 +34,17 @@ function describeStatus(overview: RegionOverview, { messages, formatter }: Local
   }
 }
 
-/** Returns the lines under a region's name: its status, then its size and date. */
+/** Returns the lines under a region's name: its status, its size and date, and what it lacks. */
 export function describeRegion(overview: RegionOverview, localization: Localization): string {
   const { messages, formatter } = localization;
   const lines = [describeStatus(overview, localization)];
   if (overview.storage) {
     const { sizeBytes, downloadedAtMs } = overview.storage;
     lines.push(`${formatter.formatByteSize(sizeBytes)} · ${formatter.formatDate(downloadedAtMs)}`);
+  }
+  const isPreparedForTravel = ['whole', 'areas'].includes(overview.terrainCoverage);
+  if (isPreparedForTravel && overview.storage && overview.missingNeighborEntries.length > 0) {
+    lines.push(messages.missingNeighbors);
   }
   if (overview.needsAppUpdate) {
     lines.push(messages.needsAppUpdate);

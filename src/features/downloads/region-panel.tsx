@@ -19,7 +19,6 @@ import { RegionRow } from './region-row';
 import { useDownloadCommand } from './use-download-command';
 
 interface RegionAction {
-  isShown: boolean;
   label: string;
   onPress: () => void;
   variant?: 'primary' | 'danger';
@@ -30,7 +29,7 @@ export function RegionPanel({ regionId, isLink }: { regionId: string; isLink: bo
   const messages = { ...useMessages(commonMessages), ...useMessages(downloadMessages) };
   const { formatByteSize } = useFormatter();
   const name = getRegionName(regionId, useAtomValue(languageAtom));
-  const { status, isUnavailable, canUpdate } = useRegionOverview(regionId);
+  const { status, storage, isUnavailable, canUpdate } = useRegionOverview(regionId);
   const { manager, trackCommand, hasCommandFailed } = useDownloadCommand();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const heldBytes = status?.kind === 'needsConsent' ? status.sizeBytes : 0;
@@ -40,7 +39,9 @@ export function RegionPanel({ regionId, isLink }: { regionId: string; isLink: bo
     trackCommand(manager.deleteRegion(regionId));
   }
 
-  const actions: RegionAction[] = [
+  const cancelDownload = () => trackCommand(manager.cancelDownload(regionId));
+
+  const statusActions: (RegionAction & { isShown: boolean })[] = [
     {
       isShown: !status && !isUnavailable,
       label: messages.download,
@@ -54,38 +55,34 @@ export function RegionPanel({ regionId, isLink }: { regionId: string; isLink: bo
     },
     { isShown: status?.kind === 'failed', label: messages.retry, onPress: manager.retryDownloads },
     {
-      isShown: canUpdate && !isConfirmingDeletion,
+      isShown: canUpdate,
       label: messages.update,
       onPress: () => trackCommand(manager.updateRegion(regionId)),
     },
     {
-      isShown: isConfirmingDeletion,
-      label: messages.keep,
-      onPress: () => setIsConfirmingDeletion(false),
-    },
-    {
-      isShown: isConfirmingDeletion,
-      label: messages.delete,
-      variant: 'danger',
-      onPress: deleteRegion,
+      isShown: storage !== null && status?.kind !== 'ready',
+      label: messages.cancel,
+      onPress: cancelDownload,
     },
   ];
-  const shownActions = actions.filter((action) => action.isShown);
+  const confirmationActions: RegionAction[] = [
+    { label: messages.keep, onPress: () => setIsConfirmingDeletion(false) },
+    { label: messages.delete, variant: 'danger', onPress: deleteRegion },
+  ];
+  const shownActions = isConfirmingDeletion
+    ? confirmationActions
+    : statusActions.filter((action) => action.isShown);
 
-  const rowButton =
-    status?.kind === 'ready' ? (
-      <IconButton
-        icon="delete-outline"
-        label={`${messages.delete}, ${name}`}
-        onPress={() => setIsConfirmingDeletion(true)}
-      />
-    ) : (
-      <IconButton
-        icon="close"
-        label={`${messages.cancel}, ${name}`}
-        onPress={() => trackCommand(manager.cancelDownload(regionId))}
-      />
-    );
+  // Stored data can be deleted in any status: on a full disk, the download can never become ready.
+  const rowButton = storage ? (
+    <IconButton
+      icon="delete-outline"
+      label={`${messages.delete}, ${name}`}
+      onPress={() => setIsConfirmingDeletion(true)}
+    />
+  ) : (
+    <IconButton icon="close" label={`${messages.cancel}, ${name}`} onPress={cancelDownload} />
+  );
 
   return (
     <View style={styles.panel}>

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { ProgressBar } from '@/components/progress-bar';
 import { useColors } from '@/components/theme/use-colors';
+import type { RegionOverview } from '@/domain/downloads/region-overview';
 import type { RegionStatus } from '@/domain/downloads/region-status';
 import { getRegionName } from '@/domain/regions/region-table';
 import { downloadMessages } from '@/i18n/messages/downloads';
@@ -28,6 +29,18 @@ const STATUS_ICONS: Record<RegionStatus['kind'], IconName> = {
   failed: 'alert',
 };
 
+/** A finished download that lacks its terrain must not look ready for a trip. */
+function getStatusIcon(overview: RegionOverview): IconName {
+  const { status, isUnavailable, hasRefusedTiles, terrainCoverage } = overview;
+  if (!status) {
+    return isUnavailable ? 'download-off' : 'download';
+  }
+  const isTerrainMissing = hasRefusedTiles || terrainCoverage === 'none';
+  return status.kind === 'ready' && isTerrainMissing
+    ? 'circle-half-full'
+    : STATUS_ICONS[status.kind];
+}
+
 interface RegionRowProps {
   regionId: string;
   /** Whether a press opens the region's screen. */
@@ -45,10 +58,9 @@ export function RegionRow({ regionId, isLink = true, button }: RegionRowProps) {
   const overview = useRegionOverview(regionId);
   const { status } = overview;
 
-  const isReady = status?.kind === 'ready';
+  const icon = getStatusIcon(overview);
+  const isReady = icon === STATUS_ICONS.ready;
   const pendingColor = status?.kind === 'failed' ? 'danger' : 'text';
-  const availabilityIcon = overview.isUnavailable ? 'download-off' : 'download';
-  const icon = status ? STATUS_ICONS[status.kind] : availabilityIcon;
 
   return (
     <View>
@@ -64,12 +76,14 @@ export function RegionRow({ regionId, isLink = true, button }: RegionRowProps) {
                 <Icon name={icon} size={22} color={isReady ? 'onAccent' : pendingColor} />
               </View>
             }
-            onPress={isLink ? () => router.push(`/downloads/${regionId}`) : undefined}
+            onPress={isLink ? () => router.navigate(`/downloads/${regionId}`) : undefined}
           />
         </View>
         <View style={[styles.button, { borderColor: colors.border }]}>{button}</View>
       </View>
-      {status && 'progress' in status && <ProgressBar progress={status.progress} label={name} />}
+      {status && 'progressPercent' in status && (
+        <ProgressBar progress={status.progressPercent / 100} label={name} />
+      )}
     </View>
   );
 }

@@ -17,7 +17,7 @@ export function TerrainSection({ regionId }: { regionId: string }) {
   const messages = useMessages(downloadMessages);
   const { retry: retryLabel } = useMessages(commonMessages);
   const { formatByteSize } = useFormatter();
-  const { status, downloadBytes, terrainCoverage, hasAbsentTiles } = useRegionOverview(regionId);
+  const { status, downloadBytes, terrainCoverage, hasRefusedTiles } = useRegionOverview(regionId);
   const { manager, trackCommand, hasCommandFailed } = useDownloadCommand();
 
   const isSmallRegion = listRegionTileKeys(regionId) !== null;
@@ -39,9 +39,9 @@ export function TerrainSection({ regionId }: { regionId: string }) {
         />
       )}
       {hasCommandFailed && <Notice tone="error" text={messages.commandFailed} />}
-      {hasAbsentTiles && (
+      {status?.kind === 'ready' && hasRefusedTiles && (
         <Notice
-          text={messages.absentTerrain}
+          text={messages.refusedTerrain}
           action={{ label: retryLabel, onPress: manager.retryDownloads }}
         />
       )}

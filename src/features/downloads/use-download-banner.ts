@@ -9,7 +9,6 @@ import { useFormatter } from '@/i18n/use-formatter';
 import { useMessages } from '@/i18n/use-messages';
 import { areaStatusAtom, currentRegionIdAtom } from '@/state/downloads';
 
-import { formatProgress } from './format-progress';
 import { useDownloadCommand } from './use-download-command';
 
 /** Returns Live View's banner about the data around the viewpoint, or null when it is ready. */
@@ -34,12 +33,16 @@ export function useDownloadBanner(): BannerContent | null {
     case 'ready':
     case 'updating':
       return null;
-    case 'downloading': {
-      const { progress } = status;
-      return { icon: 'download', text: messages.downloading(formatProgress(progress)), progress };
-    }
+    case 'downloading':
+      return {
+        icon: 'download',
+        text: messages.downloading(`${status.progressPercent}%`),
+        progress: status.progressPercent / 100,
+      };
     case 'offline':
       return { icon: 'wifi-off', text: messages.offline };
+    case 'incomplete':
+      return { icon: 'wifi-off', text: messages.incomplete, onDismiss: closeBanner };
     case 'openSea':
       return { icon: 'waves', text: messages.openSea };
     case 'unavailable':

@@ -4,6 +4,7 @@ export const downloadBannerMessages = defineMessages({
   en: {
     downloading: (percent: string) => `Downloading region ${percent}`,
     offline: 'No data for this area — connect to download',
+    incomplete: 'Part of this area isn’t downloaded — connect to get the rest',
     openSea: 'You’re on the open sea, with no land in range',
     unavailable: 'There is no data for this area yet',
     notDownloaded: 'This area isn’t downloaded',
@@ -21,6 +22,7 @@ export const downloadBannerMessages = defineMessages({
   he: {
     downloading: (percent) => `האזור בהורדה ${percent}`,
     offline: 'אין נתונים לאזור הזה — התחברו לאינטרנט כדי להוריד',
+    incomplete: 'חלק מהאזור הזה לא הורד — התחברו לאינטרנט כדי להשלים',
     openSea: 'אתם בלב ים, ואין יבשה בטווח',
     unavailable: 'עדיין אין נתונים לאזור הזה',
     notDownloaded: 'האזור הזה לא הורד',
@@ -38,6 +40,7 @@ export const downloadBannerMessages = defineMessages({
   ar: {
     downloading: (percent) => `جارٍ تنزيل المنطقة ${percent}`,
     offline: 'لا توجد بيانات لهذه المنطقة — اتصل بالإنترنت لتنزيلها',
+    incomplete: 'جزء من هذه المنطقة لم يُنزَّل — اتصل بالإنترنت لإكماله',
     openSea: 'أنت في عرض البحر ولا توجد يابسة ضمن النطاق',
     unavailable: 'لا تتوفر بيانات لهذه المنطقة بعد',
     notDownloaded: 'لم يتم تنزيل هذه المنطقة',

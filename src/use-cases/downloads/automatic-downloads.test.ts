@@ -55,14 +55,56 @@ test('in a large country, tiles are fetched as the viewer travels', async () => 
   expect(await app.listStoredTilePaths()).toEqual(['/10/164/357.png', '/10/178/357.png']);
 });
 
+test('entering a small neighbor completes its terrain', async () => {
+  const app = await (await createDownloadFixture(['FR', 'MC'])).launchApp();
+  await app.showView({ latitude: 43.7, longitude: 7.27 }, 15_000);
+  expect(app.getOverview('MC').terrainCoverage).toBe('views');
+
+  await app.showView({ latitude: 43.738, longitude: 7.425 }, 15_000);
+
+  expect(app.getOverview('MC')).toMatchObject({
+    status: { kind: 'ready' },
+    terrainCoverage: 'whole',
+  });
+});
+
+test('lowering the range from 300 km drops the far tiles that have not arrived', async () => {
+  const { host, launchApp } = await createDownloadFixture(['US']);
+  const app = await launchApp();
+  await app.showView(SEATTLE, 5000);
+  host.selectResponder = () => NETWORK_FAULTS.send500;
+  await app.showView(SEATTLE, 300_000);
+  await app.showView(SEATTLE, 5000);
+  host.selectResponder = () => false;
+
+  app.retryDownloads();
+  await app.waitUntilIdle();
+
+  expect(await app.listStoredTilePaths()).toEqual(['/10/164/357.png']);
+});
+
+test('a long range does not reload the scene for every tile', async () => {
+  const app = await (await createDownloadFixture(['US'])).launchApp();
+
+  await app.showView(SEATTLE, 130_000);
+
+  const tileCount = (await app.listStoredTilePaths()).length;
+  expect(app.reportedTileCounts.length).toBeLessThan(tileCount / 2);
+  expect(app.reportedTileCounts.at(-1)).toBe(tileCount);
+});
+
 test('tiles beyond the range are reported together, after the last one', async () => {
-  const app = await (await createDownloadFixture(['LI'])).launchApp();
+  const { host, launchApp } = await createDownloadFixture(['LI']);
+  const app = await launchApp();
 
   await app.downloadRegion('LI');
   await app.waitUntilIdle();
 
   // The first report is for the pack.
-  expect(app.reportedTileCounts).toEqual([expect.any(Number), 6]);
+  expect(app.reportedTileCounts).toEqual([
+    expect.any(Number),
+    host.requestPaths.filter(isTilePath).length,
+  ]);
 });
 
 test('at most four tiles are in transfer at once', async () => {
@@ -99,7 +141,7 @@ test('a neighbor that fails or is not in the catalog leaves the area ready', asy
 
   expect(app.getAreaStatus()).toEqual({ kind: 'ready' });
   expect(app.getRegionStatus('CH')).toEqual({ kind: 'failed', reason: 'transfer' });
-  expect(app.getRegionStatus('AT')).toBeUndefined();
+  expect(app.getRegionStatus('AT')).toBeNull();
 });
 
 test('a current region that is not in the catalog is reported, and its neighbors download', async () => {
@@ -109,6 +151,16 @@ test('a current region that is not in the catalog is reported, and its neighbors
 
   expect(app.getAreaStatus()).toEqual({ kind: 'unavailable' });
   expect(app.getRegionStatus('CH')).toEqual({ kind: 'ready' });
+});
+
+test('a first download never reports the region as unavailable', async () => {
+  const app = await (await createDownloadFixture(['US'])).launchApp();
+  const statusKinds = new Set<string>();
+  app.startDownloads({ onStateChange: () => statusKinds.add(app.getAreaStatus().kind) });
+
+  await app.showView(SEATTLE, 5000);
+
+  expect([...statusKinds]).toEqual(['downloading', 'ready']);
 });
 
 test('the open sea is reported without a request', async () => {

@@ -60,7 +60,7 @@ export function createBackoffTracker({
   function clearFailures(): void {
     timers.forEach((timer) => clearTimeout(timer));
     timers.clear();
-    updateState({ failures: {}, tileFailureCounts: {} });
+    updateState({ failures: {}, tileFailureCounts: new Map(), refusedTileKeys: new Set() });
   }
 
   return { recordFailure, resetAttempts, clearFailures, hasPendingRetry: () => timers.size > 0 };

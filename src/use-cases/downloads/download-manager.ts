@@ -1,5 +1,5 @@
 import { type DownloadState, INITIAL_DOWNLOAD_STATE } from '@/domain/downloads/download-state';
-import { listHeldTransfers, partitionBatchesByConsent } from '@/domain/downloads/metered-consent';
+import { listHeldBatches, listTransferKeys } from '@/domain/downloads/metered-consent';
 import { computeViewArea, isViewAreaValid } from '@/domain/downloads/view-area';
 import type { Coordinates } from '@/domain/geometry/coordinates';
 import type { NetworkStatus } from '@/services/network-monitor';
@@ -30,9 +30,7 @@ export interface DownloadManager extends RegionCommands {
   setView: (center: Coordinates, rangeM: number) => void;
   refreshCatalog: () => void;
   approveMeteredDownload: (regionIds: string[]) => void;
-  /** Ends every backoff. */
-  resumeDownloads: () => void;
-  /** Ends every backoff, and also requests the tiles that the host refused again. */
+  /** Ends every backoff, and requests the tiles that the host refused again. */
   retryDownloads: () => void;
   /** Resolves when no task is running and no retry is scheduled. */
   waitUntilIdle: () => Promise<void>;
@@ -82,11 +80,6 @@ export function createDownloadManager(dependencies: DownloadDependencies): Downl
     }
   }
 
-  function retryDownloads(): void {
-    backoffTracker.clearFailures();
-    updateState({ absentTileTimesMs: {} });
-  }
-
   return {
     ...createRegionCommands(context, backoffTracker),
     getState: context.getState,
@@ -102,10 +95,10 @@ export function createDownloadManager(dependencies: DownloadDependencies): Downl
     setNetworkStatus({ isOnline, isMetered }) {
       const onlineConnection = isMetered ? 'metered' : 'unmetered';
       const connection = isOnline ? onlineConnection : 'offline';
-      if (isOnline && connection !== state.connection && state.connection !== 'unknown') {
-        retryDownloads();
+      if (connection !== state.connection) {
+        backoffTracker.clearFailures();
+        updateState({ connection });
       }
-      updateState({ connection });
     },
     setView(center, rangeM) {
       if (!state.viewArea || !isViewAreaValid(state.viewArea, center, rangeM)) {
@@ -114,15 +107,13 @@ export function createDownloadManager(dependencies: DownloadDependencies): Downl
     },
     refreshCatalog: () => updateState({ isCatalogRequested: true }),
     approveMeteredDownload(regionIds) {
-      const transfers = listHeldTransfers(partitionBatchesByConsent(state), regionIds);
-      const transferKeys = transfers.map((transfer) => transfer.key);
+      const transferKeys = listHeldBatches(state, regionIds).flatMap(listTransferKeys);
       updateState({
         approvedTransferKeys: new Set([...state.approvedTransferKeys, ...transferKeys]),
         unapprovedMeteredBytes: 0,
       });
     },
-    resumeDownloads: backoffTracker.clearFailures,
-    retryDownloads,
+    retryDownloads: backoffTracker.clearFailures,
     waitUntilIdle() {
       queueReconciliation();
       return new Promise((resolve) => idleCallbacks.push(resolve));

@@ -1,28 +1,28 @@
-import { writeStoredValue } from '@/database/stored-values';
+import { listMissingTileKeys } from '@/domain/downloads/download-state';
 import { getTileFromKey, TERRAIN_ZOOM } from '@/domain/terrain/tile-coordinates';
 
 import type { DownloadContext } from './download-context';
-import { ABSENT_TILES_KEY } from './download-records';
 import { fetchResource, HttpStatusError } from './fetch-resource';
 import { storeTerrainTile } from '../scene/store-terrain-tile';
 
 // S3 answers 403 instead of 404 when a bucket does not allow listing.
-const ABSENT_TILE_STATUSES = [403, 404];
+const REFUSAL_STATUSES = [403, 404];
+/** About as many tiles as the default range has. */
+const REPORT_INTERVAL_TILE_COUNT = 25;
 
-async function recordAbsentTile(context: DownloadContext, tileKey: number): Promise<void> {
-  const absentTileTimesMs = {
-    ...context.getState().absentTileTimesMs,
-    [tileKey]: context.clock.getTimeMs(),
-  };
-  context.updateState({ absentTileTimesMs });
-  await writeStoredValue(context.database, ABSENT_TILES_KEY, absentTileTimesMs);
-}
-
-function recordTileFailure(context: DownloadContext, tileKey: number): void {
-  const failureCounts = context.getState().tileFailureCounts;
-  context.updateState({
-    tileFailureCounts: { ...failureCounts, [tileKey]: (failureCounts[tileKey] ?? 0) + 1 },
-  });
+/**
+ * Each report reloads the scene. The nearest tiles are therefore reported singly, the other tiles
+ * in range in groups, and those beyond it, which cannot change a label, by the scheduler at the end.
+ */
+function isReportDue(context: DownloadContext, tileKey: number): boolean {
+  const state = context.getState();
+  const viewTileKeys = state.viewArea?.tileKeys ?? [];
+  const index = viewTileKeys.indexOf(tileKey);
+  return (
+    index !== -1 &&
+    (index < REPORT_INTERVAL_TILE_COUNT ||
+      listMissingTileKeys(state, viewTileKeys).length % REPORT_INTERVAL_TILE_COUNT === 0)
+  );
 }
 
 export async function downloadTile(
@@ -30,6 +30,7 @@ export async function downloadTile(
   tileKey: number,
   signal: AbortSignal,
 ): Promise<void> {
+  const { getState, updateState } = context;
   const tile = getTileFromKey(tileKey);
   const url = `${context.configuration.terrainUrl}/${TERRAIN_ZOOM}/${tile.x}/${tile.y}.png`;
   try {
@@ -37,17 +38,19 @@ export async function downloadTile(
     const fetchedAtMs = context.clock.getTimeMs();
     await storeTerrainTile(context.database, { tile, pngBytes, fetchedAtMs });
   } catch (error) {
-    if (error instanceof HttpStatusError && ABSENT_TILE_STATUSES.includes(error.status)) {
-      return recordAbsentTile(context, tileKey);
+    if (error instanceof HttpStatusError && REFUSAL_STATUSES.includes(error.status)) {
+      updateState({ refusedTileKeys: new Set(getState().refusedTileKeys).add(tileKey) });
+      return;
     }
-    recordTileFailure(context, tileKey);
+    if (!signal.aborted) {
+      const counts = new Map(getState().tileFailureCounts);
+      updateState({ tileFailureCounts: counts.set(tileKey, (counts.get(tileKey) ?? 0) + 1) });
+    }
     throw error;
   }
 
-  const { storedTileKeys, viewArea } = context.getState();
-  context.updateState({ storedTileKeys: new Set(storedTileKeys).add(tileKey) });
-  // A tile beyond the range cannot change a label, and reloading the scene is expensive.
-  if (viewArea?.tileKeys.includes(tileKey)) {
+  updateState({ storedTileKeys: new Set(getState().storedTileKeys).add(tileKey) });
+  if (isReportDue(context, tileKey)) {
     context.reportDataChange();
   }
 }

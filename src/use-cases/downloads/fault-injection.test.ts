@@ -7,7 +7,9 @@ import fc from 'fast-check';
 import { listInstalledPacks } from '@/database/regions';
 import { listStoredTiles, readTerrainTile } from '@/database/terrain-tiles';
 import { getAreaStatus } from '@/domain/downloads/area-status';
-import { partitionBatchesByConsent } from '@/domain/downloads/metered-consent';
+import type { DownloadState } from '@/domain/downloads/download-state';
+import { getRegionOverview } from '@/domain/downloads/region-overview';
+import { getTileKey } from '@/domain/terrain/tile-coordinates';
 
 import {
   type LaunchFaults,
@@ -24,10 +26,16 @@ const RUN_COUNT = 200;
 const TEST_TIMEOUT_MS = 400_000;
 /** A download with no fault takes about 100 steps. */
 const MAX_KILL_STEP = 130;
+const TILE_COUNT = 3;
 const NETWORK_FAULT_NAMES = Object.keys(NETWORK_FAULTS) as NetworkFaultName[];
 
+const networkFaultArbitrary = fc.constantFrom(...NETWORK_FAULT_NAMES);
 const launchArbitrary = fc.record({
-  networkFaults: fc.array(fc.option(fc.constantFrom(...NETWORK_FAULT_NAMES), { freq: 2 })),
+  networkFaults: fc.oneof(
+    { weight: 9, arbitrary: fc.array(fc.option(networkFaultArbitrary, { freq: 2 })) },
+    // An outage that outlasts the automatic attempts.
+    { weight: 1, arbitrary: fc.array(networkFaultArbitrary, { minLength: 60, maxLength: 60 }) },
+  ),
   diskState: fc.constantFrom('free', 'free', 'free', 'free', 'full', 'fullAfterCheck'),
   stepCountBeforeKill: fc.noBias(fc.nat(MAX_KILL_STEP)),
   hasNewEdition: fc.boolean(),
@@ -44,21 +52,35 @@ async function readVerifiedData(directory: string) {
     expect(bytes.equals((await getTestPack(regionId, editions[regionId])).bytes)).toBe(true);
   }
 
-  const tilePaths = [];
+  const tileKeys = [];
   for (const tile of await listStoredTiles(database)) {
     const elevationsM = new Set(await readTerrainTile(database, tile));
     expect([...elevationsM]).toEqual([getHostedElevationM(tile)]);
-    tilePaths.push(`/10/${tile.x}/${tile.y}.png`);
+    tileKeys.push(getTileKey(tile));
   }
   const fileNames = await packStorage.listFileNames();
   await closeStorage();
-  return { editions, tilePaths, fileNames };
+  return { editions, tileKeys, fileNames };
 }
 
 function assertNothingLost(previousData: StoredData, data: StoredData): void {
-  expect(data.tilePaths).toEqual(expect.arrayContaining(previousData.tilePaths));
+  expect(data.tileKeys).toEqual(expect.arrayContaining(previousData.tileKeys));
   for (const [regionId, previousEdition] of Object.entries(previousData.editions)) {
     expect(data.editions[regionId]).toBeGreaterThanOrEqual(previousEdition);
+  }
+}
+
+/** Whatever a screen was told at any moment, even just before a kill, must be true on disk. */
+function assertReportedDataIsStored(state: DownloadState, data: StoredData): void {
+  expect(data.tileKeys).toEqual(expect.arrayContaining([...state.storedTileKeys]));
+  for (const { id } of state.regions) {
+    const { status, storage, hasRefusedTiles } = getRegionOverview(state, id);
+    if (storage || status?.kind === 'ready') {
+      expect(data.editions).toHaveProperty(id);
+    }
+    if (status?.kind === 'ready' && !hasRefusedTiles) {
+      expect(state.storedTileKeys.size).toBe(TILE_COUNT);
+    }
   }
 }
 
@@ -67,7 +89,7 @@ async function runScenario(launches: (LaunchFaults & { hasNewEdition: boolean })
   const host = await startTestHost(['MC', 'FR']);
   const directory = await mkdtemp(path.join(tmpdir(), 'fault-run-'));
   const injectedFaults = [];
-  let previousData: StoredData = { editions: {}, tilePaths: [], fileNames: [] };
+  let previousData: StoredData = { editions: {}, tileKeys: [], fileNames: [] };
   let edition = 1;
 
   try {
@@ -82,13 +104,13 @@ async function runScenario(launches: (LaunchFaults & { hasNewEdition: boolean })
       injectedFaults.push(...app.injectedFaults);
       if (isLastLaunch) {
         await app.retryWithoutFaults();
-        const state = app.manager.getState();
-        expect(getAreaStatus(state, partitionBatchesByConsent(state))).toEqual({ kind: 'ready' });
+        expect(getAreaStatus(app.reportedStates.at(-1))).toEqual({ kind: 'ready' });
       }
       await app.closeApp();
 
       const data = await readVerifiedData(directory);
       assertNothingLost(previousData, data);
+      app.reportedStates.forEach((state) => assertReportedDataIsStored(state, data));
       previousData = data;
     }
   } finally {
@@ -97,7 +119,7 @@ async function runScenario(launches: (LaunchFaults & { hasNewEdition: boolean })
   }
 
   expect(previousData.editions).toEqual({ MC: edition, FR: 1 });
-  expect(previousData.tilePaths).toHaveLength(3);
+  expect(previousData.tileKeys).toHaveLength(TILE_COUNT);
   expect(previousData.fileNames).toHaveLength(2);
   return injectedFaults;
 }
@@ -117,8 +139,11 @@ test(
       { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true },
     );
 
+    const faultsOfEachResource = NETWORK_FAULT_NAMES.flatMap((faultName) =>
+      ['.json', '.sqlite', '.png'].map((extension) => `${faultName}${extension}`),
+    );
     expect([...injectedFaults]).toEqual(
-      expect.arrayContaining([...NETWORK_FAULT_NAMES, 'full', 'fullAfterCheck', 'kill']),
+      expect.arrayContaining([...faultsOfEachResource, 'full', 'fullAfterCheck', 'kill']),
     );
   },
   TEST_TIMEOUT_MS,

@@ -1,26 +1,50 @@
-import { deleteRegionPack, listInstalledPacks, readRegions } from '@/database/regions';
-import { listStoredTiles } from '@/database/terrain-tiles';
-import { DISMISSAL_DURATION_MS } from '@/domain/downloads/automatic-requests';
-import { getTileKey } from '@/domain/terrain/tile-coordinates';
+import { PACK_FORMAT_VERSION } from '@camera-place-labeler/contracts/pack-format';
 
-import type { DownloadContext } from './download-context';
+import { readPackFormatVersion } from '@/database/pack/pack';
 import {
-  ABSENT_TILES_KEY,
-  DISMISSALS_KEY,
-  readCachedCatalog,
-  readRecentTimes,
-} from './download-records';
+  deleteRegionPack,
+  listInstalledPacks,
+  readDismissalTimes,
+  readRegions,
+} from '@/database/regions';
+import { listStoredTiles } from '@/database/terrain-tiles';
+import { getTileKey } from '@/domain/terrain/tile-coordinates';
+import type { PackStorage } from '@/services/pack-storage';
+
+import { readCachedCatalog } from './download-catalog';
+import type { DownloadContext } from './download-context';
 import { tryRemoveUnusedData } from './remove-unused-data';
 
-// A proxy can also answer 403, so a refused tile is requested again at a launch on a later day.
-const ABSENCE_DURATION_MS = 24 * 3_600_000;
+/** How long a deleted or canceled region is not requested again: longer than a typical trip. */
+const DISMISSAL_DURATION_MS = 30 * 24 * 3_600_000;
+/** SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite reports the cause only in the message. */
+const DAMAGED_FILE_PATTERN = /database disk image is malformed|file is not a database/;
 
-/** A region whose pack file is lost, as after a partial restore, then downloads it again. */
-async function forgetLostPacks({ database, packStorage }: DownloadContext): Promise<void> {
+/** Any other error may be temporary, and must not cost a pack that a traveler cannot replace. */
+async function isPackUnusable(packStorage: PackStorage, fileName: string): Promise<boolean> {
+  try {
+    const connection = await packStorage.openConnection(fileName);
+    try {
+      return (await readPackFormatVersion(connection)) !== PACK_FORMAT_VERSION;
+    } finally {
+      await connection.closeConnection();
+    }
+  } catch (error) {
+    return DAMAGED_FILE_PATTERN.test(String(error));
+  }
+}
+
+/**
+ * A partial restore can lose or truncate a file, and an app update can change the format. Without
+ * its row, the pack cannot fail the scene of its neighbors, and is downloaded again.
+ */
+async function uninstallUnusablePacks(context: DownloadContext): Promise<void> {
+  const { database, packStorage } = context;
   const fileNames = await packStorage.listFileNames();
   for (const { regionId, fileName } of await listInstalledPacks(database)) {
-    if (!fileNames.includes(fileName)) {
+    if (!fileNames.includes(fileName) || (await isPackUnusable(packStorage, fileName))) {
       await deleteRegionPack(database, regionId);
+      context.reportDataChange();
     }
   }
 }
@@ -28,20 +52,13 @@ async function forgetLostPacks({ database, packStorage }: DownloadContext): Prom
 /** Reads the stored state, and removes what an interrupted process left behind. */
 export async function loadDownloadState(context: DownloadContext): Promise<void> {
   const { database, clock } = context;
-  const nowMs = clock.getTimeMs();
-  await forgetLostPacks(context);
+  await uninstallUnusablePacks(context);
+  const recentDismissals = Object.entries(await readDismissalTimes(database)).filter(
+    ([, timeMs]) => Math.abs(clock.getTimeMs() - timeMs) <= DISMISSAL_DURATION_MS,
+  );
   context.updateState({
     catalog: await readCachedCatalog(database),
-    absentTileTimesMs: await readRecentTimes(
-      database,
-      ABSENT_TILES_KEY,
-      nowMs - ABSENCE_DURATION_MS,
-    ),
-    dismissalTimesMs: await readRecentTimes(
-      database,
-      DISMISSALS_KEY,
-      nowMs - DISMISSAL_DURATION_MS,
-    ),
+    dismissalTimesMs: Object.fromEntries(recentDismissals),
     storedTileKeys: new Set((await listStoredTiles(database)).map(getTileKey)),
     regions: await readRegions(database),
   });

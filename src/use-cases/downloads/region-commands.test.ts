@@ -138,9 +138,32 @@ describe('Delete', () => {
 
     await app.deleteRegion('LI');
 
-    expect(app.getRegionStatus('LI')).toBeUndefined();
+    expect(app.getRegionStatus('LI')).toBeNull();
     expect(await app.listStoredTilePaths()).toEqual([]);
   });
+
+  test.each([1, 3, 6])(
+    'after %d tiles of a running download, it leaves nothing',
+    async (tileCount) => {
+      const app = await (await createDownloadFixture(['LI'])).launchApp();
+      let deletion: Promise<void> | undefined;
+      app.startDownloads({
+        onStateChange({ storedTileKeys }) {
+          if (storedTileKeys.size >= tileCount) {
+            deletion ??= app.deleteRegion('LI');
+          }
+        },
+      });
+
+      await app.showView();
+      await deletion;
+      await app.waitUntilIdle();
+
+      expect(app.getAreaStatus()).toEqual({ kind: 'notDownloaded' });
+      expect(await app.packStorage.listFileNames()).toEqual([]);
+      expect(await app.listStoredTilePaths()).toEqual([]);
+    },
+  );
 
   test('it keeps the tiles that another region needs', async () => {
     const app = await (await createDownloadFixture(['LI', 'CH'])).launchApp();

@@ -3,24 +3,25 @@ import {
   deleteRegionRows,
   readRegions,
   withdrawRegionRequests,
+  writeDismissalTimes,
   writeRegionArea,
   writeRegionRequests,
   writeUpdateRequest,
 } from '@/database/regions';
-import { writeStoredValue } from '@/database/stored-values';
 import { findRegion, listMissingTileKeys } from '@/domain/downloads/download-state';
-import { listAreaTileKeys, type TerrainArea } from '@/domain/regions/region';
+import { listAreaTileKeys, type RegionRequest, type TerrainArea } from '@/domain/regions/region';
 import { listRegionTileKeys } from '@/domain/regions/region-table';
 
 import type { BackoffTracker } from './backoff-tracker';
 import type { DownloadContext } from './download-context';
-import { DISMISSALS_KEY } from './download-records';
 import { deletePackFile, removeUnusedData } from './remove-unused-data';
 
 /** Each command resolves once the request is stored. The transfers follow, also after a relaunch. */
 export interface RegionCommands {
   /** Requests the pack, and all terrain unless the region is too large. */
   downloadRegion: (regionId: string) => Promise<void>;
+  /** Requests only the packs. A region's terrain already covers the view across its borders. */
+  downloadPacks: (regionIds: string[]) => Promise<void>;
   updateRegion: (regionId: string) => Promise<void>;
   /** Keeps what has arrived, unless the region has no pack yet. */
   cancelDownload: (regionId: string) => Promise<void>;
@@ -53,7 +54,22 @@ export function createRegionCommands(
       dismissalTimesMs[regionId] = clock.getTimeMs();
     }
     updateState({ dismissalTimesMs });
-    await writeStoredValue(database, DISMISSALS_KEY, dismissalTimesMs);
+    await writeDismissalTimes(database, dismissalTimesMs);
+  }
+
+  async function requestRegions(requests: RegionRequest[]): Promise<void> {
+    await writeRegionRequests(database, requests);
+    for (const { regionId } of requests) {
+      await setDismissed(regionId, false);
+    }
+    await startRequestedTransfers();
+  }
+
+  /** Downloads that have failed for lack of space then continue by themselves. */
+  async function freeUnusedSpace(): Promise<void> {
+    await reloadRegions();
+    await removeUnusedData(context);
+    backoffTracker.clearFailures();
   }
 
   async function commitDeletion(regionId: string): Promise<void> {
@@ -74,8 +90,7 @@ export function createRegionCommands(
       await commitDeletion(regionId);
     }
     context.reportDataChange();
-    await reloadRegions();
-    await removeUnusedData(context);
+    await freeUnusedSpace();
   }
 
   async function cancelDownload(regionId: string): Promise<void> {
@@ -101,12 +116,10 @@ export function createRegionCommands(
   }
 
   return {
-    async downloadRegion(regionId) {
-      const tileKeys = listRegionTileKeys(regionId) ?? [];
-      await writeRegionRequests(database, [{ regionId, tileKeys }]);
-      await setDismissed(regionId, false);
-      await startRequestedTransfers();
-    },
+    downloadRegion: (regionId) =>
+      requestRegions([{ regionId, tileKeys: listRegionTileKeys(regionId) ?? [] }]),
+    downloadPacks: (regionIds) =>
+      requestRegions(regionIds.map((regionId) => ({ regionId, tileKeys: [] }))),
     async updateRegion(regionId) {
       await writeUpdateRequest(database, regionId);
       await startRequestedTransfers();
@@ -119,8 +132,7 @@ export function createRegionCommands(
     },
     async removeTerrainArea(regionId, placeId) {
       await deleteRegionAreas(database, regionId, [placeId]);
-      await reloadRegions();
-      await removeUnusedData(context);
+      await freeUnusedSpace();
     },
   };
 }

@@ -1,10 +1,15 @@
 import { truncateWriteAheadLog } from '@/database/app-database';
 import { listInstalledPacks } from '@/database/regions';
 import { deleteTerrainTile } from '@/database/terrain-tiles';
+import type { DownloadState } from '@/domain/downloads/download-state';
+import { collectTileKeys } from '@/domain/downloads/transfer-batches';
 import { getTileFromKey } from '@/domain/terrain/tile-coordinates';
 
 import type { DownloadContext } from './download-context';
 import { getPartialFileName } from './download-pack';
+
+// Drizzle builds the statements of a chunk in one JS task.
+const DELETION_CHUNK_TILE_COUNT = 50;
 
 export async function deletePackFile(context: DownloadContext, fileName: string): Promise<void> {
   await context.packRegistry.closePack(fileName);
@@ -28,22 +33,33 @@ async function removeUnusedFiles(context: DownloadContext): Promise<void> {
   }
 }
 
+function listUnusedTileKeys({ regions, storedTileKeys }: DownloadState): number[] {
+  const neededTileKeys = collectTileKeys(regions);
+  return [...storedTileKeys].filter((tileKey) => !neededTileKeys.has(tileKey));
+}
+
+async function deleteTiles(context: DownloadContext, tileKeys: number[]): Promise<void> {
+  // The state changes first, so a region that is requested meanwhile fetches these tiles again.
+  const storedTileKeys = new Set(context.getState().storedTileKeys);
+  tileKeys.forEach((tileKey) => storedTileKeys.delete(tileKey));
+  context.updateState({ storedTileKeys });
+  // One transaction for each tile keeps the write-ahead log small on a nearly full disk.
+  await Promise.all(
+    tileKeys.map((key) => deleteTerrainTile(context.database, getTileFromKey(key))),
+  );
+}
+
 async function removeUnusedTiles(context: DownloadContext): Promise<void> {
-  const { database } = context;
-  const { regions, storedTileKeys } = context.getState();
-  const neededTileKeys = new Set(regions.flatMap((region) => region.tileKeys));
-  const unusedTileKeys = [...storedTileKeys].filter((tileKey) => !neededTileKeys.has(tileKey));
+  let unusedTileKeys = listUnusedTileKeys(context.getState());
   if (unusedTileKeys.length === 0) {
     return;
   }
-
-  // The state changes first, so a region that is requested meanwhile fetches these tiles again.
-  const keptTileKeys = [...storedTileKeys].filter((tileKey) => neededTileKeys.has(tileKey));
-  context.updateState({ storedTileKeys: new Set(keptTileKeys) });
-  // One transaction for each tile keeps the write-ahead log small on a nearly full disk.
-  await Promise.all(unusedTileKeys.map((key) => deleteTerrainTile(database, getTileFromKey(key))));
+  while (unusedTileKeys.length > 0) {
+    await deleteTiles(context, unusedTileKeys.slice(0, DELETION_CHUNK_TILE_COUNT));
+    unusedTileKeys = listUnusedTileKeys(context.getState());
+  }
   context.reportDataChange();
-  await truncateWriteAheadLog(database);
+  await truncateWriteAheadLog(context.database);
 }
 
 /** Deletes every file and tile that no region needs, and returns the space to the file system. */

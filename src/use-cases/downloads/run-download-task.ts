@@ -1,8 +1,11 @@
 import type { CatalogEntry } from '@camera-place-labeler/contracts/catalog';
 
-import { readRegions, writeRegionRequests } from '@/database/regions';
+import { deleteTileRequests, readRegions, writeRegionRequests } from '@/database/regions';
+import { listAutomaticRequests, listStaleRequests } from '@/domain/downloads/automatic-requests';
 import type { DownloadTask } from '@/domain/downloads/download-plan';
-import type { Transfer } from '@/domain/downloads/transfer-batches';
+import type { TransferKey } from '@/domain/downloads/download-state';
+import { ESTIMATED_TILE_BYTES } from '@/domain/downloads/transfer-batches';
+import { STORED_TILE_SIZE_BYTES } from '@/domain/terrain/tile-coordinates';
 
 import { downloadCatalog } from './download-catalog';
 import type { DownloadContext } from './download-context';
@@ -11,10 +14,10 @@ import { downloadTile } from './download-tile';
 import { assertFreeSpace } from './free-space';
 import { loadDownloadState } from './load-download-state';
 
-/** Returns the function that counts the bytes of `transfer` against the metered allowance. */
-function createUsageRecorder(context: DownloadContext, transfer: Transfer) {
+/** Returns the function that counts the bytes of a transfer against the metered allowance. */
+function createUsageRecorder(context: DownloadContext, transferKey: TransferKey) {
   const { connection, approvedTransferKeys } = context.getState();
-  const isCounted = connection === 'metered' && !approvedTransferKeys.has(transfer.key);
+  const isCounted = connection === 'metered' && !approvedTransferKeys.has(transferKey);
   return (sizeBytes: number) => {
     if (isCounted) {
       const unapprovedMeteredBytes = context.getState().unapprovedMeteredBytes + sizeBytes;
@@ -25,11 +28,11 @@ function createUsageRecorder(context: DownloadContext, transfer: Transfer) {
 
 async function runPackTransfer(
   context: DownloadContext,
-  transfer: Transfer & { entry: CatalogEntry },
+  entry: CatalogEntry,
   signal: AbortSignal,
 ): Promise<void> {
-  const { entry } = transfer;
-  const recordUsage = createUsageRecorder(context, transfer);
+  await assertFreeSpace(context.packStorage, entry.sizeBytes);
+  const recordUsage = createUsageRecorder(context, entry.fileName);
 
   function recordProgress(receivedBytes: number): void {
     const receivedPackBytes = new Map(context.getState().receivedPackBytes);
@@ -42,8 +45,10 @@ async function runPackTransfer(
   try {
     await downloadPack(context, entry, { signal, onProgress: recordProgress });
   } catch (error) {
-    // The host may have replaced the pack since the catalog was fetched.
-    context.updateState({ isCatalogCurrent: false });
+    if (!signal.aborted) {
+      // The host may have replaced the pack since the catalog was fetched.
+      context.updateState({ isCatalogCurrent: false });
+    }
     throw error;
   } finally {
     const receivedPackBytes = new Map(context.getState().receivedPackBytes);
@@ -54,32 +59,57 @@ async function runPackTransfer(
   }
 }
 
+async function runTileTransfer(
+  context: DownloadContext,
+  tileKey: number,
+  signal: AbortSignal,
+): Promise<void> {
+  await assertFreeSpace(context.packStorage, STORED_TILE_SIZE_BYTES);
+  const recordUsage = createUsageRecorder(context, tileKey);
+  await downloadTile(context, tileKey, signal);
+  if (context.getState().storedTileKeys.has(tileKey)) {
+    recordUsage(ESTIMATED_TILE_BYTES);
+  }
+}
+
+/** Makes the stored requests follow the view. Stale ones are judged after the new ones are in. */
+async function updateAutomaticRequests(context: DownloadContext): Promise<void> {
+  const { database, clock, getState } = context;
+  const newRequests = listAutomaticRequests(getState(), clock.getTimeMs());
+  if (newRequests.length > 0) {
+    await writeRegionRequests(database, newRequests);
+  } else {
+    const staleRequests = listStaleRequests(getState());
+    await Promise.all(staleRequests.map((request) => deleteTileRequests(database, request)));
+  }
+  context.updateState({ regions: await readRegions(database) });
+}
+
+function dispatchTask(context: DownloadContext, task: DownloadTask, signal: AbortSignal) {
+  switch (task.kind) {
+    case 'load':
+      return loadDownloadState(context);
+    case 'catalog':
+      return downloadCatalog(context, signal);
+    case 'request':
+      return updateAutomaticRequests(context);
+    case 'pack':
+      return runPackTransfer(context, task.entry, signal);
+    case 'tile':
+      return runTileTransfer(context, task.key, signal);
+  }
+}
+
 export async function runDownloadTask(
   context: DownloadContext,
   task: DownloadTask,
   signal: AbortSignal,
 ): Promise<void> {
-  if (task.kind === 'load') {
-    return loadDownloadState(context);
-  }
-  await assertFreeSpace(context.packStorage, 'sizeBytes' in task ? task.sizeBytes : 0);
-  if (signal.aborted) {
-    return;
-  }
-
-  switch (task.kind) {
-    case 'catalog':
-      return downloadCatalog(context, signal);
-    case 'request':
-      await writeRegionRequests(context.database, task.requests);
-      context.updateState({ regions: await readRegions(context.database) });
-      return;
-    case 'pack':
-      return runPackTransfer(context, task, signal);
-    case 'tile': {
-      const recordUsage = createUsageRecorder(context, task);
-      await downloadTile(context, task.tileKey, signal);
-      recordUsage(task.sizeBytes);
-    }
+  try {
+    await dispatchTask(context, task, signal);
+  } catch (error) {
+    // SQLite and each file system word a full disk differently, so the free space decides.
+    await assertFreeSpace(context.packStorage, 0);
+    throw error;
   }
 }

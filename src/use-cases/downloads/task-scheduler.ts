@@ -4,11 +4,19 @@ import {
   listPendingTasks,
   selectTasksToStart,
 } from '@/domain/downloads/download-plan';
+import type { DownloadState } from '@/domain/downloads/download-state';
 
 import type { BackoffTracker } from './backoff-tracker';
 import type { DownloadContext } from './download-context';
 import { tryRemoveUnusedData } from './remove-unused-data';
 import { runDownloadTask } from './run-download-task';
+
+/** A pack leaves its previous or its partial file. A tile can arrive just after Delete. */
+function mayHaveLeftUnusedData(task: DownloadTask, { regions }: DownloadState): boolean {
+  return task.kind === 'tile'
+    ? !regions.some((region) => region.tileKeys.includes(task.key))
+    : task.kind === 'pack';
+}
 
 /** Keeps the running tasks equal to what the download plan asks for. */
 export function createTaskScheduler(
@@ -33,8 +41,7 @@ export function createTaskScheduler(
         backoffTracker.recordFailure(getFailureScope(task), error);
       }
     }
-    if (task.kind === 'pack') {
-      // A success leaves the previous pack unused, and a failure a partial file.
+    if (mayHaveLeftUnusedData(task, context.getState())) {
       await tryRemoveUnusedData(context);
     }
     controllersByTask.delete(task);
@@ -52,13 +59,16 @@ export function createTaskScheduler(
 
   function reconcileTasks(): void {
     const state = context.getState();
-    const pendingTasks = listPendingTasks(state, context.clock.getTimeMs());
+    const runningTasks = [...controllersByTask.keys()];
+    const pendingTasks = listPendingTasks(state, {
+      runningTasks,
+      nowMs: context.clock.getTimeMs(),
+    });
     for (const [task, controller] of controllersByTask) {
       if (!pendingTasks.some(({ key }) => key === task.key)) {
         controller.abort();
       }
     }
-    const runningTasks = [...controllersByTask.keys()];
     for (const task of selectTasksToStart(state, { pendingTasks, runningTasks })) {
       void runTask(task);
     }

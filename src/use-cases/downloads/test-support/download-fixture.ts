@@ -5,8 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { listStoredTiles } from '@/database/terrain-tiles';
 import { getAreaStatus } from '@/domain/downloads/area-status';
-import { partitionBatchesByConsent } from '@/domain/downloads/metered-consent';
-import { getRegionStatus } from '@/domain/downloads/region-status';
+import { getRegionOverview } from '@/domain/downloads/region-overview';
 import type { Coordinates } from '@/domain/geometry/coordinates';
 
 import { createDownloadManager } from '../download-manager';
@@ -16,7 +15,7 @@ import { WIFI } from '../../../../dev/fakes/fake-network-monitor';
 import { createNodeHttpClient } from '../../../../dev/node/node-http-client';
 import { openNodeStorage } from '../../../../dev/node/node-storage';
 
-/** Vaduz. Liechtenstein has few tiles, and CH and AT are within DEFAULT_RANGE_M. */
+/** Vaduz. CH and AT are within DEFAULT_RANGE_M. */
 export const VADUZ = { latitude: 47.141, longitude: 9.521 };
 const DEFAULT_RANGE_M = 10_000;
 
@@ -68,7 +67,7 @@ export async function createDownloadFixture(regionIds = ['LI', 'CH', 'AT']) {
     await manager.waitUntilIdle();
     manager.setNetworkStatus(networkStatus);
 
-    const getBatches = () => partitionBatchesByConsent(manager.getState());
+    const getOverview = (regionId: string) => getRegionOverview(manager.getState(), regionId);
     return {
       ...storage,
       ...manager,
@@ -79,11 +78,9 @@ export async function createDownloadFixture(regionIds = ['LI', 'CH', 'AT']) {
         manager.setView(center, rangeM);
         return manager.waitUntilIdle();
       },
-      getAreaStatus: () => getAreaStatus(manager.getState(), getBatches()),
-      getRegionStatus(regionId: string) {
-        const region = manager.getState().regions.find(({ id }) => id === regionId);
-        return region && getRegionStatus(manager.getState(), region, getBatches());
-      },
+      getAreaStatus: () => getAreaStatus(manager.getState()),
+      getOverview,
+      getRegionStatus: (regionId: string) => getOverview(regionId).status,
       readPackEditions: () => readPackEditions(storage.packRegistry),
       async listStoredTilePaths() {
         return (await listStoredTiles(storage.database)).map(({ x, y }) => `/10/${x}/${y}.png`);

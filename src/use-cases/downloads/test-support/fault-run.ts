@@ -1,4 +1,7 @@
+import path from 'node:path';
+
 import { openAppDatabase } from '@/database/app-database';
+import type { DownloadState } from '@/domain/downloads/download-state';
 
 import { createPackRegistry } from '../../packs/pack-registry';
 import { createDownloadManager } from '../download-manager';
@@ -17,11 +20,10 @@ export interface LaunchFaults {
   stepCountBeforeKill: number;
 }
 
-/** MC has three tiles, and FR is in range. */
-const MONACO = { latitude: 43.738, longitude: 7.425 };
-const RANGE_M = 2000;
+/** In FR, with MC and three tiles in range. */
+const VIEW = { center: { latitude: 43.79, longitude: 7.43 }, rangeM: 5200 };
 
-/** Launches the app in Monaco, and asks for every update, until it is idle or killed. */
+/** Launches the app near Monaco, and asks for every update, until it is idle or killed. */
 export async function runFaultyLaunch(
   { host, directory }: { host: TestHost; directory: string },
   faults: LaunchFaults,
@@ -40,12 +42,12 @@ export async function runFaultyLaunch(
 
   const injectedFaults: string[] = [faults.diskState];
   const remainingFaults = [...faults.networkFaults];
-  host.selectResponder = () => {
+  host.selectResponder = (requestPath) => {
     const faultName = remainingFaults.shift();
     if (!faultName) {
       return false;
     }
-    injectedFaults.push(faultName);
+    injectedFaults.push(`${faultName}${path.extname(requestPath)}`);
     return NETWORK_FAULTS[faultName];
   };
 
@@ -60,12 +62,14 @@ export async function runFaultyLaunch(
   await device.setDiskState(faults.diskState);
   device.scheduleKill(faults.stepCountBeforeKill, manager.stopDownloads);
   manager.setNetworkStatus(WIFI);
-  manager.setView(MONACO, RANGE_M);
-  manager.startDownloads();
+  manager.setView(VIEW.center, VIEW.rangeM);
+  const reportedStates: DownloadState[] = [];
+  manager.startDownloads({ onStateChange: (state) => reportedStates.push(state) });
   await downloadEverything();
 
   return {
-    manager,
+    /** Every state that the screens were given. */
+    reportedStates,
     injectedFaults: device.isKilled() ? [...injectedFaults, 'kill'] : injectedFaults,
     async retryWithoutFaults() {
       remainingFaults.length = 0;

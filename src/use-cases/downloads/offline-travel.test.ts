@@ -1,0 +1,62 @@
+import { createDownloadFixture, VADUZ } from './test-support/download-fixture';
+import { OFFLINE } from '../../../dev/fakes/fake-network-monitor';
+
+const SEATTLE = { latitude: 47.62, longitude: -122.17 };
+/** In CH, 4 km from Vaduz. */
+const BUCHS = { latitude: 47.165, longitude: 9.47 };
+
+/** Downloads `regionId` with no position, as a traveler does at home. */
+async function prepareRegion(regionId: string) {
+  const { launchApp } = await createDownloadFixture(['LI', 'CH', 'AT', 'US']);
+  const homeApp = await launchApp();
+  await homeApp.downloadRegion(regionId);
+  await homeApp.waitUntilIdle();
+  return { homeApp, launchOffline: () => launchApp({ networkStatus: OFFLINE }) };
+}
+
+test('a prepared country lists the available neighbors that are not downloaded', async () => {
+  const { homeApp } = await prepareRegion('LI');
+
+  expect(homeApp.getOverview('LI').missingNeighborEntries).toMatchObject([
+    { regionId: 'AT' },
+    { regionId: 'CH' },
+  ]);
+});
+
+test('with the packs of its neighbors, a view of 50 km from the border lacks nothing', async () => {
+  const { homeApp, launchOffline } = await prepareRegion('LI');
+  await homeApp.downloadPacks(['AT', 'CH']);
+  await homeApp.waitUntilIdle();
+  const app = await launchOffline();
+
+  await app.showView(VADUZ, 50_000);
+
+  const { storedTileKeys, viewArea } = app.getState();
+  expect([...storedTileKeys]).toEqual(expect.arrayContaining(viewArea.tileKeys));
+  expect(app.getAreaStatus()).toEqual({ kind: 'ready' });
+});
+
+test.each([
+  ['at the border without the neighbors', 'LI', VADUZ],
+  ['just across the border', 'LI', BUCHS],
+  ['in a large country without terrain', 'US', SEATTLE],
+])('offline %s, the area is incomplete', async (_description, regionId, position) => {
+  const app = await (await prepareRegion(regionId)).launchOffline();
+
+  await app.showView(position);
+
+  expect(app.getAreaStatus()).toEqual({ kind: 'incomplete' });
+});
+
+test('a view elsewhere does not drop the pending terrain of a prepared country', async () => {
+  const app = await (await createDownloadFixture(['LI', 'US'])).launchApp();
+  await app.showView(SEATTLE);
+
+  await app.downloadRegion('LI');
+  await app.waitUntilIdle();
+
+  expect(app.getOverview('LI')).toMatchObject({
+    status: { kind: 'ready' },
+    terrainCoverage: 'whole',
+  });
+});
