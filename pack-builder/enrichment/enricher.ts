@@ -3,6 +3,6 @@ import type { PackPlace } from '../places/pack-place';
 /** Adds names and texts from an online source. */
 export interface Enricher {
   name: string;
-  /** Updates `places` in place. */
+  /** Mutates the elements of `places`. */
   enrichPlaces: (places: PackPlace[]) => Promise<void>;
 }

@@ -20,13 +20,20 @@ export interface LookupCache {
   closeDatabase: () => void;
 }
 
+function openDatabase(filePath: string): Database.Database {
+  try {
+    // A null `json` records that the service has no value for the key.
+    return new Database(filePath).exec(`CREATE TABLE IF NOT EXISTS lookups (
+      namespace TEXT, key TEXT, json TEXT, PRIMARY KEY (namespace, key)
+    ) WITHOUT ROWID`);
+  } catch (error) {
+    throw new Error(`Cannot open the cache ${filePath}`, { cause: error });
+  }
+}
+
 export function openLookupCache(cacheDirectory: string): LookupCache {
   mkdirSync(cacheDirectory, { recursive: true });
-  const database = new Database(path.join(cacheDirectory, 'lookups.sqlite'));
-  // A null `json` records that the service has no value for the key.
-  database.exec(`CREATE TABLE IF NOT EXISTS lookups (
-    namespace TEXT, key TEXT, json TEXT, PRIMARY KEY (namespace, key)
-  ) WITHOUT ROWID`);
+  const database = openDatabase(path.join(cacheDirectory, 'lookups.sqlite'));
   const selectRow = database.prepare<[string, string], { json: string | null }>(
     'SELECT json FROM lookups WHERE namespace = ? AND key = ?',
   );

@@ -176,18 +176,25 @@ describe('requests', () => {
     expect(secondPlace).toEqual(firstPlace);
   });
 
+  test('a request is retried after an API error', async () => {
+    const { buildPlace, queuedReplies } = await setUpWikidata([TABOR_ITEM]);
+    queuedReplies.push({ body: '{"error": {"code": "internal_api_error_DBQueryError"}}' });
+
+    expect(await buildPlace([ID_ROW])).toMatchObject({ names: { he: 'הר תבור' } });
+  });
+
   test.each([
     [
       'an API error',
       '{"error": {"code": "readonly", "info": "Maintenance"}}',
       '"readonly": Maintenance',
     ],
-    ['an HTML page', '<html>', 'Cannot read the response of'],
+    ['an HTML page', '<html>', 'Cannot read the response'],
   ])(
-    '%s with status 200 fails the build and is not cached',
+    '%s with status 200 on every attempt fails the build and is not cached',
     async (_fault, body, expectedMessage) => {
       const { buildPlace, queuedReplies } = await setUpWikidata([TABOR_ITEM]);
-      queuedReplies.push({ body });
+      queuedReplies.push(...Array(5).fill({ body }));
 
       await expect(buildPlace([ID_ROW])).rejects.toThrow(expectedMessage);
 

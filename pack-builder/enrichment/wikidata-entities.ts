@@ -70,8 +70,22 @@ function extractItem(entity: Entity): WikidataItem | null {
   };
 }
 
-/** Returns the items by requested id, with null for a missing one. */
-async function requestItems(
+/** Returns the items by requested id, with null for a missing one. Errors arrive with status 200. */
+async function readItems(response: Response): Promise<Map<string, WikidataItem | null>> {
+  const body = parseJson(await response.text(), responseSchema, 'the response');
+  if ('entities' in body) {
+    const entities = Object.entries(body.entities);
+    return new Map(
+      entities.map(([id, entity]) => [entity.redirects?.from ?? id, extractItem(entity)]),
+    );
+  }
+  if (body.error.code === 'no-such-entity') {
+    return new Map();
+  }
+  throw new Error(`error code "${body.error.code}": ${body.error.info}`);
+}
+
+function requestItems(
   { url, session }: WikidataEndpoint,
   selection: Record<string, string>,
 ): Promise<Map<string, WikidataItem | null>> {
@@ -82,20 +96,7 @@ async function requestItems(
     languages: 'en|he|ar|mul',
     ...selection,
   });
-  const text = await session.sendRequest({ url: `${url}?${parameters}` }, (response) =>
-    response.text(),
-  );
-  const body = parseJson(text, responseSchema, `the response of ${url}`);
-  if ('entities' in body) {
-    const entities = Object.entries(body.entities);
-    return new Map(
-      entities.map(([id, entity]) => [entity.redirects?.from ?? id, extractItem(entity)]),
-    );
-  }
-  if (body.error.code === 'no-such-entity') {
-    return new Map();
-  }
-  throw new Error(`Request to ${url} failed: error code "${body.error.code}": ${body.error.info}`);
+  return session.sendRequest({ url: `${url}?${parameters}` }, readItems);
 }
 
 /** Looks up items by Wikidata id. */
