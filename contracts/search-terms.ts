@@ -47,3 +47,11 @@ export function listQueryTerms(query: string): string[] {
     .map((word) => ABBREVIATIONS.get(word) ?? word);
   return [...completeTerms, ...words.slice(-1)];
 }
+
+/**
+ * Returns the index term for a whole name with `queryTerms`. It has no spaces, so that "telaviv"
+ * finds Tel Aviv, and starts with a character that no word has.
+ */
+export function createNameTerm(queryTerms: string[]): string {
+  return `=${queryTerms.join('')}`;
+}

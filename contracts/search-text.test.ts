@@ -7,6 +7,7 @@ test.each([
   ['apostrophes', 'Be’er Ya‘aqov', 'beer yaaqov'],
   ['other punctuation', ' St. Moritz-Bad (GR) ', 'st moritz bad gr'],
   ['Hebrew points and final letters', 'יְרוּשָׁלַיִם', 'ירושלימ'],
+  ['a doubled yod and vav', 'קריית תקווה', 'קרית תקוה'],
   ['the Hebrew hyphen and geresh', 'ג׳סר א־זרקא', 'גסר א זרקא'],
   ['Arabic vowel signs and tatweel', 'بَيْـرُوت', 'بيروت'],
   ['alef variants', 'أ إ آ ٱ', 'ا ا ا ا'],

@@ -3,6 +3,10 @@ const INTRA_WORD_PUNCTUATION = /['"`´‘’“”ʹʻʼʾʿ\u05f3\u05f4\u0621\u
 const MARKS_AND_FORMAT_CONTROLS = /[\p{M}\p{Cf}]/gu;
 const WORD_SEPARATORS = /[^\p{L}\p{N}]+/gu;
 
+// Hebrew is written with a single or a doubled yod and vav: קרית and קריית, תקוה and תקווה.
+const DOUBLED_HEBREW_VOWEL_LETTERS = /([וי])\1+/g;
+const PLAIN_LATIN_WORDS = /^[A-Za-z]+( [A-Za-z]+)*$/;
+
 /** Letters that users type interchangeably and that Unicode does not decompose. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -37,12 +41,17 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
  * letter variants or punctuation.
  */
 export function normalizeSearchText(text: string): string {
+  // Most names need nothing else, and a build normalizes each of them several times.
+  if (PLAIN_LATIN_WORDS.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .replace(INTRA_WORD_PUNCTUATION, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(MARKS_AND_FORMAT_CONTROLS, '')
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(DOUBLED_HEBREW_VOWEL_LETTERS, '$1')
     .replace(WORD_SEPARATORS, ' ')
     .trim();
 }

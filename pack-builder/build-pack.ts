@@ -3,20 +3,18 @@ import type { Enricher } from './enrichment/enricher';
 import type { BuiltPack } from './output/output-directory';
 import { compareStorageOrder, createPackWriter } from './output/pack-writer';
 import { collectPlaces, type SourcePlace } from './places/collect-places';
-import { createPackPlace } from './places/create-pack-place';
+import { createPackPlace, isUsedName } from './places/create-pack-place';
 import type { PackPlace } from './places/pack-place';
 import { readAlternateNames } from './sources/alternate-names';
 import type { Country } from './sources/country-info';
 import { listAvailableRegionIds } from './sources/data-directory';
-import type { WaterIndex } from './water/water-index';
+import type { WaterSources } from './water/water-areas';
 
 /** What the packs of one run share. */
-export interface BuildContext {
+export interface BuildContext extends WaterSources {
   dataDirectory: string;
   countries: Map<string, Country>;
-  waterIndex: WaterIndex;
   enrichers: Enricher[];
-  reportProgress: (message: string) => void;
 }
 
 const ENRICHMENT_BATCH_SIZE = 1000;
@@ -29,17 +27,26 @@ function listNeighborIds(regionId: string, { dataDirectory, countries }: BuildCo
   );
 }
 
+function readUsedNames(sourcePlaces: SourcePlace[], { dataDirectory, countries }: BuildContext) {
+  const features = [];
+  for (const { primary, duplicates } of sourcePlaces) {
+    features.push(primary, ...duplicates);
+  }
+  const dumpNames = [...new Set(features.map(({ dumpName }) => dumpName))];
+  const localLanguages = new Set(dumpNames.flatMap((name) => countries.get(name)?.languages ?? []));
+  return readAlternateNames(dataDirectory, features, (tag, value) =>
+    isUsedName(tag, value, localLanguages),
+  );
+}
+
 /** Hands each place over as soon as it is complete, so that few are in memory at a time. */
 async function generatePackPlaces(
   sourcePlaces: SourcePlace[],
-  { dataDirectory, countries, enrichers, reportProgress }: BuildContext,
+  context: BuildContext,
   handlePlace: (place: PackPlace) => void,
 ): Promise<void> {
-  const features = sourcePlaces.flatMap(({ primary, duplicates }) => [primary, ...duplicates]);
-  const tables = {
-    countries,
-    alternateNamesById: await readAlternateNames(dataDirectory, features),
-  };
+  const { countries, enrichers, reportProgress } = context;
+  const tables = { countries, alternateNamesById: await readUsedNames(sourcePlaces, context) };
   if (enrichers.length === 0) {
     sourcePlaces.forEach((place) => handlePlace(createPackPlace(place, tables)));
     return;
@@ -57,9 +64,8 @@ async function generatePackPlaces(
 }
 
 export async function buildPack(regionId: string, context: BuildContext): Promise<BuiltPack> {
-  const { dataDirectory, waterIndex } = context;
   const neighborIds = listNeighborIds(regionId, context);
-  const sourcePlaces = await collectPlaces({ dataDirectory, regionId, neighborIds, waterIndex });
+  const sourcePlaces = await collectPlaces({ ...context, regionId, neighborIds });
   sourcePlaces.sort(compareStorageOrder);
 
   const writer = createPackWriter(regionId);

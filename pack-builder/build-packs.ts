@@ -12,6 +12,7 @@ import {
   listAvailableRegionIds,
 } from './sources/data-directory';
 import { readWaterOutlines } from './sources/water-outlines';
+import { createSeaReader } from './water/sea-reader';
 import { createWaterIndex } from './water/water-index';
 
 export interface BuildOptions {
@@ -55,7 +56,15 @@ export async function buildPacks(options: BuildOptions): Promise<Catalog> {
     reportProgress('No Natural Earth outlines: seas and lakes are stored as points');
   }
   const waterIndex = createWaterIndex(waterOutlines);
-  const context = { dataDirectory, countries, waterIndex, enrichers, reportProgress };
+  const readOtherSeas = createSeaReader(dataDirectory, waterIndex);
+  const context = {
+    dataDirectory,
+    countries,
+    waterIndex,
+    readOtherSeas,
+    enrichers,
+    reportProgress,
+  };
 
   for (const [regionIndex, regionId] of regionIds.entries()) {
     reportProgress(`[${regionIndex + 1}/${regionIds.length}] Building ${regionId}`);

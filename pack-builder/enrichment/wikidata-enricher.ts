@@ -31,9 +31,12 @@ const resolveByWikidataId: ItemResolver = async (places, { apiUrl, session, cach
 };
 
 /** A hamlet that links to the article on its municipality must not take that article's labels. */
-function findOwnArticleTitle({ texts, names, searchNames }: PackPlace): string | null {
+function findOwnArticleTitle(place: PackPlace): string | null {
+  const { texts, names, searchNames, variantSpellings } = place;
   const subject = normalizeSearchText(getTitleSubject(texts.en.wikiTitle ?? ''));
-  const isOwnArticle = [names.en, ...searchNames].map(normalizeSearchText).includes(subject);
+  const isOwnArticle = [names.en, ...searchNames, ...variantSpellings]
+    .map(normalizeSearchText)
+    .includes(subject);
   return isOwnArticle ? texts.en.wikiTitle : null;
 }
 

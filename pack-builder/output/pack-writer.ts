@@ -2,9 +2,14 @@ import { CATEGORIES } from '@camera-place-labeler/contracts/category';
 import { LANGUAGES } from '@camera-place-labeler/contracts/language';
 import { getCellIndex, PACK_FORMAT_VERSION } from '@camera-place-labeler/contracts/pack-format';
 import { PACK_SCHEMA_SQL } from '@camera-place-labeler/contracts/pack-schema';
-import { listIndexTerms } from '@camera-place-labeler/contracts/search-terms';
+import {
+  createNameTerm,
+  listIndexTerms,
+  listQueryTerms,
+} from '@camera-place-labeler/contracts/search-terms';
 import Database from 'better-sqlite3';
 
+import { createBatchInserter } from './batch-inserter';
 import type { SourcePlace } from '../places/collect-places';
 import type { PackPlace } from '../places/pack-place';
 
@@ -34,25 +39,39 @@ export function compareStorageOrder(firstPlace: SourcePlace, secondPlace: Source
   );
 }
 
-function prepareStatements(database: Database.Database) {
+function createInserters(database: Database.Database) {
   return {
-    insertPlace: database.prepare('INSERT INTO places VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)'),
-    insertText: database.prepare('INSERT INTO place_texts VALUES (?, ?, ?, ?, ?)'),
-    insertTerm: database.prepare('INSERT INTO search_terms VALUES (?, ?)'),
-    insertCell: database.prepare<Cell>(
-      'INSERT INTO cells VALUES (:rowIndex, :columnIndex, :firstKey, :lastKey)',
-    ),
-    insertSpan: database.prepare('INSERT INTO water_spans VALUES (?, ?, ?, ?)'),
+    places: createBatchInserter(database, 'places'),
+    texts: createBatchInserter(database, 'place_texts'),
+    terms: createBatchInserter(database, 'search_terms'),
+    cells: createBatchInserter(database, 'cells'),
+    spans: createBatchInserter(database, 'water_spans'),
   };
 }
 
-/** Returns the key of the new row. */
+function listSearchTerms(place: PackPlace): string[] {
+  const { en, he, ar } = place.names;
+  const names = [en, he, ar, ...place.searchNames].filter((name) => name !== null);
+  const wordTerms = listIndexTerms([...names, ...place.variantSpellings]);
+  // Name terms for every place would double the index.
+  if (place.population === null && place.sitelinkCount === 0) {
+    return wordTerms;
+  }
+  const nameTerms = [...new Set(names)]
+    .map(listQueryTerms)
+    .filter((terms) => terms.length > 0)
+    .map(createNameTerm);
+  return [...wordTerms, ...new Set(nameTerms)];
+}
+
 function insertPlaceRows(
-  statements: ReturnType<typeof prepareStatements>,
+  inserters: ReturnType<typeof createInserters>,
   place: PackPlace,
-): number {
+  key: number,
+): void {
   const { id, latitudeE5, longitudeE5, names } = place;
-  const { lastInsertRowid: key } = statements.insertPlace.run(
+  inserters.places.insertRow(
+    key,
     id,
     latitudeE5,
     longitudeE5,
@@ -68,7 +87,7 @@ function insertPlaceRows(
   for (const language of LANGUAGES) {
     const { wikiTitle, shortDescription, isMachineTranslated } = place.texts[language];
     if (wikiTitle !== null || shortDescription !== null || isMachineTranslated) {
-      statements.insertText.run(
+      inserters.texts.insertRow(
         key,
         language,
         wikiTitle,
@@ -78,15 +97,13 @@ function insertPlaceRows(
     }
   }
 
-  const displayNames = Object.values(names).filter((name) => name !== null);
-  for (const term of listIndexTerms([...displayNames, ...place.searchNames])) {
-    statements.insertTerm.run(term, key);
+  for (const term of listSearchTerms(place)) {
+    inserters.terms.insertRow(term, key);
   }
 
   for (const { rowIndex, firstColumn, lastColumn } of place.waterSpans ?? []) {
-    statements.insertSpan.run(rowIndex, firstColumn, id, lastColumn);
+    inserters.spans.insertRow(rowIndex, firstColumn, id, lastColumn);
   }
-  return Number(key);
 }
 
 function extendCells(cells: Cell[], place: PackPlace, key: number): void {
@@ -106,17 +123,22 @@ export function createPackWriter(regionId: string): PackWriter {
   const database = new Database('');
   database.exec(`${PACK_SCHEMA_SQL} PRAGMA user_version = ${PACK_FORMAT_VERSION}; BEGIN;`);
   database.prepare('INSERT INTO region VALUES (?)').run(regionId);
-  const statements = prepareStatements(database);
+  const inserters = createInserters(database);
   const cells: Cell[] = [];
+  let key = 0;
   return {
     insertPlace(place) {
-      const key = insertPlaceRows(statements, place);
+      key += 1;
+      insertPlaceRows(inserters, place, key);
       if (place.waterSpans === null) {
         extendCells(cells, place, key);
       }
     },
     serializePack() {
-      cells.forEach((cell) => statements.insertCell.run(cell));
+      for (const { rowIndex, columnIndex, firstKey, lastKey } of cells) {
+        inserters.cells.insertRow(rowIndex, columnIndex, firstKey, lastKey);
+      }
+      Object.values(inserters).forEach((inserter) => inserter.flushRows());
       // VACUUM fills the index pages that out-of-order inserts left part empty.
       return database.exec('COMMIT; VACUUM;').serialize();
     },

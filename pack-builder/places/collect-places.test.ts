@@ -23,6 +23,25 @@ describe('within a country', () => {
     expect(await buildPointIds({ CH: [{ ...SUMMIT, id: 1 }, duplicate] })).toEqual([1]);
   });
 
+  test('names that differ only in word division are duplicates', async () => {
+    const rows = [
+      { id: 1, name: 'Aci Trezza' },
+      { id: 2, name: 'Acitrezza' },
+    ];
+
+    expect(await buildPointIds({ CH: rows })).toEqual([1]);
+  });
+
+  test('glaciers of the same name 440 m apart become one place', async () => {
+    const glacier = { name: 'Hangfirn', feature: 'H.GLCR' };
+    const rows = [
+      { ...glacier, id: 1, latitude: 46.5 },
+      { ...glacier, id: 2, latitude: 46.504 },
+    ];
+
+    expect(await buildPointIds({ CH: rows })).toEqual([1]);
+  });
+
   test.each([
     ['another name', { name: 'Piz Buin Pitschen' }],
     ['another category', { feature: 'P.PPL' }],
@@ -88,6 +107,15 @@ describe('across a border', () => {
       expect(await buildPointIds(dumps, regionId)).toEqual([1]);
     },
   );
+
+  test('twin towns 780 m apart, each with its own population, stay separate', async () => {
+    const dumps = {
+      CH: [{ id: 1, name: 'Rheinfelden', latitude: 47.553, population: 10_733 }],
+      DE: [{ id: 2, name: 'Rheinfelden', latitude: 47.56, population: 34_674 }],
+    };
+
+    expect(await buildPointIds(dumps)).toEqual([1]);
+  });
 
   test("a neighbor's own place is left out", async () => {
     expect(await buildPointIds({ AT: [{ id: 1 }], CH: [{ id: 2 }] })).toEqual([2]);

@@ -1,23 +1,19 @@
-import { compareFeatures, type FeatureGroup, groupDuplicates } from './duplicates';
+import { type FeatureGroup, groupDuplicates } from './duplicates';
 import { createFootprint, type Footprint } from './footprint';
-import { appendToGroup } from '../append-to-group';
 import { NO_COUNTRY_DUMP } from '../sources/data-directory';
 import { type Feature, readDump } from '../sources/dump';
-import type { WaterOutline } from '../sources/water-outlines';
-import { rasterizeOutline, type WaterSpan } from '../water/rasterize-outline';
-import type { WaterIndex } from '../water/water-index';
+import { collectWaterAreas, type WaterArea, type WaterSources } from '../water/water-areas';
 
 /** A place of a region, before its names are chosen. */
 export interface SourcePlace extends FeatureGroup {
   /** Present for a sea or a large lake. */
-  waterArea?: { isSea: boolean; spans: WaterSpan[] };
+  waterArea?: WaterArea;
 }
 
-interface RegionSources {
+interface RegionSources extends WaterSources {
   dataDirectory: string;
   regionId: string;
   neighborIds: string[];
-  waterIndex: WaterIndex;
 }
 
 function isSharedWith(feature: Feature, regionId: string): boolean {
@@ -51,27 +47,21 @@ async function readFeatures(
   return { features: features.concat([...foreignFeaturesById.values()]), footprint };
 }
 
-function partitionByOutline(features: Feature[], waterIndex: WaterIndex) {
-  const pointFeatures: Feature[] = [];
-  const featuresByOutline = new Map<WaterOutline, Feature[]>();
-  for (const feature of features) {
-    const outline = waterIndex.findOutline(feature);
-    if (outline) {
-      appendToGroup(featuresByOutline, outline, feature);
-    } else if (!feature.requiresOutline) {
-      pointFeatures.push(feature);
-    }
-  }
-  return { pointFeatures, featuresByOutline };
-}
-
 /**
  * Returns the places of one region. A place that two countries list is in both packs under the same
  * id, so either pack alone is complete, and the app shows the place once when it has both.
  */
 export async function collectPlaces(sources: RegionSources): Promise<SourcePlace[]> {
   const { features, footprint } = await readFeatures(sources);
-  const { pointFeatures, featuresByOutline } = partitionByOutline(features, sources.waterIndex);
+  const outlinedFeatures = new Set(features.filter(sources.waterIndex.findOutline));
+  const pointFeatures = features.filter(
+    (feature) => !feature.kind.requiresOutline && !outlinedFeatures.has(feature),
+  );
+  const waterAreas = await collectWaterAreas(sources, {
+    features: [...outlinedFeatures],
+    readRegionIds: [sources.regionId, ...sources.neighborIds],
+    footprint,
+  });
 
   function isInRegion(feature: Feature): boolean {
     return (
@@ -81,15 +71,9 @@ export async function collectPlaces(sources: RegionSources): Promise<SourcePlace
     );
   }
 
-  const places: SourcePlace[] = groupDuplicates(pointFeatures).filter(
-    ({ primary, duplicates }) => isInRegion(primary) || duplicates.some(isInRegion),
+  const places: SourcePlace[] = groupDuplicates(pointFeatures).concat(waterAreas);
+  return places.filter(
+    ({ primary, duplicates, waterArea }) =>
+      isInRegion(primary) || duplicates.some(isInRegion) || (waterArea?.spans.length ?? 0) > 0,
   );
-  for (const [{ rings, isSea }, waterFeatures] of featuresByOutline) {
-    const [primary, ...duplicates] = waterFeatures.sort(compareFeatures);
-    const spans = rasterizeOutline(rings, footprint);
-    if (primary && (spans.length > 0 || waterFeatures.some(isInRegion))) {
-      places.push({ primary, duplicates, waterArea: { isSea, spans } });
-    }
-  }
-  return places;
 }

@@ -4,8 +4,9 @@ import { LANGUAGES } from '@camera-place-labeler/contracts/language';
 
 import { chooseNames } from './choose-names';
 import type { SourcePlace } from './collect-places';
+import { containsScript } from './name-text';
 import type { PackPlace, PackText } from './pack-place';
-import type { AlternateName } from '../sources/alternate-names';
+import { type AlternateName, NONSTANDARD_NAME_TAG } from '../sources/alternate-names';
 import type { Country } from '../sources/country-info';
 
 interface NameTables {
@@ -15,6 +16,19 @@ interface NameTables {
 
 // A link with a fragment leads to a section of an article about something else.
 const WIKIPEDIA_URL_PATTERN = /^https?:\/\/([a-z-]+)\.(?:m\.)?wikipedia\.org\/wiki\/([^#?]+)$/;
+
+const USED_TAGS = new Set(['', 'link', 'wkdt', NONSTANDARD_NAME_TAG, ...LANGUAGES]);
+
+/** Returns whether an alternate name can affect a pack of places with `localLanguages`. */
+export function isUsedName(tag: string, value: string, localLanguages: Set<string>): boolean {
+  return (
+    USED_TAGS.has(tag) ||
+    localLanguages.has(tag) ||
+    // The tag tells a Yiddish or Persian name from a Hebrew or Arabic one.
+    containsScript(value, 'he') ||
+    containsScript(value, 'ar')
+  );
+}
 
 function parseWikiTitles(alternateNames: AlternateName[]): Map<string, string> {
   const titlesByEdition = new Map<string, string>();
@@ -61,9 +75,10 @@ function chooseElevationM({ primary, duplicates, waterArea }: SourcePlace): numb
 /** Combines the features of `sourcePlace`; a duplicate supplies what the primary one lacks. */
 export function createPackPlace(sourcePlace: SourcePlace, tables: NameTables): PackPlace {
   const { primary, duplicates, waterArea } = sourcePlace;
-  const alternateNames = [primary, ...duplicates].flatMap(
-    ({ id }) => tables.alternateNamesById.get(id) ?? [],
-  );
+  const alternateNames: AlternateName[] = [];
+  for (const { id } of [primary, ...duplicates]) {
+    alternateNames.push(...(tables.alternateNamesById.get(id) ?? []));
+  }
   const localLanguages = tables.countries.get(primary.dumpName)?.languages ?? LANGUAGES;
   const wikiTitles = parseWikiTitles(alternateNames);
   const texts = {
@@ -72,16 +87,17 @@ export function createPackPlace(sourcePlace: SourcePlace, tables: NameTables): P
     ar: createText(wikiTitles.get('ar')),
   };
 
-  // Untagged names are mostly variant romanizations. For every place they would double the index.
-  const isWellKnown = primary.population !== null || wikiTitles.size > 0;
   const searchNames = alternateNames
-    .filter(({ tag }) => (tag === '' ? isWellKnown : isSearchedLanguage(tag, localLanguages)))
+    .filter(({ tag }) => isSearchedLanguage(tag, localLanguages))
     .map(({ value }) => value);
+  // For every place, the untagged names would double the search index.
+  const isWellKnown = primary.population !== null || wikiTitles.size > 0;
+  const untaggedNames = alternateNames.filter(({ tag }) => isWellKnown && tag === '');
 
   return {
     id: primary.id,
     wikidataId: findWikidataId(alternateNames),
-    category: primary.category,
+    category: primary.kind.category,
     latitudeE5: primary.latitudeE5,
     longitudeE5: primary.longitudeE5,
     elevationM: chooseElevationM(sourcePlace),
@@ -89,6 +105,10 @@ export function createPackPlace(sourcePlace: SourcePlace, tables: NameTables): P
     sitelinkCount: wikiTitles.size,
     names: chooseNames({ primary, alternateNames, localLanguages, texts }),
     searchNames: [primary.name, primary.asciiName, ...searchNames],
+    variantSpellings: [
+      ...untaggedNames.map(({ value }) => value),
+      ...duplicates.map(({ name }) => name),
+    ],
     texts,
     waterSpans: waterArea?.spans ?? null,
   };

@@ -1,4 +1,3 @@
-import type { Category } from '@camera-place-labeler/contracts/category';
 import { E5_UNITS_PER_DEGREE, encodeDegrees } from '@camera-place-labeler/contracts/pack-format';
 import { normalizeSearchText } from '@camera-place-labeler/contracts/search-text';
 import { distance } from '@turf/distance';
@@ -18,9 +17,8 @@ const NO_DUPLICATES: readonly Feature[] = [];
 
 // Sources disagree by hundreds of meters about the center of a town or a lake, whereas two
 // churches of the same name can stand a few streets apart.
-const EXTENDED_CATEGORIES: Category[] = ['mountain', 'city', 'water', 'reserve'];
 const EXTENDED_MERGE_DISTANCE_M = 1000;
-const BUILDING_MERGE_DISTANCE_M = 200;
+const DEFAULT_MERGE_DISTANCE_M = 200;
 
 // Higher than both merge distances, so a duplicate is in the same band or in an adjacent one.
 const BAND_HEIGHT_E5 = encodeDegrees(0.01);
@@ -42,18 +40,31 @@ function getPosition({ latitudeE5, longitudeE5 }: Feature): [number, number] {
   return [longitudeE5 / E5_UNITS_PER_DEGREE, latitudeE5 / E5_UNITS_PER_DEGREE];
 }
 
+/** Two towns of one name can face each other across a border, as Rheinfelden does on the Rhine. */
+function hasSeparatePopulations(first: Feature, second: Feature): boolean {
+  return (
+    first.dumpName !== second.dumpName &&
+    first.population !== null &&
+    second.population !== null &&
+    first.population !== second.population
+  );
+}
+
 function isWithinMergeDistance(first: Feature, second: Feature): boolean {
-  const mergeDistanceM = EXTENDED_CATEGORIES.includes(first.category)
-    ? EXTENDED_MERGE_DISTANCE_M
-    : BUILDING_MERGE_DISTANCE_M;
+  const isExtended = first.kind.isExtended && second.kind.isExtended;
+  const mergeDistanceM =
+    isExtended && !hasSeparatePopulations(first, second)
+      ? EXTENDED_MERGE_DISTANCE_M
+      : DEFAULT_MERGE_DISTANCE_M;
   return distance(getPosition(first), getPosition(second), { units: 'meters' }) <= mergeDistanceM;
 }
 
 function groupByName(features: Iterable<Feature>): Map<string, Feature[]> {
   const featuresByName = new Map<string, Feature[]>();
   for (const feature of features) {
-    const nameKey = `${feature.category} ${normalizeSearchText(feature.name)}`;
-    appendToGroup(featuresByName, nameKey, feature);
+    // Sources divide names differently: "Wein-Berg" and "Weinberg".
+    const letters = normalizeSearchText(feature.name).replaceAll(' ', '');
+    appendToGroup(featuresByName, `${feature.kind.category} ${letters}`, feature);
   }
   return featuresByName;
 }

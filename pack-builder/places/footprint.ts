@@ -25,7 +25,12 @@ function getColumn(longitudeE5: number): number {
 
 export function createFootprint(positions: Position[]): Footprint {
   const columnsByRow = new Map<number, Set<number>>();
-  for (const { latitudeE5, longitudeE5 } of positions) {
+  const positionsByCell = new Map<number, Position>();
+  for (const position of positions) {
+    const cellKey = getRow(position.latitudeE5) * COLUMN_COUNT + getColumn(position.longitudeE5);
+    positionsByCell.set(cellKey, position);
+  }
+  for (const { latitudeE5, longitudeE5 } of positionsByCell.values()) {
     for (const rowOffset of ADJACENT_OFFSETS) {
       const row = getRow(latitudeE5) + rowOffset;
       const columns = columnsByRow.get(row) ?? new Set();

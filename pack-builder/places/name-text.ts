@@ -23,11 +23,15 @@ export function cleanText(text: string): string {
 
 /** Removes the disambiguation from a title such as "Zug (town)" or "Baden, Switzerland". */
 export function getTitleSubject(wikiTitle: string): string {
-  return wikiTitle.replace(/( \(|, ).*$/, '');
+  return wikiTitle.replace(/( \(|[,،] ).*$/, '');
 }
 
-export function hasVowelMarks(text: string): boolean {
-  return text.search(VOWEL_MARKS) !== -1;
+/** Also removes a disambiguation and final punctuation, and replaces the Persian yeh and kaf. */
+export function cleanTranslatedName(name: string): string {
+  return getTitleSubject(cleanText(name))
+    .replace(/[.,;،]$/, '')
+    .replaceAll('\u06cc', 'ي')
+    .replaceAll('\u06a9', 'ك');
 }
 
 /** Whether `text` has a letter of the script of `language`. */

@@ -23,6 +23,8 @@ export interface PackPlace {
   names: { en: string; he: string | null; ar: string | null };
   /** Names that find the place in a search but are not displayed. */
   searchNames: string[];
+  /** Less reliable names, whose words find the place but never count as its whole name. */
+  variantSpellings: string[];
   texts: Record<Language, PackText>;
   /** Null for a point place. */
   waterSpans: WaterSpan[] | null;

@@ -1,7 +1,7 @@
 import { findAlternateNamesFile } from './data-directory';
 import type { Feature } from './dump';
 import { readTable } from './table-reader';
-import { appendToGroup } from '../append-to-group';
+import type { TableRow } from './table-row';
 
 export interface AlternateName {
   /** A language code without its suffix, `link` for a URL, `wkdt` for a Wikidata id, or empty. */
@@ -16,24 +16,37 @@ const COLUMNS = {
   tag: { index: 2, name: 'isolanguage' },
   value: { index: 3, name: 'alternate name' },
   isPreferred: { index: 4, name: 'isPreferredName' },
+  isShort: { index: 5, name: 'isShortName' },
   isColloquial: { index: 6, name: 'isColloquial' },
   isHistoric: { index: 7, name: 'isHistoric' },
   endOfUse: { index: 9, name: 'to' },
 };
 
 /** Replaces the tag of a historic or colloquial name, which the dump also lists without a tag. */
-const NONSTANDARD_NAME_TAG = 'nonstandard';
+export const NONSTANDARD_NAME_TAG = 'nonstandard';
 
 /** Removes a region or script suffix, and replaces the former code of Hebrew. */
 export function parseLanguageTag(text: string): string {
-  const [language = ''] = text.split('-');
+  const language = text.replace(/-.*/, '');
   return language === 'iw' ? 'he' : language;
 }
 
-/** Reads the alternate names of `features` from the files that accompany their dumps. */
+function parseTag(row: TableRow): string {
+  const isColloquial = row.getFlag(COLUMNS.isColloquial);
+  const isHistoric = row.getFlag(COLUMNS.isHistoric);
+  // Some contributors set all four flags on a town's only name, as for Rosh HaAyin in Hebrew.
+  const hasEveryFlag =
+    isColloquial && isHistoric && row.getFlag(COLUMNS.isPreferred) && row.getFlag(COLUMNS.isShort);
+  const isNonstandard =
+    ((isColloquial || isHistoric) && !hasEveryFlag) || row.getText(COLUMNS.endOfUse) !== '';
+  return isNonstandard ? NONSTANDARD_NAME_TAG : parseLanguageTag(row.getText(COLUMNS.tag));
+}
+
+/** Reads the names of `features` that pass `isIncluded`, from the files that accompany their dumps. */
 export async function readAlternateNames(
   dataDirectory: string,
   features: Feature[],
+  isIncluded: (tag: string, value: string) => boolean,
 ): Promise<Map<number, AlternateName[]>> {
   const featureIds = new Set(features.map((feature) => feature.id));
   const namesByFeatureId = new Map<number, AlternateName[]>();
@@ -47,15 +60,13 @@ export async function readAlternateNames(
       if (!featureIds.has(featureId)) {
         return;
       }
-      const isNonstandard =
-        row.getFlag(COLUMNS.isColloquial) ||
-        row.getFlag(COLUMNS.isHistoric) ||
-        row.getText(COLUMNS.endOfUse) !== '';
-      appendToGroup(namesByFeatureId, featureId, {
-        tag: isNonstandard ? NONSTANDARD_NAME_TAG : parseLanguageTag(row.getText(COLUMNS.tag)),
-        value: row.copyText(COLUMNS.value),
-        isPreferred: row.getFlag(COLUMNS.isPreferred),
-      });
+      const tag = parseTag(row);
+      const isPreferred = row.getFlag(COLUMNS.isPreferred);
+      if (isIncluded(tag, row.getText(COLUMNS.value))) {
+        const name = { tag, value: row.copyText(COLUMNS.value), isPreferred };
+        // Unlike push, concat reserves no spare capacity in each of these many short arrays.
+        namesByFeatureId.set(featureId, namesByFeatureId.get(featureId)?.concat([name]) ?? [name]);
+      }
     });
   }
   return namesByFeatureId;

@@ -1,4 +1,9 @@
-import { createArchive, formatAlternateNames, formatDump } from '../test-support/source-files';
+import {
+  createArchive,
+  createCorruptArchive,
+  formatAlternateNames,
+  formatDump,
+} from '../test-support/source-files';
 import {
   buildCatalog,
   buildTestPack,
@@ -10,7 +15,7 @@ import {
 const DUMP = formatDump([{ id: 1, name: 'Zürich' }, { id: 2 }]);
 const NAMES = formatAlternateNames([
   { tag: 'he', name: 'ציריך' },
-  { tag: 'en', name: 'Zurich', flag: 'preferred' },
+  { tag: 'en', name: 'Zurich', flags: ['preferred'] },
 ]);
 
 function createTextFiles(transformText = (text: string) => text) {
@@ -120,6 +125,12 @@ describe('malformed input', () => {
       'CH.zip',
       createArchive('CH.txt', DUMP).slice(0, -30),
       /CH\.zip: .*truncated/,
+    ],
+    [
+      'a corrupt archive',
+      'CH.zip',
+      createCorruptArchive('CH.txt', DUMP),
+      /CH\.zip: invalid CRC-32/,
     ],
     [
       'an archive of another country',

@@ -1,8 +1,7 @@
-import type { Category } from '@camera-place-labeler/contracts/category';
 import { encodeDegrees } from '@camera-place-labeler/contracts/pack-format';
 
 import { findDumpFile } from './data-directory';
-import { getFeatureCategory, requiresOutline } from './feature-categories';
+import { type FeatureKind, getFeatureKind } from './feature-categories';
 import { readTable } from './table-reader';
 import type { Column, TableRow } from './table-row';
 
@@ -10,8 +9,7 @@ import type { Column, TableRow } from './table-row';
 export interface Feature {
   id: number;
   dumpName: string;
-  category: Category;
-  requiresOutline: boolean;
+  kind: FeatureKind;
   name: string;
   asciiName: string;
   /** Comma-separated names in every language, without language tags. */
@@ -55,9 +53,8 @@ function parseFeature(row: TableRow, dumpName: string): Feature | null {
   const population = row.getOptionalInteger(COLUMNS.population) ?? 0;
   const elevationM = parseElevationM(row, COLUMNS.elevation);
   const modelElevationM = parseElevationM(row, COLUMNS.modelElevation);
-  const featureCode = row.getText(COLUMNS.featureCode);
-  const category = getFeatureCategory(featureCode);
-  if (!category) {
+  const kind = getFeatureKind(row.getText(COLUMNS.featureCode));
+  if (!kind) {
     return null;
   }
   const name = row.copyText(COLUMNS.name);
@@ -67,8 +64,7 @@ function parseFeature(row: TableRow, dumpName: string): Feature | null {
   return {
     id,
     dumpName,
-    category,
-    requiresOutline: requiresOutline(featureCode),
+    kind,
     name,
     asciiName: row.getText(COLUMNS.asciiName) === name ? name : row.copyText(COLUMNS.asciiName),
     untaggedNames: row.copyText(COLUMNS.untaggedNames),
@@ -107,4 +103,24 @@ export async function readDump(
     throw new Error(`Cannot read ${filePath}: the dump has no rows`);
   }
   return [...featuresById.values()];
+}
+
+/** Returns the water features of a dump. It parses no other row, so it is faster than readDump. */
+export async function readWaterFeatures(
+  dataDirectory: string,
+  dumpName: string,
+): Promise<Feature[]> {
+  const filePath = findDumpFile(dataDirectory, dumpName);
+  if (!filePath) {
+    return [];
+  }
+  const features: Feature[] = [];
+  await readTable(filePath, LAYOUT, (row) => {
+    const isWater = getFeatureKind(row.getText(COLUMNS.featureCode))?.category === 'water';
+    const feature = isWater && parseFeature(row, dumpName);
+    if (feature) {
+      features.push(feature);
+    }
+  });
+  return features;
 }

@@ -1,10 +1,25 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import type { Readable } from 'node:stream';
+import { crc32 } from 'node:zlib';
 
 import yauzl, { type Entry } from 'yauzl';
 
-function openArchiveEntry(archivePath: string, entryName: string): Promise<Readable> {
+type Chunks = AsyncIterable<Buffer>;
+
+/** yauzl leaves this check to its caller, and corrupt compressed data often inflates without error. */
+async function* verifyChecksum(chunks: Chunks, expectedChecksum: number): Chunks {
+  let checksum = 0;
+  for await (const chunk of chunks) {
+    checksum = crc32(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== expectedChecksum) {
+    throw new Error(`invalid CRC-32: expected ${expectedChecksum}, received ${checksum}`);
+  }
+}
+
+/** Streams the entry `entryName` of a ZIP archive. The stream fails if the entry is corrupt. */
+export function openArchiveEntry(archivePath: string, entryName: string): Promise<Chunks> {
   return new Promise((resolve, reject) => {
     yauzl.open(archivePath, { lazyEntries: true }, (openError, archive) => {
       if (openError) {
@@ -24,7 +39,7 @@ function openArchiveEntry(archivePath: string, entryName: string): Promise<Reada
           if (error) {
             reject(error);
           } else {
-            resolve(stream);
+            resolve(verifyChecksum(stream, entry.crc32));
           }
         });
       });
@@ -34,7 +49,7 @@ function openArchiveEntry(archivePath: string, entryName: string): Promise<Reada
 }
 
 /** Streams `NAME.txt`, or the entry `NAME.txt` of `NAME.zip`. */
-export async function openSourceStream(filePath: string): Promise<Readable> {
+export async function openSourceStream(filePath: string): Promise<Chunks> {
   const { name, ext } = path.parse(filePath);
   return ext === '.zip' ? openArchiveEntry(filePath, `${name}.txt`) : createReadStream(filePath);
 }

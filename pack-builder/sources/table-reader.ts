@@ -22,14 +22,14 @@ async function readLines(filePath: string, handleLine: (line: string) => void): 
 
 // Nothing is quoted and names contain unpaired quotation marks, so a CSV parser would lose rows.
 function parseRow(line: string, { columnCount, minColumnCount }: TableLayout): TableRow {
-  const fields = line.split('\t');
-  if (fields.length < minColumnCount || fields.length > columnCount) {
+  const row = new TableRow(line);
+  if (row.fieldCount < minColumnCount || row.fieldCount > columnCount) {
     throw new Error(
-      `column ${Math.min(fields.length, columnCount) + 1}: ` +
-        `expected ${columnCount} tab-separated columns, received ${fields.length}`,
+      `column ${Math.min(row.fieldCount, columnCount) + 1}: ` +
+        `expected ${columnCount} tab-separated columns, received ${row.fieldCount}`,
     );
   }
-  return new TableRow(fields);
+  return row;
 }
 
 /**

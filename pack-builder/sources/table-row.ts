@@ -8,14 +8,25 @@ const DECIMAL_PATTERN = /^-?\d+(\.\d+)?(e[-+]?\d+)?$/i;
 
 /** One line of a tab-separated table. A getter throws an error that names the column and value. */
 export class TableRow {
-  private readonly fields: string[];
+  private readonly line: string;
+  /** The offset of the end of each field. Most fields are never read, so the line is not split. */
+  private readonly fieldEnds: number[] = [];
 
-  constructor(fields: string[]) {
-    this.fields = fields;
+  constructor(line: string) {
+    this.line = line;
+    for (let end = line.indexOf('\t'); end !== -1; end = line.indexOf('\t', end + 1)) {
+      this.fieldEnds.push(end);
+    }
+    this.fieldEnds.push(line.length);
   }
 
-  getText(column: Column): string {
-    return (this.fields[column.index] ?? '').trim();
+  get fieldCount(): number {
+    return this.fieldEnds.length;
+  }
+
+  getText({ index }: Column): string {
+    const start = index === 0 ? 0 : (this.fieldEnds[index - 1] ?? this.line.length) + 1;
+    return this.line.slice(start, this.fieldEnds[index]).trim();
   }
 
   /** For text that is retained: a V8 substring keeps the whole chunk that it was cut from alive. */

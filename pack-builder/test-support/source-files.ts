@@ -15,11 +15,13 @@ export interface DumpRow {
   dem?: number;
 }
 
+const NAME_FLAGS = ['preferred', 'short', 'colloquial', 'historic'] as const;
+
 export interface AlternateNameRow {
   id?: number;
   tag: string;
   name: string;
-  flag?: 'preferred' | 'colloquial' | 'historic';
+  flags?: (typeof NAME_FLAGS)[number][];
 }
 
 export type Box = [west: number, south: number, east: number, north: number];
@@ -58,9 +60,7 @@ export function formatAlternateNames(rows: AlternateNameRow[]): string {
       row.id ?? 1,
       row.tag,
       row.name,
-      ...['preferred', 'short', 'colloquial', 'historic'].map((flag) =>
-        row.flag === flag ? 1 : '',
-      ),
+      ...NAME_FLAGS.map((flag) => (row.flags?.includes(flag) ? 1 : '')),
       '',
       '',
     ]),
@@ -103,4 +103,11 @@ export function formatOutlines(outlines: { name: string | null; boxes: Box[] }[]
 /** Like a GeoNames archive, it starts with a readme. */
 export function createArchive(entryName: string, content: string): Uint8Array {
   return zipSync({ 'readme.txt': strToU8('Not a table'), [entryName]: strToU8(content) });
+}
+
+/** Returns an archive in which one letter of `content` has changed, which only the CRC-32 reveals. */
+export function createCorruptArchive(entryName: string, content: string): Uint8Array {
+  const bytes = Buffer.from(zipSync({ [entryName]: strToU8(content) }, { level: 0 }));
+  bytes.write('x', bytes.indexOf(content) + content.search(/[A-Z]/));
+  return bytes;
 }

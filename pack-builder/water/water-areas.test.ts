@@ -1,7 +1,13 @@
 import { queryWaterAreas } from '@/database/pack/water-queries';
 
-import { type Box, type DumpRow, formatDump, formatOutlines } from '../test-support/source-files';
-import { buildTestPack, listPointIds, WORLD_BOX } from '../test-support/test-packs';
+import {
+  type Box,
+  type DumpRow,
+  formatCountryInfo,
+  formatDump,
+  formatOutlines,
+} from '../test-support/source-files';
+import { buildCatalog, buildTestPack, listPointIds, WORLD_BOX } from '../test-support/test-packs';
 
 const LAKES_PATH = 'natural-earth/ne_50m_lakes.geojson';
 const SEAS_PATH = 'natural-earth/ne_10m_geography_marine_polys.geojson';
@@ -82,6 +88,7 @@ describe('a lake with an outline', () => {
   test.each([
     ['a distant namesake', { latitude: 47.5 }],
     ['a bay inside it', { name: 'Isola Bay', feature: 'H.BAY' }],
+    ['a strait of its name', { name: 'Sils Strait', feature: 'H.STRT' }],
     ['a town of its name', { name: 'Sils', feature: 'P.PPL' }],
   ])('does not absorb %s', async (_feature, fields) => {
     const pack = await buildLakePack([LAKE, { ...LAKE, id: 2, ...fields }]);
@@ -139,4 +146,44 @@ test('a channel without an outline is not a place', async () => {
   const pack = await buildLakePack([{ id: 1, feature: 'H.CHN' }, { id: 2 }]);
 
   expect(await listPointIds(pack)).toEqual([2]);
+});
+
+test.each([
+  ['Gulf of St. Lawrence', 'Gulf of Saint Lawrence'],
+  ['Strait of Singapore', 'Singapore Strait'],
+  ['Cumberland Sd.', 'Cumberland Sound'],
+])('the outline "%s" is joined to the feature "%s"', async (outlineName, name) => {
+  const pack = await buildTestPack({
+    'geonames/CH.txt': formatDump([{ ...LAKE, name }]),
+    [SEAS_PATH]: formatOutlines([{ name: outlineName, boxes: [LAKE_BOX] }]),
+  });
+
+  expect(await queryWaterAreas(pack, WORLD_BOX)).toMatchObject([{ place: { id: 1 } }]);
+});
+
+describe('a sea that is in neither the no-country dump nor a bordering one', () => {
+  const files = {
+    'geonames/countryInfo.txt': formatCountryInfo([{ code: 'AU' }, { code: 'NZ' }]),
+    'geonames/NZ.txt': formatDump([{ id: 1, latitude: -42.45, longitude: 171.2 }]),
+    [SEAS_PATH]: formatOutlines([{ name: 'Tasman Sea', boxes: [[151, -45, 171.1, -30]] }]),
+  };
+
+  test("is joined through another country's dump", async () => {
+    const sea = { id: 2, name: 'Tasman Sea', feature: 'H.SEA', latitude: -40, longitude: 160 };
+
+    const pack = await buildTestPack(
+      { ...files, 'geonames/AU.txt': formatDump([sea]) },
+      { regionId: 'NZ' },
+    );
+
+    expect(await queryWaterAreas(pack, WORLD_BOX)).toMatchObject([{ place: { id: 2 } }]);
+  });
+
+  test('is reported when no dump has it', async () => {
+    const reportProgress = jest.fn();
+
+    await buildCatalog(files, { reportProgress });
+
+    expect(reportProgress).toHaveBeenCalledWith(expect.stringContaining('"Tasman Sea": left out'));
+  });
 });

@@ -7,6 +7,7 @@ import type { WaterOutline } from '../sources/water-outlines';
 
 /** Joins GeoNames features to Natural Earth outlines. */
 export interface WaterIndex {
+  outlines: WaterOutline[];
   /** Returns the same object for every feature that describes the same body of water. */
   findOutline: (feature: Feature) => WaterOutline | undefined;
 }
@@ -19,18 +20,25 @@ interface Bounds {
 }
 
 // The two sources translate, abbreviate or omit these words: "L. Erie", "Lake Erie", "Lac Érié".
-const GENERIC_WORDS = new Set(
-  'the lake l lac lago ozero o reservoir res strait str sound sd'.split(' '),
-);
+const GENERIC_WORDS = new Set('the of lake l lac lago ozero o reservoir res'.split(' '));
+const ABBREVIATIONS = new Map([
+  ['saint', 'st'],
+  ['sound', 'sd'],
+  ['strait', 'str'],
+  ['straits', 'str'],
+]);
 
 // A lake's outline is off by kilometers; where one sea ends and the next begins is a convention.
 const LAKE_MARGIN_DEG = 0.1;
 const SEA_MARGIN_DEG = 1;
 
+/** Ignores the word order: "Strait of Singapore" is "Singapore Strait". */
 function createNameKey(name: string): string {
   return normalizeSearchText(name)
     .split(' ')
     .filter((word) => !GENERIC_WORDS.has(word))
+    .map((word) => ABBREVIATIONS.get(word) ?? word)
+    .sort()
     .join(' ');
 }
 
@@ -76,8 +84,9 @@ function groupOutlinesByName(outlines: WaterOutline[]): Map<string, WaterOutline
 export function createWaterIndex(outlines: WaterOutline[]): WaterIndex {
   const outlinesByName = groupOutlinesByName(outlines);
   return {
+    outlines: [...outlinesByName.values()].flat(),
     findOutline(feature) {
-      if (feature.category !== 'water') {
+      if (feature.kind.category !== 'water') {
         return undefined;
       }
       const latitude = feature.latitudeE5 / E5_UNITS_PER_DEGREE;

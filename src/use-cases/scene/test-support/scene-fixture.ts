@@ -56,6 +56,7 @@ function createPackPlace(place: FixturePlace): PackPlace {
     sitelinkCount: 0,
     names: { en: place.name, he: null, ar: null },
     searchNames: [],
+    variantSpellings: [],
     texts: { en: EMPTY_TEXT, he: EMPTY_TEXT, ar: EMPTY_TEXT },
     waterSpans: place.water ? createWaterSpans(place.water) : null,
   };
