@@ -1,8 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { listAvailableRegionIds } from './data-directory';
 import { downloadSources } from './download-sources';
+import { readDump } from './dump';
+import { createArchive, createCorruptArchive, formatDump } from '../test-support/source-files';
 import { startSourceHost } from '../test-support/source-host';
 import { createTemporaryDirectory } from '../test-support/temporary-directory';
 import { createTestSession } from '../test-support/test-service';
@@ -53,14 +55,35 @@ test('unchanged files are not transferred again', async () => {
 });
 
 test('a changed file replaces the cached one', async () => {
-  const { host, geonamesDirectory, downloadCountries } = await setUpDownload();
+  const { host, dataDirectory, downloadCountries } = await setUpDownload();
   await downloadCountries(['CH']);
-  host.content.files['/dump/CH.zip'] = 'newer';
+  host.content.files['/dump/CH.zip'] = createArchive('CH.txt', formatDump([{ id: 4 }]));
   host.content.lastModified = 'Fri, 02 Jan 2026 00:00:00 GMT';
 
   await downloadCountries(['CH']);
 
-  expect(readFileSync(path.join(geonamesDirectory, 'CH.zip'), 'utf8')).toBe('newer');
+  expect(await readDump(dataDirectory, 'CH')).toMatchObject([{ id: 4 }]);
+});
+
+test('a corrupt archive does not replace the cached one', async () => {
+  const { host, dataDirectory, downloadCountries } = await setUpDownload();
+  await downloadCountries(['CH']);
+  host.content.files['/dump/CH.zip'] = createCorruptArchive('CH.txt', formatDump([{ id: 4 }]));
+  host.content.lastModified = 'Fri, 02 Jan 2026 00:00:00 GMT';
+
+  await expect(downloadCountries(['CH'])).rejects.toThrow('CH.zip failed: invalid CRC-32');
+
+  expect(await readDump(dataDirectory, 'CH')).toMatchObject([{ id: 1 }]);
+});
+
+test('a corrupt cached archive is fetched again, although the source has not changed', async () => {
+  const { dataDirectory, geonamesDirectory, downloadCountries } = await setUpDownload();
+  await downloadCountries(['CH']);
+  writeFileSync(path.join(geonamesDirectory, 'CH.zip'), 'Not an archive');
+
+  await downloadCountries(['CH']);
+
+  expect(await readDump(dataDirectory, 'CH')).toMatchObject([{ id: 1 }]);
 });
 
 test('an interrupted transfer leaves no file', async () => {

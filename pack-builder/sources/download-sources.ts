@@ -1,6 +1,7 @@
-import { statSync } from 'node:fs';
-import { utimes } from 'node:fs/promises';
+import { stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 
 import { readCountries } from './country-info';
 import {
@@ -12,6 +13,7 @@ import {
   NO_COUNTRY_DUMP,
   SEAS_FILE_NAME,
 } from './data-directory';
+import { openArchiveEntry } from './source-stream';
 import { writeFileAtomically } from '../atomic-file';
 import type { HttpSession } from '../http-session';
 
@@ -33,6 +35,24 @@ interface SourceFile {
 
 type DownloadOutcome = 'downloaded' | 'unchanged' | 'not found';
 
+/** Rejects if `filePath` names an archive and the table in `contentPath` is missing or corrupt. */
+async function verifySource(filePath: string, contentPath = filePath): Promise<void> {
+  const { name, ext } = path.parse(filePath);
+  if (ext === '.zip') {
+    await finished(Readable.from(await openArchiveEntry(contentPath, `${name}.txt`)).resume());
+  }
+}
+
+/** Returns undefined for a missing or corrupt file, which must be fetched unconditionally. */
+async function readModificationTime(filePath: string): Promise<Date | undefined> {
+  try {
+    await verifySource(filePath);
+    return (await stat(filePath)).mtime;
+  } catch {
+    return undefined;
+  }
+}
+
 async function storeResponse(response: Response, filePath: string): Promise<DownloadOutcome> {
   if (response.status === 304) {
     return 'unchanged';
@@ -45,7 +65,9 @@ async function storeResponse(response: Response, filePath: string): Promise<Down
   if (!response.body || response.headers.get('content-type')?.startsWith('text/html')) {
     throw new Error('expected a data file, received an HTML page or no content');
   }
-  await writeFileAtomically(filePath, response.body);
+  await writeFileAtomically(filePath, response.body, (temporaryPath) =>
+    verifySource(filePath, temporaryPath),
+  );
   const modifiedAt = new Date(
     Date.parse(response.headers.get('last-modified') ?? '') || Date.now(),
   );
@@ -54,7 +76,7 @@ async function storeResponse(response: Response, filePath: string): Promise<Down
 }
 
 async function downloadFile(file: SourceFile, options: DownloadOptions): Promise<void> {
-  const cachedAt = statSync(file.filePath, { throwIfNoEntry: false })?.mtime;
+  const cachedAt = await readModificationTime(file.filePath);
   const outcome = await options.session.sendRequest(
     {
       url: file.url,
