@@ -60,6 +60,11 @@ test.each([
   ['IL', 281184, { en: 'Jerusalem', he: 'ירושלים', ar: 'القدس' }],
   ['IL', 294801, { en: 'Haifa', he: 'חיפה', ar: 'حيفا' }],
   ['LB', 276781, { en: 'Beirut', he: 'ביירות', ar: 'بيروت' }],
+  ['IL', 293690, { en: 'Rosh HaAyin', he: 'ראש העין', ar: null }],
+  ['IL', 293842, { en: 'Kiryat Gat', he: 'קריית גת', ar: 'كريات جات' }],
+  ['LB', 267008, { en: 'Tyre', he: 'צור', ar: 'صور' }],
+  ['SY', 173576, { en: 'Latakia', he: 'לטקיה', ar: 'اللاذقية' }],
+  ['CH', 2658766, { en: 'S-chanf', he: null, ar: null }],
   ['DE', 2886242, { en: 'Cologne', he: 'קלן', ar: 'كولونيا' }],
 ])('in %s, place %i has the names %j', async (regionId, placeId, expectedNames) => {
   const place = await queryPlaceDetails(packs[regionId], placeId);
@@ -97,6 +102,8 @@ describe.each([
     ['hermon', 169612],
     ['יְרוּשָׁלַיִם', 281184],
     ['بيروت', 276781],
+    ['ام الفحم', 293286],
+    ['bodensee', 2659347],
   ])('puts "%s" first', async (query, expectedId) => {
     const [place] = await searchPlaces(Object.values(packs), { query, origin, limit: 10 });
 

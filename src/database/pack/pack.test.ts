@@ -85,7 +85,7 @@ describe('a pack of format 1', () => {
     ]);
   });
 
-  test.each(['mount tabor', 'תבור', 'الطور'])('finds "%s"', async (query) => {
+  test.each(['mount tabor', 'mttabor', 'תבור', 'الطور'])('finds "%s"', async (query) => {
     const places = await searchPlaces([openFixture(1)], { query, origin: null, limit: 10 });
 
     expect(places).toMatchObject([{ id: 1 }]);

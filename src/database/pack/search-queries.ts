@@ -1,4 +1,5 @@
 import { encodeDegrees } from '@camera-place-labeler/contracts/pack-format';
+import { createNameTerm } from '@camera-place-labeler/contracts/search-terms';
 
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
 import type { Coordinates } from '@/domain/geometry/coordinates';
@@ -57,9 +58,18 @@ function buildRelevance(origin: Coordinates | null): SqlFragment {
   };
 }
 
+function createPrefixRange(term: string): TermRange {
+  return [term, term + LAST_CODE_POINT];
+}
+
+function createExactRange(term: string): TermRange {
+  return [term, term];
+}
+
 /**
- * Returns the `limit` most relevant whole-word matches and the `limit` most relevant prefix matches.
- * A short prefix matches thousands of rows, so SQLite preselects them off the JS thread.
+ * Returns the `limit` most relevant matches of each kind: whole name, start of a name, whole words,
+ * and starts of words. A short prefix matches thousands of rows, so SQLite preselects them off the
+ * JS thread.
  */
 export async function querySearchCandidates(
   pack: Pack,
@@ -68,7 +78,10 @@ export async function querySearchCandidates(
   const relevance = buildRelevance(origin);
   const termsByLength = [...new Set(terms)].sort((first, second) => second.length - first.length);
 
-  async function queryPlaceIds(termRanges: TermRange[], orderSql: string): Promise<number[]> {
+  async function queryPlaceIds(
+    termRanges: TermRange[],
+    orderSql = relevance.sql,
+  ): Promise<number[]> {
     const keys = buildKeysQuery(termRanges);
     const matchesSql = `SELECT id, ${orderSql} AS score
       FROM (${keys.sql}) CROSS JOIN places ON key = place_key ORDER BY score DESC LIMIT ?`;
@@ -79,18 +92,27 @@ export async function querySearchCandidates(
     return rows.map(([id]) => Number(id));
   }
 
-  const prefixIds = await queryPlaceIds(
-    termsByLength.map((term) => [term, term + LAST_CODE_POINT]),
-    relevance.sql,
-  );
-  if (prefixIds.length === 0) {
+  const nameTerm = createNameTerm(terms);
+  const namePrefixIds = await queryPlaceIds([createPrefixRange(nameTerm)]);
+  // One letter can start a word of every seventh place. Only well-known places have a name term.
+  const skipsWordPrefixes = terms.join('').length === 1 && namePrefixIds.length === limit;
+  const wordPrefixIds = skipsWordPrefixes
+    ? []
+    : await queryPlaceIds(termsByLength.map(createPrefixRange));
+  if (namePrefixIds.length === 0 && wordPrefixIds.length === 0) {
     return [];
   }
+
+  const wholeNameIds = await queryPlaceIds([createExactRange(nameTerm)]);
   // The shorter a name, the likelier it is that the query is the whole name, which ranks highest.
   const wholeWordIds = await queryPlaceIds(
-    termsByLength.map((term) => [term, term]),
+    termsByLength.map(createExactRange),
     `${relevance.sql} / pow(length(name_en), 2)`,
   );
-  const places = await queryPlaces(pack, [...wholeWordIds, ...prefixIds]);
-  return places.map((place) => ({ place, isWholeWordMatch: wholeWordIds.includes(place.id) }));
+  const placeIds = [...wholeNameIds, ...namePrefixIds, ...wholeWordIds, ...wordPrefixIds];
+  return (await queryPlaces(pack, placeIds)).map((place) => ({
+    place,
+    isWholeNameMatch: wholeNameIds.includes(place.id),
+    isWholeWordMatch: wholeWordIds.includes(place.id),
+  }));
 }

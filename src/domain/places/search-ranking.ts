@@ -7,6 +7,8 @@ import { computeDistanceM } from '../geometry/great-circle';
 
 export interface SearchCandidate {
   place: Place;
+  /** Whether the query is a whole name of a well-known place, local names included. */
+  isWholeNameMatch: boolean;
   /** Whether each query term is a whole word of one of the place's names, local ones included. */
   isWholeWordMatch: boolean;
 }
@@ -22,7 +24,8 @@ export const NEARBY_DISTANCE_M = 10_000;
 // On the scale of the fame score: 1 equals ten times the population, or a tenth of the distance.
 const WHOLE_WORD_BONUS = 0.7;
 const NAME_PREFIX_BONUS = 0.5;
-const WHOLE_NAME_BONUS = 1.5;
+const WHOLE_NAME_BONUS = 2.2;
+const WHOLE_UNDISPLAYED_NAME_BONUS = 1.9;
 
 // Shorter whole words are mostly particles ("am", "b.") that the user is still typing past.
 const MIN_WHOLE_WORD_QUERY_LENGTH = 3;
@@ -30,12 +33,16 @@ const MIN_WHOLE_WORD_QUERY_LENGTH = 3;
 // "Hermon" is the whole name of Mount Hermon.
 const GENERIC_FIRST_WORD = /^(mt|mont|monte|piz|har|jabal|lake|lac|lago|הר|אגמ|جبل|بحيره) /;
 
-function computeMatchScore({ place, isWholeWordMatch }: SearchCandidate, query: string): number {
+function computeMatchScore(candidate: SearchCandidate, query: string): number {
+  const { place, isWholeNameMatch, isWholeWordMatch } = candidate;
   const names = Object.values(place.names)
     .filter((name) => name !== null)
     .map((name) => listQueryTerms(name).join(' '));
   if (names.some((name) => name === query || name.replace(GENERIC_FIRST_WORD, '') === query)) {
-    return WHOLE_WORD_BONUS + WHOLE_NAME_BONUS;
+    return WHOLE_NAME_BONUS;
+  }
+  if (isWholeNameMatch) {
+    return WHOLE_UNDISPLAYED_NAME_BONUS;
   }
   const hasWordBonus = isWholeWordMatch && query.length >= MIN_WHOLE_WORD_QUERY_LENGTH;
   const hasPrefixBonus = names.some((name) => name.startsWith(query));

@@ -28,7 +28,7 @@ describe('matching', () => {
   beforeAll(async () => {
     pack = await buildTestPack({
       ...createCountryFiles(
-        names.map((name, nameIndex) => ({ id: nameIndex + 1, name })),
+        names.map((name, nameIndex) => ({ id: nameIndex + 1, name, population: 1000 })),
         [
           { id: 1, tag: 'de', name: 'München' },
           { id: 1, tag: 'it', name: 'Monaco' },
@@ -52,6 +52,7 @@ describe('matching', () => {
     ['MÜN', 'Munich'],
     ["be'er", 'Be’er Sheva'],
     ['tel-aviv', 'Tel Aviv'],
+    ['telaviv', 'Tel Aviv'],
     ['aviv te', 'Tel Aviv'],
     ['st. moritz', 'Sankt Moritz'],
     ['saint moritz', 'Sankt Moritz'],
@@ -168,6 +169,38 @@ describe('ranking', () => {
     ];
 
     expect(await searchFirstId(rows, 'ham')).toBe(2);
+  });
+
+  test('a whole local name is ahead of a larger place that has it as one word', async () => {
+    const pack = await buildTestPack(
+      createCountryFiles(
+        [
+          { id: 1, name: 'Kressbronn am Bodensee', population: 8000 },
+          { id: 2, name: 'Bodensee', feature: 'H.LK' },
+        ],
+        [
+          { id: 2, tag: 'en', name: 'Lake Constance' },
+          { id: 2, tag: 'link', name: 'https://en.wikipedia.org/wiki/Lake_Constance' },
+        ],
+      ),
+    );
+
+    const [place] = await searchPlaces([pack], { query: 'bodensee', origin: null, limit: 5 });
+
+    expect(place?.names.en).toBe('Lake Constance');
+  });
+
+  test('one letter finds the best known of many towns', async () => {
+    const rows = [
+      ...createCompetitors({ name: 'Neustadt', population: 500 }),
+      { id: 999, name: 'Nuremberg', population: 500_000 },
+    ];
+
+    expect(await searchFirstId(rows, 'n')).toBe(999);
+  });
+
+  test('one letter finds an unknown place when too few well-known ones match', async () => {
+    expect(await searchFirstId([{ id: 1, name: 'Piz Nair' }], 'n')).toBe(1);
   });
 
   test('a name without its "Mount" counts as the whole name', async () => {
