@@ -30,7 +30,7 @@ test('the spike on the shore of the Gulf of Aqaba is removed', () => {
     Math.max(...[0, 100, 200, 300].flatMap((radiusM) => sampleCircleM(terrain, spike, radiusM)));
 
   expect(findHighestM(decodedTerrain)).toBeGreaterThan(1_000);
-  expect(findHighestM(cleanedTerrain)).toBeLessThan(330);
+  expect(findHighestM(cleanedTerrain)).toBeLessThan(150);
 });
 
 test('cleaning keeps the summit of the Jungfrau', () => {

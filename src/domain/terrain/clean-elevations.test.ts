@@ -39,11 +39,32 @@ test.each([
   ['a NO_DATA pixel', [CENTER_INDEX], NO_DATA],
   ['spikes in the corners', [0, 255, 255 * 256, 256 * 256 - 1], 3_000],
   ['six adjacent spikes', [0, 1, 2, 256, 257, 258].map((offset) => CENTER_INDEX + offset), 2_400],
+  [
+    'a 3 × 3 block of spikes',
+    [-257, -256, -255, -1, 0, 1, 255, 256, 257].map((offset) => CENTER_INDEX + offset),
+    2_400,
+  ],
 ])('the surrounding ground replaces %s', (_, pixelIndices, faultyElevationM) => {
   const elevationsM = createFlatTile(1_000);
   pixelIndices.forEach((pixelIndex) => (elevationsM[pixelIndex] = faultyElevationM));
 
   expect(new Set(cleanElevations(ALPINE_TILE, elevationsM))).toEqual(new Set([1_000]));
+});
+
+test('an overshoot beside a spike is removed with it', () => {
+  const elevationsM = createFlatTile(10);
+  elevationsM.set([568, 246], CENTER_INDEX);
+
+  expect(new Set(cleanElevations(ALPINE_TILE, elevationsM))).toEqual(new Set([10]));
+});
+
+test('a summit whose flanks fall 200 m in each pixel is kept', () => {
+  const elevationsM = createFlatTile(0).map((_, pixelIndex) => {
+    const distancePx = Math.hypot((pixelIndex % 256) - 128, Math.floor(pixelIndex / 256) - 128);
+    return Math.max(6_800 - 200 * distancePx, 5_000);
+  });
+
+  expect(cleanElevations(ALPINE_TILE, elevationsM)[CENTER_INDEX]).toBe(6_800);
 });
 
 test('a one-pixel islet in deep water is kept', () => {

@@ -4,9 +4,10 @@ import { projectToWorldPixel, TILE_SIZE_PX, type TileCoordinates } from './tile-
 import { clampNumber } from '../geometry/clamp';
 import type { Coordinates } from '../geometry/coordinates';
 
-// Real summits and gorges stay within this height of their window's median. Smaller deviations are
-// kept, because replacing every pixel with its median would flatten the ridges.
+// Smaller deviations are kept, because replacing every pixel with its median would flatten ridges.
 const OUTLIER_THRESHOLD_M = 300;
+// Resampling has surrounded each spike with smaller overshoots.
+const OVERSHOOT_THRESHOLD_M = 100;
 const WINDOW_RADIUS_PX = 2;
 
 /** Returns the pixel corner of `tile` that is nearest to `coordinates`. */
@@ -43,18 +44,52 @@ function raiseSeaFloor(tile: TileCoordinates, elevationsM: Int16Array): Int16Arr
   return surfaceM;
 }
 
-/** NO_DATA sorts lowest, so the median is NO_DATA where most of the window is. */
-function computeWindowMedianM(elevationsM: Int16Array, row: number, column: number): number {
+function listWindowIndices(pixelIndex: number): number[] {
+  const row = Math.floor(pixelIndex / TILE_SIZE_PX);
+  const column = pixelIndex % TILE_SIZE_PX;
   const startColumn = Math.max(column - WINDOW_RADIUS_PX, 0);
   const endColumn = Math.min(column + WINDOW_RADIUS_PX + 1, TILE_SIZE_PX);
   const endRow = Math.min(row + WINDOW_RADIUS_PX + 1, TILE_SIZE_PX);
-  const windowM: number[] = [];
+  const windowIndices = [];
   for (let windowRow = Math.max(row - WINDOW_RADIUS_PX, 0); windowRow < endRow; windowRow++) {
     for (let windowColumn = startColumn; windowColumn < endColumn; windowColumn++) {
-      windowM.push(elevationsM[windowRow * TILE_SIZE_PX + windowColumn] ?? NO_DATA);
+      windowIndices.push(windowRow * TILE_SIZE_PX + windowColumn);
     }
   }
+  return windowIndices;
+}
+
+/** NO_DATA sorts lowest, so the median is NO_DATA where most of the window is. */
+function computeWindowMedianM(elevationsM: Int16Array, pixelIndex: number): number {
+  const windowM = listWindowIndices(pixelIndex).map((index) => elevationsM[index] ?? NO_DATA);
   return new Int16Array(windowM).sort()[Math.floor(windowM.length / 2)] ?? NO_DATA;
+}
+
+/** A steep summit or a gorge can also be far from its median, but it gets there in smaller steps. */
+function isDiscontinuous(elevationsM: Int16Array, pixelIndex: number): boolean {
+  const elevationM = elevationsM[pixelIndex] ?? NO_DATA;
+  return listWindowIndices(pixelIndex)
+    .filter((index) => [1, TILE_SIZE_PX].includes(Math.abs(index - pixelIndex)))
+    .some((index) => Math.abs(elevationM - (elevationsM[index] ?? NO_DATA)) > OUTLIER_THRESHOLD_M);
+}
+
+/** Writes the replacements to `cleanedM` if the pixel at `pixelIndex` is NO_DATA or an outlier. */
+function cleanPixel(elevationsM: Int16Array, pixelIndex: number, cleanedM: Int16Array): void {
+  const elevationM = elevationsM[pixelIndex] ?? NO_DATA;
+  const medianM = computeWindowMedianM(elevationsM, pixelIndex);
+  if (elevationM === NO_DATA || medianM === NO_DATA) {
+    cleanedM[pixelIndex] = medianM;
+  } else if (
+    Math.abs(elevationM - medianM) > OUTLIER_THRESHOLD_M &&
+    isDiscontinuous(elevationsM, pixelIndex)
+  ) {
+    for (const index of listWindowIndices(pixelIndex)) {
+      const localMedianM = computeWindowMedianM(elevationsM, index);
+      if (Math.abs((elevationsM[index] ?? NO_DATA) - localMedianM) > OVERSHOOT_THRESHOLD_M) {
+        cleanedM[index] = localMedianM;
+      }
+    }
+  }
 }
 
 function replaceOutliers(elevationsM: Int16Array): Int16Array {
@@ -70,11 +105,7 @@ function replaceOutliers(elevationsM: Int16Array): Int16Array {
       (elevationsM[pixelIndex - rowOffset] ?? elevationM) +
       (elevationsM[pixelIndex + rowOffset] ?? elevationM);
     if (Math.abs(4 * elevationM - edgeSumM) > 2 * OUTLIER_THRESHOLD_M) {
-      const row = Math.floor(pixelIndex / TILE_SIZE_PX);
-      const medianM = computeWindowMedianM(elevationsM, row, pixelIndex % TILE_SIZE_PX);
-      if (Math.abs(elevationM - medianM) > OUTLIER_THRESHOLD_M) {
-        cleanedM[pixelIndex] = medianM;
-      }
+      cleanPixel(elevationsM, pixelIndex, cleanedM);
     }
   }
   return cleanedM;
