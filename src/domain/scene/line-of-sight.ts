@@ -1,21 +1,25 @@
 import type { Observer, Visibility } from './scene';
 import { computeSlope, sampleSlope } from '../terrain/ray';
+import { createRayFan, type RayFan } from '../terrain/ray-fan';
 import type { Terrain } from '../terrain/terrain';
 import { traceRay } from '../terrain/trace-ray';
 
 const HINT_SECTOR_WIDTH_DEG = 1;
 
-/**
- * The distance of the last obstruction found in each bearing sector. It usually hides the next
- * target too, so it is tested first.
- */
-export type ObstructionHints = Map<number, number>;
-
 /** Everything that the lines of sight from one position share. */
 export interface Surroundings {
   terrain: Terrain;
   observer: Observer;
-  hints: ObstructionHints;
+  rayFan: RayFan;
+  /**
+   * The distance of the last obstruction found in each bearing sector. It usually hides the next
+   * target too, so it is tested first.
+   */
+  hints: Map<number, number>;
+}
+
+export function createSurroundings(terrain: Terrain, observer: Observer): Surroundings {
+  return { terrain, observer, rayFan: createRayFan(observer), hints: new Map() };
 }
 
 export interface SightTarget {
@@ -27,9 +31,9 @@ export interface SightTarget {
 
 /** A target is hidden when any terrain sample on the way to it appears higher than it does. */
 export function computeVisibility(surroundings: Surroundings, target: SightTarget): Visibility {
-  const { terrain, observer, hints } = surroundings;
+  const { terrain, observer, rayFan, hints } = surroundings;
   const ray = {
-    origin: observer,
+    rayFan,
     eyeElevationM: observer.elevationM + observer.toleranceM,
     bearingDeg: target.bearingDeg,
     lengthM: target.distanceM,

@@ -1,3 +1,4 @@
+import { createSurroundings } from './line-of-sight';
 import { locateObserver } from './observer';
 import { computeSighting } from './sighting';
 import type { PlacePoint } from '../places/place';
@@ -22,10 +23,7 @@ function sightPlace(landscape: Landscape, place: Partial<PlacePoint> & { eastM: 
     ...offsetOrigin(place),
     ...place,
   };
-  return computeSighting(
-    { terrain, observer, hints: new Map() },
-    { point, distanceM: place.eastM },
-  );
+  return computeSighting(createSurroundings(terrain, observer), { point, distanceM: place.eastM });
 }
 
 function removeTerrain(

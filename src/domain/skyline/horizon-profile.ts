@@ -1,5 +1,6 @@
 import { DEGREES_PER_RADIAN } from '../geometry/angles';
-import type { Observer, RidgePoint } from '../scene/scene';
+import type { Surroundings } from '../scene/line-of-sight';
+import type { RidgePoint } from '../scene/scene';
 import { type Ray, SAMPLE_SPACING_M, sampleSlope } from '../terrain/ray';
 import type { Terrain } from '../terrain/terrain';
 import { traceRay } from '../terrain/trace-ray';
@@ -48,8 +49,7 @@ function computeCrestSlope(terrain: Terrain, ray: Ray, sampleDistanceM: number):
 
 /** As for places, the observer tolerance decides what is visible and the true eye gives the angle. */
 export function computeHorizonProfile(
-  terrain: Terrain,
-  observer: Observer,
+  { terrain, observer, rayFan }: Surroundings,
   { bearingDeg, rangeM }: { bearingDeg: number; rangeM: number },
 ): HorizonProfile {
   const eyeElevationM = observer.elevationM + observer.toleranceM;
@@ -83,7 +83,7 @@ export function computeHorizonProfile(
     highestDistanceM = distanceM;
   }
 
-  const ray = { origin: observer, eyeElevationM, bearingDeg, lengthM: rangeM };
+  const ray = { rayFan, eyeElevationM, bearingDeg, lengthM: rangeM };
   traceRay(terrain, ray, { minSlope: -Infinity, onRise: recordRise });
   highestSlope = Math.max(highestSlope, computeCrestSlope(terrain, ray, highestDistanceM));
   closeLayersBefore(rangeM);

@@ -1,13 +1,12 @@
-import { computeSlope, fitParabola, type Ray, SAMPLE_SPACING_M } from './ray';
+import { computeSlope, type Ray, SAMPLE_SPACING_M } from './ray';
+import { type RaySegment, SEGMENT_LENGTH_M } from './ray-fan';
 import type { Terrain } from './terrain';
+import { TILE_SIZE_PX } from './tile-coordinates';
 import { CURVATURE_DROP_FACTOR } from '../geometry/elevation-angle';
 
-// A parabola through three waypoints follows this much of a great circle to within a few meters.
-const SEGMENT_LENGTH_M = 1_000 * SAMPLE_SPACING_M;
 // Averaged into tile pixels, a ridge does not rise by more than this (60°) from sample to sample.
 // The samples at which it cannot yet have reached the line of sight are skipped.
 const MAX_RISE_PER_SAMPLE_M = 156;
-const UNKNOWN_TERRAIN_STEP_M = 10 * SAMPLE_SPACING_M;
 
 interface TraceOptions {
   /** Samples that appear below this slope are ignored. */
@@ -22,50 +21,76 @@ interface RayTrace {
   hasUnknownTerrain: boolean;
 }
 
+/** Returns the distance to the next tile border along one axis. */
+function computeBorderDistanceM(pixel: number, pixelsPerSegment: number): number {
+  const offsetPx = pixel - Math.floor(pixel / TILE_SIZE_PX) * TILE_SIZE_PX;
+  const remainingPx = pixelsPerSegment < 0 ? offsetPx : TILE_SIZE_PX - offsetPx;
+  return (remainingPx / Math.abs(pixelsPerSegment)) * SEGMENT_LENGTH_M;
+}
+
+/** Returns how many samples after the one at `fraction` lie on the same missing tile. */
+function countMissingSamples(terrain: Terrain, segment: RaySegment, fraction: number): number {
+  const { startX, startY, linearX, linearY, quadraticX, quadraticY } = segment;
+  const pixelX = startX + fraction * (linearX + fraction * quadraticX);
+  const pixelY = startY + fraction * (linearY + fraction * quadraticY);
+  if (terrain.hasTile(pixelX, pixelY)) {
+    return 0;
+  }
+  const borderDistanceM = Math.min(
+    computeBorderDistanceM(pixelX, linearX + 2 * fraction * quadraticX),
+    computeBorderDistanceM(pixelY, linearY + 2 * fraction * quadraticY),
+  );
+  return Math.floor(borderDistanceM / SAMPLE_SPACING_M);
+}
+
 /** Finds the sample of `ray`, between its ends, that appears highest. */
 export function traceRay(terrain: Terrain, ray: Ray, { minSlope, onRise }: TraceOptions): RayTrace {
   const { sampleElevationM } = terrain;
   const { eyeElevationM, lengthM } = ray;
+  const lastSampleM = (Math.ceil(lengthM / SAMPLE_SPACING_M) - 1) * SAMPLE_SPACING_M;
   let highestSlope = minSlope;
   let highestDistanceM = null;
   let hasUnknownTerrain = false;
   let distanceM = SAMPLE_SPACING_M;
-  let stepM = SAMPLE_SPACING_M;
+  let skippedM = 0;
+  let lineBeforeSkipM = 0;
   let rescanEndM = 0;
 
-  for (let startM = 0; distanceM < lengthM; startM += SEGMENT_LENGTH_M) {
-    const endM = Math.min(startM + SEGMENT_LENGTH_M, lengthM);
-    const { startX, startY, linearX, linearY, quadraticX, quadraticY } = fitParabola(ray, {
-      startM,
-      endM,
-    });
+  while (distanceM < lengthM) {
+    const segmentIndex = Math.floor(distanceM / SEGMENT_LENGTH_M);
+    const endM = Math.min((segmentIndex + 1) * SEGMENT_LENGTH_M, lengthM);
+    const segment = ray.rayFan.getSegment(ray.bearingDeg, segmentIndex);
+    const { startX, startY, linearX, linearY, quadraticX, quadraticY } = segment;
 
-    for (; distanceM < endM; distanceM += stepM) {
-      const fraction = (distanceM - startM) / (endM - startM);
+    for (; distanceM < endM; distanceM += SAMPLE_SPACING_M) {
+      const fraction = distanceM / SEGMENT_LENGTH_M - segmentIndex;
       const groundM = sampleElevationM(
         startX + fraction * (linearX + fraction * quadraticX),
         startY + fraction * (linearY + fraction * quadraticY),
       );
+      const lineM = eyeElevationM + distanceM * (highestSlope + CURVATURE_DROP_FACTOR * distanceM);
+
       if (groundM === null) {
         hasUnknownTerrain = true;
-        stepM = distanceM < rescanEndM ? SAMPLE_SPACING_M : UNKNOWN_TERRAIN_STEP_M;
-        continue;
-      }
-      const clearanceM =
-        eyeElevationM + distanceM * (highestSlope + CURVATURE_DROP_FACTOR * distanceM) - groundM;
-      if (clearanceM > 0) {
-        const stepCount =
-          distanceM < rescanEndM ? 1 : Math.ceil(clearanceM / MAX_RISE_PER_SAMPLE_M);
-        stepM = stepCount * SAMPLE_SPACING_M;
-      } else if (stepM > SAMPLE_SPACING_M) {
-        // The skipped samples hold a cliff or the edge of a tile, so they are visited after all.
+        distanceM += countMissingSamples(terrain, segment, fraction) * SAMPLE_SPACING_M;
+        skippedM = 0;
+      } else if (skippedM > 0 && (groundM >= lineM || groundM >= lineBeforeSkipM)) {
+        // A cliff may have reached this elevation within the skipped samples, so they are visited.
         rescanEndM = distanceM;
-        stepM = SAMPLE_SPACING_M - stepM;
-      } else {
+        distanceM -= skippedM + SAMPLE_SPACING_M;
+        skippedM = 0;
+      } else if (groundM >= lineM) {
         highestSlope = computeSlope(ray, distanceM, groundM);
         highestDistanceM = distanceM;
         onRise?.(distanceM, highestSlope);
-        stepM = SAMPLE_SPACING_M;
+      } else if (distanceM >= rescanEndM) {
+        skippedM = Math.floor((lineM - groundM) / MAX_RISE_PER_SAMPLE_M) * SAMPLE_SPACING_M;
+        if (distanceM + skippedM >= lastSampleM && distanceM < lastSampleM) {
+          // The last sample is never skipped, because it reveals a cliff just before the end.
+          skippedM = lastSampleM - distanceM - SAMPLE_SPACING_M;
+        }
+        lineBeforeSkipM = lineM;
+        distanceM += skippedM;
       }
     }
   }

@@ -17,5 +17,5 @@ export async function loadObserver(
   const boxes = computeBoundingBoxes(viewpoint, NEARBY_RADIUS_M);
   const queries = packs.flatMap((pack) => boxes.map((box) => queryPlacePoints(pack, box)));
   const nearbyPlaces = (await Promise.all(queries)).flat();
-  return job.computeValue((terrain) => locateObserver(terrain, viewpoint, nearbyPlaces));
+  return job.computeValue(() => locateObserver(job.terrain, viewpoint, nearbyPlaces));
 }

@@ -1,5 +1,5 @@
 import { queryPlaces } from '@/database/pack/place-queries';
-import type { ObstructionHints } from '@/domain/scene/line-of-sight';
+import { createSurroundings } from '@/domain/scene/line-of-sight';
 import { compareDistances, type SceneProgress } from '@/domain/scene/merge-scenes';
 import type { Scene, ScenePlace } from '@/domain/scene/scene';
 import { computeMinLabelDistanceM } from '@/domain/scene/scene-request';
@@ -84,7 +84,7 @@ export async function loadScene(sources: SceneSources, options: LoadSceneOptions
   const { yieldIfDue } = job;
   const readNextRing = createRingReader({ packs, center: observer, rangeM, yieldIfDue });
   const minLabelDistanceM = computeMinLabelDistanceM(viewpoint);
-  const hints: ObstructionHints = new Map();
+  const surroundings = createSurroundings(job.terrain, observer);
   const waterSurvey = createWaterSurvey();
   let pointPlaces: ScenePlace[] = [];
   let hiddenPointCount = 0;
@@ -94,9 +94,9 @@ export async function loadScene(sources: SceneSources, options: LoadSceneOptions
   }
 
   async function addPlaces(candidates: PackedCandidate[]): Promise<void> {
-    const sighted = await job.mapItems(candidates, (terrain, candidate) => ({
+    const sighted = await job.mapItems(candidates, (candidate) => ({
       candidate,
-      sighting: computeSighting({ terrain, observer, hints }, candidate),
+      sighting: computeSighting(surroundings, candidate),
     }));
     for (const { candidate, sighting } of sighted) {
       if (isHidden(sighting)) {
@@ -110,9 +110,9 @@ export async function loadScene(sources: SceneSources, options: LoadSceneOptions
   }
 
   async function addWater(candidates: WaterCandidate[]): Promise<void> {
-    const sighted = await job.mapItems(candidates, (terrain, candidate) => ({
+    const sighted = await job.mapItems(candidates, (candidate) => ({
       place: candidate.place,
-      sighting: waterSurvey.computeWaterSighting({ terrain, observer, hints }, candidate),
+      sighting: waterSurvey.computeWaterSighting(surroundings, candidate),
     }));
     for (const { place, sighting } of sighted) {
       if (sighting) {

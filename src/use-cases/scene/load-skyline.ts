@@ -1,3 +1,4 @@
+import { createSurroundings } from '@/domain/scene/line-of-sight';
 import type { Scene, Skyline } from '@/domain/scene/scene';
 import {
   computeHorizonProfile,
@@ -19,20 +20,21 @@ export async function loadSkyline(
   signal?: AbortSignal,
 ): Promise<Skyline> {
   const job = await startTerrainJob(tileCache, signal);
-  if ((await job.computeValue((terrain) => getGroundElevationM(terrain, observer))) === null) {
+  if ((await job.computeValue(() => getGroundElevationM(job.terrain, observer))) === null) {
     return { outline: [], ridgelines: [], layers: [] };
   }
 
+  const surroundings = createSurroundings(job.terrain, observer);
   const summits = places
     .filter(({ place, visibility }) => place.category === 'mountain' && visibility === 'visible')
     .map(({ anchor }) => anchor);
   const profiles = closeProfiles(
-    await job.mapItems(listProfileBearingsDeg(), (terrain, bearingDeg) =>
-      computeHorizonProfile(terrain, observer, { bearingDeg, rangeM }),
+    await job.mapItems(listProfileBearingsDeg(), (bearingDeg) =>
+      computeHorizonProfile(surroundings, { bearingDeg, rangeM }),
     ),
   );
   const outline = createOutline(profiles, summits);
-  const layers = await job.mapItems(listLayerDistancesM(rangeM).reverse(), (_, distanceM) =>
+  const layers = await job.mapItems(listLayerDistancesM(rangeM).reverse(), (distanceM) =>
     createLayer(profiles, { distanceM, summits, outline }),
   );
   const ridges = linkCrests(profiles);

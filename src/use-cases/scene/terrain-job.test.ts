@@ -16,8 +16,8 @@ async function sampleTileRow() {
     await writeTerrainTile(database, { tile, elevationsM, fetchedAtMs: 0 });
   }
   const job = await startTerrainJob(tileCache);
-  const elevationsM = await job.mapItems([...TILE_ROW, ...TILE_ROW], (terrain, { x }) =>
-    terrain.sampleElevationM(x * 256 + 128, 128),
+  const elevationsM = await job.mapItems([...TILE_ROW, ...TILE_ROW], ({ x }) =>
+    job.terrain.sampleElevationM(x * 256 + 128, 128),
   );
   return { tileCache, elevationsM };
 }
@@ -44,7 +44,7 @@ test('a tile that is deleted during a job is unknown', async () => {
 
   await deleteTerrainTile(database, getTileAt(ORIGIN));
 
-  expect(await job.computeValue((terrain) => getGroundElevationM(terrain, ORIGIN))).toBeNull();
+  expect(await job.computeValue(() => getGroundElevationM(job.terrain, ORIGIN))).toBeNull();
 });
 
 test('a timer runs within 50 ms of work', async () => {
@@ -54,7 +54,7 @@ test('a timer runs within 50 ms of work', async () => {
   const job = await startTerrainJob(tileCache);
   const timerDelayMs = new Promise((resolve) => setTimeout(() => resolve(elapsedMs), 0));
 
-  await job.mapItems(Array<number>(100).fill(5), (_, costMs) => (elapsedMs += costMs));
+  await job.mapItems(Array<number>(100).fill(5), (costMs) => (elapsedMs += costMs));
 
   expect(await timerDelayMs).toBeLessThan(50);
 });

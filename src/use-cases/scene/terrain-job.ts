@@ -13,11 +13,10 @@ const TIME_SLICE_MS = 13;
  * the tiles in use are ever read. Each method rejects once the job's signal is aborted.
  */
 export interface TerrainJob {
-  computeValue: <Result>(compute: (terrain: Terrain) => Result) => Promise<Result>;
-  mapItems: <Item, Result>(
-    items: Item[],
-    compute: (terrain: Terrain, item: Item) => Result,
-  ) => Promise<Result[]>;
+  /** May be sampled only within `computeValue` and `mapItems`. */
+  terrain: Terrain;
+  computeValue: <Result>(compute: () => Result) => Promise<Result>;
+  mapItems: <Item, Result>(items: Item[], compute: (item: Item) => Result) => Promise<Result[]>;
   /** Lets the event loop run if the current time slice is used up. */
   yieldIfDue: () => Promise<void>;
 }
@@ -30,7 +29,6 @@ export async function startTerrainJob(
   let sliceEndMs = performance.now() + TIME_SLICE_MS;
   const storedTileKeys = await tileCache.listStoredTileKeys();
   const missedTileKeys = new Set<number>();
-  let terrain = createTerrain(getTile);
 
   function getTile(tileKey: number): Int16Array | undefined {
     if (!storedTileKeys.has(tileKey)) {
@@ -61,29 +59,27 @@ export async function startTerrainJob(
       await yieldIfDue();
     }
     missedTileKeys.clear();
-    // The previous Terrain remembers its last tile as missing.
-    terrain = createTerrain(getTile);
   }
 
-  async function computeValue<Result>(compute: (terrain: Terrain) => Result): Promise<Result> {
+  async function computeValue<Result>(compute: () => Result): Promise<Result> {
     let result: Result;
     do {
       await loadMissedTiles();
-      result = compute(terrain);
+      result = compute();
     } while (missedTileKeys.size > 0);
     return result;
   }
 
   async function mapItems<Item, Result>(
     items: Item[],
-    compute: (terrain: Terrain, item: Item) => Result,
+    compute: (item: Item) => Result,
   ): Promise<Result[]> {
     const results: Result[] = [];
     // Both awaits are conditional, because a promise costs more than a typical item.
     for (const item of items) {
-      const result = compute(terrain, item);
+      const result = compute(item);
       const isValid = missedTileKeys.size === 0;
-      results.push(isValid ? result : await computeValue((loaded) => compute(loaded, item)));
+      results.push(isValid ? result : await computeValue(() => compute(item)));
       if (performance.now() >= sliceEndMs) {
         await yieldIfDue();
       }
@@ -91,5 +87,5 @@ export async function startTerrainJob(
     return results;
   }
 
-  return { computeValue, mapItems, yieldIfDue };
+  return { terrain: createTerrain(getTile), computeValue, mapItems, yieldIfDue };
 }

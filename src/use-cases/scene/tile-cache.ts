@@ -9,7 +9,7 @@ import {
 } from '@/domain/terrain/tile-coordinates';
 
 // A line of sight needs all of its tiles at once: up to 130, or 17 MB, for 300 km at 85° N.
-const TILE_CACHE_LIMIT_BYTES = 48 * 2 ** 20;
+const TILE_CACHE_LIMIT_BYTES = 56 * 2 ** 20;
 
 /** The stored tiles, of which the recently used ones are in memory. */
 export interface TileCache {
