@@ -1,12 +1,17 @@
 const GOOGLE_HOST_PATTERN = /^(?:www\.|maps\.)?google\.(?:com?\.)?[a-z]{2,3}$/;
-const APPLE_MAPS_HOST = 'maps.apple.com';
+// These write the latitude first, as Google does. Other sites may not.
+const OTHER_HOST_PATTERN = /^(?:www\.|ul\.)?(?:maps\.apple\.com|waze\.com|openstreetmap\.org)$/;
 const PIN_PARAMETERS = ['destination', 'daddr', 'query', 'q', 'viewpoint', 'coordinate'];
 const CENTER_PARAMETERS = ['ll', 'center'];
 
 // Each pattern captures a latitude and a longitude.
 const GOOGLE_PIN_PATTERN = /.*!3d(-?[\d.]+)!4d(-?[\d.]+)/;
 const GOOGLE_CENTER_PATTERN = /\/@(-?[\d.]+),(-?[\d.]+)/;
+const OSM_CENTER_PATTERN = /^#map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/;
 const GEO_PATH_PATTERN = /^(-?[\d.]+),(-?[\d.]+)(?:,-?[\d.]+)?(?:;|$)/;
+
+// A search for a name such as "7 11" has neither a separator nor a fraction nor a degree sign.
+const POSITION_MARK_PATTERN = /[;.°]/;
 
 function matchPosition(pattern: RegExp, text: string): string | undefined {
   return pattern.exec(text)?.slice(1).join(',');
@@ -22,9 +27,16 @@ function listGeoUriCandidates(url: URL) {
   return isPlaceholder ? [query] : [query, matchPosition(GEO_PATH_PATTERN, url.pathname)];
 }
 
+/** Parameters that name their axis mean the same on every site. */
+function findNamedPosition({ searchParams }: URL): string | null {
+  const latitude = searchParams.get('mlat') ?? searchParams.get('lat');
+  const longitude = searchParams.get('mlon') ?? searchParams.get('lon') ?? searchParams.get('lng');
+  return latitude && longitude && `${latitude},${longitude}`;
+}
+
 function listWebLinkCandidates(url: URL) {
-  if (!GOOGLE_HOST_PATTERN.test(url.hostname) && url.hostname !== APPLE_MAPS_HOST) {
-    return [];
+  if (!GOOGLE_HOST_PATTERN.test(url.hostname) && !OTHER_HOST_PATTERN.test(url.hostname)) {
+    return [findNamedPosition(url)];
   }
   const path = decodeURIComponent(url.pathname.replaceAll('+', ' '));
   const pinParameters = PIN_PARAMETERS.map((name) => url.searchParams.get(name));
@@ -34,9 +46,11 @@ function listWebLinkCandidates(url: URL) {
   }
   return [
     ...pinParameters,
+    findNamedPosition(url),
     matchPosition(GOOGLE_PIN_PATTERN, path),
     /\/(?:place|search)\/([^/]+)/.exec(path)?.[1],
     matchPosition(GOOGLE_CENTER_PATTERN, path),
+    matchPosition(OSM_CENTER_PATTERN, url.hash),
     ...CENTER_PARAMETERS.map((name) => url.searchParams.get(name)),
   ];
 }
@@ -52,7 +66,7 @@ function listCandidates(link: string) {
 }
 
 /**
- * Returns the parts of a geo URI, Google Maps link or Apple Maps link that may hold its position.
+ * Returns the parts of a geo URI or a map link that may hold its position.
  * A pin precedes the map center, which moves as the map is dragged.
  */
 export function listLinkPositionTexts(link: string): string[] {
@@ -61,5 +75,6 @@ export function listLinkPositionTexts(link: string): string[] {
       .filter((candidate) => typeof candidate === 'string')
       // A pin may start with "loc:" or end in "(label)". Its comma is always a separator.
       .map((candidate) => candidate.replace(/^loc:|\(.*/g, '').replaceAll(',', ';'))
+      .filter((candidate) => POSITION_MARK_PATTERN.test(candidate))
   );
 }

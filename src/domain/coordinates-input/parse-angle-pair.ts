@@ -12,21 +12,30 @@ const HEMISPHERE_WORDS = {
   W: /WEST|מערב|غرب[\u064b\u0627]*/g,
 };
 
-const LABELED_LATITUDE = 'LAT(?:ITUDE)?[ :=]+(.+?)';
-const LABELED_LONGITUDE = '(?:LNG|LON|LONG|LONGITUDE)[ :=]+(.+?)';
-const LATITUDE_FIRST_PATTERN = new RegExp(`^${LABELED_LATITUDE}[,; ]+${LABELED_LONGITUDE}$`);
-const LONGITUDE_FIRST_PATTERN = new RegExp(`^${LABELED_LONGITUDE}[,; ]+${LABELED_LATITUDE}$`);
+const LABELED_LATITUDE = '"?LAT(?:ITUDE)?[ :=."]+(.+?)';
+const LABELED_LONGITUDE = '"?(?:LNG|LON|LONG|LONGITUDE)[ :=."]+(.+?)';
+const LATITUDE_FIRST_PATTERN = new RegExp(`^${LABELED_LATITUDE}[,;& ]+${LABELED_LONGITUDE}$`);
+const LONGITUDE_FIRST_PATTERN = new RegExp(`^${LABELED_LONGITUDE}[,;& ]+${LABELED_LATITUDE}$`);
 
 // A hemisphere letter needs no separator beside it, as in "32N35E".
-const SEPARATOR_PATTERN = / ?[,;] ?| \/ | |(?=[NSEW])|(?<=[NSEW])/g;
+const SEPARATOR_PATTERN = / ?[,;/|] ?| |(?=[NSEW])|(?<=[NSEW])/g;
 
 // "46,5" is both a pair of whole degrees and one number with a decimal comma.
 const DECIMAL_COMMA_NUMBER_PATTERN = /^[+-]?\d+,\d+$/;
 
+// Such as "Coordinates:" or "GPS:". A caption that names an axis is not removed.
+const CAPTION_PATTERN = /^(?!.*(?:LAT|LON|LNG))(?:GPS|COORD|POSITION|LOCATION)[A-Z ]*: ?/;
+// Text copied from Wikipedia repeats the position in other notations, after slashes.
+const REPEATED_POSITION_PATTERN = /^(\S+[NS] \S+[EW]) \/ .*/;
+
 function normalizePairText(input: string): string {
   const text = normalizeNumericText(input)
     .toUpperCase()
-    .replace(/^[( ]+|[).,; ]+$/g, '')
+    .replace(CAPTION_PATTERN, '')
+    .replace(REPEATED_POSITION_PATTERN, '$1')
+    .replace(/^"([^"]*)"$/, '$1')
+    .replace(/ ?DEG(?:REES)?/g, '°')
+    .replace(/^[({ ]+|[)}.,; ]+$/g, '')
     .replace(LATITUDE_FIRST_PATTERN, '$1;$2')
     .replace(LONGITUDE_FIRST_PATTERN, '$2;$1');
   return Object.entries(HEMISPHERE_WORDS).reduce(
