@@ -16,7 +16,7 @@ export type ViewReport = ReturnType<typeof createViewReport>;
 
 /** Flattens the app's state into the JSON that inspect-view prints. */
 export function createViewReport({ scene, skyline, layout, language }: ReportSources) {
-  const frame = projectSigns(layout.signs, layout.view);
+  const { positions } = projectSigns(layout.signs, layout.view);
   return {
     observerElevationM: scene.observer.elevationM,
     places: scene.places.map(({ place, anchor, visibility }) => ({
@@ -28,7 +28,7 @@ export function createViewReport({ scene, skyline, layout, language }: ReportSou
       visibility,
     })),
     labels: layout.labels.flatMap(({ key, scenePlace, anchor, content }) => {
-      const position = frame[key];
+      const position = positions[key];
       if (!position) {
         return [];
       }
@@ -45,7 +45,7 @@ export function createViewReport({ scene, skyline, layout, language }: ReportSou
       };
     }),
     markers: layout.markers.flatMap(({ key, placeCount }) => {
-      const position = frame[key];
+      const position = positions[key];
       return position ? { placeCount, ...position.rect } : [];
     }),
     skyline: skyline.outline,

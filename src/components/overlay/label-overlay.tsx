@@ -11,18 +11,20 @@ import { createSignMeasurer } from '@/i18n/label-text';
 import { useFormatter } from '@/i18n/use-formatter';
 import { languageAtom } from '@/state/settings';
 
+import { GuideArrow } from './guide-arrow';
 import { OverflowMarkerButton } from './overflow-marker-button';
 import { OverlayLayer, type ViewProps } from './overlay-layer';
 import { PlaceLabel } from './place-label';
 import { useLabelLayout } from './use-label-layout';
 import { useLayoutView } from './use-layout-view';
-import { useSignFrame } from './use-sign-frame';
 
 interface LabelOverlayProps extends ViewProps {
   /** The places in all directions, in priority order. */
   places: readonly ScenePlace[];
   /** Gets a yellow label ahead of all others, whether or not it is one of `places`. */
   pinnedPlace: ScenePlace | null;
+  /** Shows an arrow toward `pinnedPlace` whenever its label is not on screen. */
+  isGuiding: boolean;
   /** Controls, banners and safe-area insets, which no label overlaps. */
   reservedRects: readonly Rect[];
   onPressPlace: (scenePlace: ScenePlace) => void;
@@ -41,10 +43,11 @@ function useSignMeasurer(viewportWidth: number) {
 }
 
 function Signs(props: LabelOverlayProps & { view: CameraView }) {
-  const { view, places, pinnedPlace, reservedRects, onPressPlace, onPressOverflow } = props;
+  const { view, places, pinnedPlace, isGuiding, reservedRects, onPressPlace, onPressOverflow } =
+    props;
   const { signStyle, measurer } = useSignMeasurer(view.viewport.width);
-  const layout = useLabelLayout(places, { view, pinnedPlace, reservedRects, measurer });
-  const frame = useSignFrame(layout.signs, props);
+  const layoutOptions = { view, pinnedPlace, isGuiding, reservedRects, measurer };
+  const { layout, frame } = useLabelLayout(places, layoutOptions, props);
   // Later siblings are drawn on top, and receive a touch where two targets meet.
   const labelsInDrawingOrder = [...layout.labels].reverse();
 
@@ -72,6 +75,7 @@ function Signs(props: LabelOverlayProps & { view: CameraView }) {
           onPress={onPressPlace}
         />
       ))}
+      {isGuiding && <GuideArrow frame={frame} />}
     </>
   );
 }

@@ -1,5 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
+
+import type { SignFrame } from '@/domain/labels/project-signs';
+import { computePoleVector } from '@/domain/labels/sign';
 
 import { getPlateColors } from './label-plate';
 import { DARK_COLORS, OVERLAY_COLORS } from '../theme/tokens';
@@ -12,22 +19,45 @@ const FOOT_SIZE = 7;
 const BRACKET_SIZE = 8;
 
 interface LabelPoleProps {
-  length: DerivedValue<number>;
+  frame: DerivedValue<SignFrame>;
+  signKey: string;
   isPinned: boolean;
 }
 
+/** Returns a rounded number, so the pole updates only when its sign moves relative to the anchor. */
+function usePoleOffset({ frame, signKey }: LabelPoleProps, axis: 'x' | 'y'): DerivedValue<number> {
+  return useDerivedValue(() => {
+    const position = frame.get().positions[signKey];
+    return position ? Math.round(computePoleVector(position)[axis]) : 0;
+  });
+}
+
 /**
- * A leader line that rises `length` from its parent's origin, which is the anchor. The bracket at
- * its top tells a sign's own pole from those that pass behind it.
+ * A leader line from its parent's origin, which is the anchor, to the sign. The bracket at its end
+ * tells a sign's own pole from those that pass behind it.
  */
-export function LabelPole({ length, isPinned }: LabelPoleProps) {
+export function LabelPole(props: LabelPoleProps) {
+  const { isPinned } = props;
+  const offsetX = usePoleOffset(props, 'x');
+  const offsetY = usePoleOffset(props, 'y');
   const lineColor = { backgroundColor: isPinned ? DARK_COLORS.accent : OVERLAY_COLORS.line };
   const bracketColor = { backgroundColor: getPlateColors(isPinned).plate };
-  const poleStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -length.get() / 2 }, { scaleY: length.get() / UNSCALED_POLE_LENGTH }],
-  }));
+  const poleStyle = useAnimatedStyle(() => {
+    const x = offsetX.get();
+    const y = offsetY.get();
+    // Android ignores a transform with a scale of 0.
+    const length = Math.max(Math.hypot(x, y), 1);
+    return {
+      transform: [
+        { translateX: x / 2 },
+        { translateY: y / 2 },
+        { rotate: `${Math.atan2(x, -y).toFixed(3)}rad` },
+        { scaleY: length / UNSCALED_POLE_LENGTH },
+      ],
+    };
+  });
   const bracketStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -length.get() }, { rotate: '45deg' }],
+    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { rotate: '45deg' }],
   }));
 
   return (

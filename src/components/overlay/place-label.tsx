@@ -1,10 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  type DerivedValue,
-  useAnimatedStyle,
-  useDerivedValue,
-} from 'react-native-reanimated';
+import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { LabelContent, SignStyle } from '@/domain/labels/label-content';
 import type { SignFrame } from '@/domain/labels/project-signs';
@@ -38,15 +34,8 @@ export const PlaceLabel = memo(function PlaceLabel(props: PlaceLabelProps) {
   const notes = visibility === 'visible' ? [] : [visibilityNotes[visibility]];
   const { fadeStyle, positionStyle } = useSignStyles(frame, signKey);
   const anchorStyle = useAnimatedStyle(() =>
-    createTranslationStyle(frame.get()[signKey]?.anchorPoint),
+    createTranslationStyle(frame.get().positions[signKey]?.anchorPoint),
   );
-  // Rounded, so that the pole updates only when its sign moves relative to the anchor.
-  const poleLength = useDerivedValue(() => {
-    const position = frame.get()[signKey];
-    return position
-      ? Math.round(position.anchorPoint.y - position.rect.y - position.rect.height)
-      : 1;
-  });
 
   return (
     <>
@@ -54,7 +43,7 @@ export const PlaceLabel = memo(function PlaceLabel(props: PlaceLabelProps) {
         testID={`label-anchor-${place.id}`}
         style={[styles.anchor, fadeStyle, anchorStyle]}
       >
-        <LabelPole length={poleLength} isPinned={isPinned} />
+        <LabelPole frame={frame} signKey={signKey} isPinned={isPinned} />
       </Animated.View>
       <SignButton
         testID={signKey}

@@ -1,9 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { type BearingIndex, createBearingIndex } from '@/domain/labels/bearing-index';
 import { carryOverLayout, computeLabelLayout } from '@/domain/labels/compute-label-layout';
+import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '@/domain/labels/rest-layout';
 import type { LabelLayout, LayoutOptions } from '@/domain/labels/label-layout';
 import type { ScenePlace } from '@/domain/scene/scene';
+
+import type { ViewProps } from './overlay-layer';
+import { useSignFrame } from './use-sign-frame';
 
 type LayoutInputs = Omit<LayoutOptions, 'previousLayout'> & { index: BearingIndex };
 
@@ -18,8 +22,8 @@ function createLayoutState(inputs: LayoutInputs, previousLayout: LabelLayout | n
 
 /** Returns `state` itself when `inputs` are unchanged. */
 function updateLayoutState(state: LayoutState, inputs: LayoutInputs): LayoutState {
-  const { measurer, index, pinnedPlace, view, reservedRects } = state.inputs;
-  if (inputs.measurer !== measurer) {
+  const { measurer, index, pinnedPlace, isGuiding, view, reservedRects } = state.inputs;
+  if (inputs.measurer !== measurer || inputs.isGuiding !== isGuiding) {
     return createLayoutState(inputs, null);
   }
   if (inputs.index !== index || inputs.pinnedPlace !== pinnedPlace) {
@@ -29,18 +33,40 @@ function updateLayoutState(state: LayoutState, inputs: LayoutInputs): LayoutStat
   return inputs.view === view && hasSameControls ? state : createLayoutState(inputs, state.layout);
 }
 
-/** Lays out `places`, starting each time from the layout on screen. */
+/** Lays out `places`, starting each time from the layout on screen, and projects the result. */
 export function useLabelLayout(
   places: readonly ScenePlace[],
   options: Omit<LayoutOptions, 'previousLayout'>,
-): LabelLayout {
+  { pose, viewport }: ViewProps,
+) {
   const index = useMemo(() => createBearingIndex(places), [places]);
   const inputs = { ...options, index };
-  const [state, setState] = useState(() => createLayoutState(inputs, null));
+  const [storedState, setStoredState] = useState(() => createLayoutState(inputs, null));
 
-  const nextState = updateLayoutState(state, inputs);
-  if (nextState !== state) {
-    setState(nextState);
+  const state = updateLayoutState(storedState, inputs);
+  if (state !== storedState) {
+    setStoredState(state);
   }
-  return nextState.layout;
+  const frame = useSignFrame(state.layout.signs, { pose, viewport });
+
+  useEffect(() => {
+    let previousView = state.layout.view;
+    const intervalId = setInterval(() => {
+      const currentPose = pose.get();
+      if (!currentPose) {
+        return;
+      }
+      const view = { pose: currentPose, viewport: viewport.get() };
+      const isAtRest = isViewAtRest(view, previousView);
+      previousView = view;
+      const restOptions = { ...state.inputs, view, previousLayout: state.layout };
+      const layout = isAtRest && computeRestLayout(state.inputs.index, restOptions, frame.get());
+      if (layout) {
+        setStoredState({ ...state, layout });
+      }
+    }, REST_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [state, frame, pose, viewport]);
+
+  return { layout: state.layout, frame };
 }

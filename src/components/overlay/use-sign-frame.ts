@@ -11,6 +11,7 @@ import type { ScreenPoint } from '@/domain/projection/projection';
 
 import type { ViewProps } from './overlay-layer';
 
+const EMPTY_FRAME: SignFrame = { positions: {}, guideArrow: null };
 const FADE_IN_DURATION_MS = 160;
 // A transparent view still receives touches on Android, so a hidden sign moves off the screen.
 // Reanimated skips the native update for as long as a style returns this same transform.
@@ -18,12 +19,12 @@ const HIDDEN_TRANSFORM = [{ translateX: -10_000 }, { translateY: -10_000 }];
 
 /** Projects `signs` on the UI thread for each orientation sample. */
 export function useSignFrame(signs: SignLayout, { pose, viewport }: ViewProps) {
-  const history = useSharedValue<{ frame: SignFrame }>({ frame: {} });
+  const history = useSharedValue<{ frame: SignFrame }>({ frame: EMPTY_FRAME });
 
   return useDerivedValue((): SignFrame => {
     const currentPose = pose.get();
     if (!currentPose) {
-      return {};
+      return EMPTY_FRAME;
     }
     const view = { pose: currentPose, viewport: viewport.get() };
     const frame = projectSigns(signs, view, history.get().frame);
@@ -47,10 +48,12 @@ export function createTranslationStyle(point: ScreenPoint | undefined) {
 
 /** Returns the styles of one sign. It fades in, but vanishes at once so that it overlaps nothing. */
 export function useSignStyles(frame: DerivedValue<SignFrame>, key: string) {
-  const isShown = useDerivedValue(() => Boolean(frame.get()[key]));
+  const isShown = useDerivedValue(() => Boolean(frame.get().positions[key]));
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: isShown.get() ? withTiming(1, { duration: FADE_IN_DURATION_MS }) : 0,
   }));
-  const positionStyle = useAnimatedStyle(() => createTranslationStyle(frame.get()[key]?.rect));
+  const positionStyle = useAnimatedStyle(() =>
+    createTranslationStyle(frame.get().positions[key]?.rect),
+  );
   return { fadeStyle, positionStyle };
 }

@@ -10,6 +10,8 @@ import type { Viewport } from '../projection/viewport';
 // A view differs from another after the smaller of this rotation and this movement on screen.
 const CHANGE_ROTATION_RAD = 3 * RADIANS_PER_DEGREE;
 const CHANGE_MOVEMENT_DP = 48;
+// Above the range of hand sway, which must not cause layouts.
+const CHANGE_ROLL_RAD = 5 * RADIANS_PER_DEGREE;
 const CHANGE_ZOOM_FRACTION = 0.08;
 
 export interface CameraView {
@@ -46,7 +48,7 @@ export function hasViewChanged(view: CameraView, previousView: CameraView): bool
   );
   return (
     computeDotProduct(pose.forward, previousPose.forward) < Math.cos(turnLimitRad) ||
-    computeDotProduct(pose.up, previousPose.up) < Math.cos(CHANGE_ROTATION_RAD) ||
+    computeDotProduct(pose.up, previousPose.up) < Math.cos(CHANGE_ROLL_RAD) ||
     viewport.width !== previousViewport.width ||
     viewport.height !== previousViewport.height ||
     Math.abs(viewport.focalLengthDp / previousViewport.focalLengthDp - 1) > CHANGE_ZOOM_FRACTION ||

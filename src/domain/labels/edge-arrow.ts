@@ -1,5 +1,6 @@
 import type { CameraView } from './camera-view';
-import { findOverlap, isPointInViewport, type Rect } from './rect';
+import { findOverlap, type Rect } from './rect';
+import { EDGE_GAP_DP } from './sign-area';
 import { DEGREES_PER_RADIAN, normalizeSignedAngleDeg } from '../geometry/angles';
 import { clampNumber } from '../geometry/clamp';
 import {
@@ -8,18 +9,15 @@ import {
   createDirection,
   type DirectionAngles,
 } from '../orientation/camera-pose';
-import { projectAnchor, type ScreenPoint } from '../projection/projection';
+import { projectAnchor } from '../projection/projection';
 
 export const EDGE_ARROW_SIZE_DP = 56;
-const EDGE_GAP_DP = 8;
-const RETREAT_STEP_DP = 2;
+const SEARCH_STEP_DP = 2;
 // Labels fill the screen from the horizon upward, so a sideways arrow sits below the middle.
 const ORIGIN_HEIGHT_FRACTION = 2 / 3;
-// The target counts as in view once its label has this much room above it.
-const LABEL_CLEARANCE_DP = 64;
 
-/** `x` and `y` are the center of the arrow. */
-export interface EdgeArrow extends ScreenPoint {
+export interface EdgeArrow {
+  rect: Rect;
   /** Clockwise from pointing right. */
   rotationDeg: number;
 }
@@ -54,7 +52,7 @@ function findArrowCenter(angleRad: number, view: CameraView, reservedRects: read
     (width / 2 - clearance) / Math.abs(cosine),
     ((sine < 0 ? originY : height - originY) - clearance) / Math.abs(sine),
   );
-  for (let distance = edgeDistance; distance > 0; distance -= RETREAT_STEP_DP) {
+  for (let distance = edgeDistance; distance > 0; distance -= SEARCH_STEP_DP) {
     const x = width / 2 + cosine * distance;
     const y = originY + sine * distance;
     if (!findOverlap({ x, y, width: 0, height: 0 }, reservedRects, clearance)) {
@@ -64,37 +62,8 @@ function findArrowCenter(angleRad: number, view: CameraView, reservedRects: read
   return { x: width / 2, y: originY };
 }
 
-function hasRoomForLabel({ x, y }: ScreenPoint, reservedRects: readonly Rect[]): boolean {
-  'worklet';
-  const pole = { x, y: y - LABEL_CLEARANCE_DP, width: 0, height: LABEL_CLEARANCE_DP };
-  return pole.y >= 0 && !findOverlap(pole, reservedRects, 0);
-}
-
-/** Returns the arrow that leads to `target`, or null while `target` is in view and uncovered. */
-export function computeEdgeArrow(
-  target: DirectionAngles,
-  view: CameraView,
-  reservedRects: readonly Rect[],
-): EdgeArrow | null {
-  'worklet';
-  const { pose, viewport } = view;
-  const point = projectAnchor(createDirection(target), pose, viewport);
-  if (
-    point &&
-    isPointInViewport(point, viewport, -EDGE_GAP_DP) &&
-    hasRoomForLabel(point, reservedRects)
-  ) {
-    return null;
-  }
-  const angleRad = point
-    ? Math.atan2(point.y - viewport.height / 2, point.x - viewport.width / 2)
-    : computeTurnAngleRad(target, view);
-  const { x, y } = findArrowCenter(angleRad, view, reservedRects);
-  return { x, y, rotationDeg: angleRad * DEGREES_PER_RADIAN };
-}
-
 /** Returns the one of `targets`, such as the points of a sea, that needs the smallest turn. */
-export function findNearestTarget(
+function findNearestTarget(
   targets: readonly DirectionAngles[],
   { pose }: CameraView,
 ): DirectionAngles | null {
@@ -112,4 +81,28 @@ export function findNearestTarget(
     }
   }
   return nearestTarget;
+}
+
+/** Returns the arrow that leads to the nearest of `targets`, or null when there are none. */
+export function computeEdgeArrow(
+  targets: readonly DirectionAngles[],
+  view: CameraView,
+  reservedRects: readonly Rect[],
+): EdgeArrow | null {
+  'worklet';
+  const { pose, viewport } = view;
+  const target = findNearestTarget(targets, view);
+  if (!target) {
+    return null;
+  }
+  const point = projectAnchor(createDirection(target), pose, viewport);
+  const angleRad = point
+    ? Math.atan2(point.y - viewport.height / 2, point.x - viewport.width / 2)
+    : computeTurnAngleRad(target, view);
+  const { x, y } = findArrowCenter(angleRad, view, reservedRects);
+  const size = EDGE_ARROW_SIZE_DP;
+  return {
+    rect: { x: x - size / 2, y: y - size / 2, width: size, height: size },
+    rotationDeg: angleRad * DEGREES_PER_RADIAN,
+  };
 }

@@ -1,7 +1,7 @@
 import type { Language } from '@camera-place-labeler/contracts/language';
 
 import type { Size } from './rect';
-import { APPEARANCE_GAP_DP } from './sign';
+import { EDGE_GAP_DP } from './sign-area';
 import { type FontFamily, measureTextWidth } from './text-width';
 import { clampNumber } from '../geometry/clamp';
 
@@ -59,7 +59,7 @@ export function createSignStyle({
   const isLatin = language === 'en';
   const tileWidth = Math.round(10 + 10 * scale);
   const textPadding = 5;
-  const availableWidth = viewportWidth - 2 * APPEARANCE_GAP_DP - tileWidth - 2 * textPadding;
+  const availableWidth = viewportWidth - 2 * EDGE_GAP_DP - tileWidth - 2 * textPadding;
   return {
     name: isLatin
       ? createLineStyle('Barlow_700Bold', 14, 17)

@@ -25,6 +25,8 @@ export interface OverflowMarker extends Sign {
 
 export interface LabelLayout {
   view: CameraView;
+  /** True when the previous layout was made for another view. */
+  isTurning: boolean;
   selection: readonly ProjectedPlace[];
   /** In priority order. */
   labels: Label[];
@@ -43,6 +45,8 @@ export interface LayoutOptions {
   reservedRects: readonly Rect[];
   measurer: SignMeasurer;
   pinnedPlace: ScenePlace | null;
+  /** True when an arrow leads to `pinnedPlace` while that is out of view. */
+  isGuiding?: boolean;
   /** The layout on screen, whose labels stay where they are; null lays out afresh. */
   previousLayout: LabelLayout | null;
 }

@@ -1,11 +1,15 @@
 import {
   createOverlaySimulation,
+  createView,
   doRectsIntersect,
   LANDSCAPE,
   listCollidingRects,
+  PHONE_SCREENS,
   PORTRAIT,
 } from './test-support/overlay-simulation';
 import { createPlaceCluster, createScenePlace, createSea } from './test-support/scene-places';
+import { computeDirectionAngles } from '../orientation/camera-pose';
+import { unprojectPoint } from '../projection/projection';
 import { createCenteredViewport } from '../projection/viewport';
 
 const LANDSCAPE_CONTROLS = [
@@ -65,6 +69,26 @@ describe('placement', () => {
     const { rects } = createOverlaySimulation(places).showFrame();
 
     expect(rects[0].x + rects[0].width).toBeLessThan(390);
+  });
+});
+
+describe.each(PHONE_SCREENS)('on a $name screen with controls', (phoneScreen) => {
+  test.each([1, 2])('a lone place anywhere is labelled at a font scale of %d', (fontScale) => {
+    const { viewport } = phoneScreen;
+    const listCoordinates = (length: number) =>
+      Array.from({ length: 31 }, (_, index) => 0.5 + (index * (length - 1)) / 30);
+    const points = listCoordinates(viewport.width).flatMap((x) =>
+      listCoordinates(viewport.height).map((y) => ({ x, y })),
+    );
+
+    const unlabeledPoints = points.filter((point) => {
+      const angles = computeDirectionAngles(unprojectPoint(point, createView({}).pose, viewport));
+      const place = createScenePlace({ id: 1, name: 'Church of the Transfiguration', ...angles });
+      const simulation = createOverlaySimulation([place], { ...phoneScreen, fontScale });
+      return simulation.showFrame().labels.length === 0;
+    });
+
+    expect(unlabeledPoints).toEqual([]);
   });
 });
 

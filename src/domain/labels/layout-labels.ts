@@ -1,17 +1,20 @@
+import { computeEdgeArrow } from './edge-arrow';
 import type { Label, LabelLayout, LayoutOptions } from './label-layout';
 import { createLayoutSpace, type LayoutSpace } from './layout-space';
 import { layoutOverflowMarkers } from './overflow-markers';
-import { isPointInViewport, type Rect } from './rect';
+import { findOverlap, isPointInViewport, type Rect } from './rect';
 import { compareNudgeOrder, type PositionedLabel, retainLabels } from './retain-labels';
 import type { ProjectedPlace } from './select-labels';
 import { MAX_LABEL_COUNT, type Sign } from './sign';
+import { createSignArea, isPointInArea, MIN_GAP_DP, type SignArea } from './sign-area';
+import type { DirectionAngles } from '../orientation/camera-pose';
 import type { ScreenPoint } from '../projection/projection';
 
 const MAX_OFF_SCREEN_LABEL_COUNT = 24;
 const COLUMN_WIDTH_DP = 50;
 // A column of the screen counts as full once this many of its places have found no room. That
 // bounds the work, whatever the number of places.
-const MAX_COLUMN_FAILURE_COUNT = 3;
+const MAX_COLUMN_FAILURE_COUNT = 8;
 // In a pan, new labels leave this many slots to the ones about to enter. Otherwise the last label
 // would come and go with each one that crosses an edge.
 const SPARE_LABEL_COUNT = 4;
@@ -20,6 +23,10 @@ const PROTECTED_ANCHOR_COUNT = 40;
 
 function getColumnIndex(point: ScreenPoint): number {
   return Math.floor(point.x / COLUMN_WIDTH_DP);
+}
+
+function isViewTurning({ previousLayout, view }: LayoutOptions): boolean {
+  return previousLayout !== null && previousLayout.view !== view;
 }
 
 function createLabel(place: ProjectedPlace, rect: Rect, options: LayoutOptions): Label {
@@ -41,7 +48,7 @@ function createLabel(place: ProjectedPlace, rect: Rect, options: LayoutOptions):
 
 function reserveLabelRect(place: ProjectedPlace, space: LayoutSpace, options: LayoutOptions) {
   const { scenePlace, point } = place;
-  if (scenePlace !== options.pinnedPlace && space.isCoveredBySign(point)) {
+  if (space.isCoveredBySign(point)) {
     return null;
   }
   const rect = space.findLabelRect(point, options.measurer.measureLabel(scenePlace));
@@ -64,20 +71,45 @@ function listProtectedPoints(selection: readonly ProjectedPlace[]): ScreenPoint[
   return [...new Set([...leadingPoints, ...highestPoints.values()])];
 }
 
-/** Reserves the labels that yield to nothing: those already on screen, and the pinned one. */
+/** Reserves the pinned label, and then each label on screen that it does not displace. */
 function reserveFixedLabels(
   selection: readonly ProjectedPlace[],
   space: LayoutSpace,
   options: LayoutOptions,
-): Map<ProjectedPlace, Rect | null> {
-  const retainedRects = retainLabels(selection, options);
-  for (const [{ point }, rect] of retainedRects) {
-    space.reserveLabel(rect, point);
-  }
+): Map<ProjectedPlace, Rect> {
+  const retainedRects = retainLabels(selection, space.area, options);
+  const fixedRects = new Map<ProjectedPlace, Rect>();
   const [firstPlace] = selection;
-  return firstPlace?.scenePlace === options.pinnedPlace && !retainedRects.has(firstPlace)
-    ? new Map([...retainedRects, [firstPlace, reserveLabelRect(firstPlace, space, options)]])
-    : retainedRects;
+  if (firstPlace?.scenePlace === options.pinnedPlace && !retainedRects.has(firstPlace)) {
+    const rect = reserveLabelRect(firstPlace, space, options);
+    if (rect) {
+      fixedRects.set(firstPlace, rect);
+    }
+  }
+  const pinnedRects = [...fixedRects.values()];
+  for (const [place, rect] of retainedRects) {
+    if (!findOverlap(rect, pinnedRects, MIN_GAP_DP)) {
+      space.reserveLabel(rect, place.point);
+      fixedRects.set(place, rect);
+    }
+  }
+  return fixedRects;
+}
+
+/**
+ * In a turn, places compete for room before they enter. At rest, a label off the screen must not
+ * hold room that a place on the screen could use.
+ */
+function listInLayoutOrder(
+  selection: readonly ProjectedPlace[],
+  area: SignArea,
+  options: LayoutOptions,
+) {
+  if (isViewTurning(options)) {
+    return selection;
+  }
+  const isOnScreen = ({ point }: ProjectedPlace) => isPointInArea(point, area);
+  return [...selection.filter(isOnScreen), ...selection.filter((place) => !isOnScreen(place))];
 }
 
 function stackLabels(
@@ -92,11 +124,10 @@ function stackLabels(
 
   const freeSlotCounts = { onScreen: MAX_LABEL_COUNT, offScreen: MAX_OFF_SCREEN_LABEL_COUNT };
   const failureCounts = new Map<number, number>();
-  const isTurning = options.previousLayout && options.previousLayout.view !== options.view;
-  const spareCount = isTurning ? SPARE_LABEL_COUNT : 0;
+  const spareCount = isViewTurning(options) ? SPARE_LABEL_COUNT : 0;
   const positionedLabels: PositionedLabel[] = [];
   const unlabeledPlaces: ProjectedPlace[] = [];
-  for (const place of selection) {
+  for (const place of listInLayoutOrder(selection, space.area, options)) {
     const area = isPointInViewport(place.point, options.view.viewport) ? 'onScreen' : 'offScreen';
     const columnIndex = getColumnIndex(place.point);
     const failureCount = failureCounts.get(columnIndex) ?? 0;
@@ -120,6 +151,20 @@ function extractSign({ key, direction, offsetX, offsetY, width, height }: Sign):
   return { key, direction, offsetX, offsetY, width, height };
 }
 
+function listGuideTargets({ pinnedPlace, isGuiding }: LayoutOptions): DirectionAngles[] {
+  const anchors = pinnedPlace && isGuiding ? (pinnedPlace.areaAnchors ?? [pinnedPlace.anchor]) : [];
+  return anchors.map(({ bearingDeg, elevationAngleDeg }) => ({ bearingDeg, elevationAngleDeg }));
+}
+
+/** Lists the controls, and the guide arrow while the pinned place is off the screen. */
+function listBlockedRects([firstPlace]: readonly ProjectedPlace[], options: LayoutOptions) {
+  const { view, reservedRects, pinnedPlace } = options;
+  const isPinnedPlaceInView =
+    firstPlace?.scenePlace === pinnedPlace && isPointInViewport(firstPlace.point, view.viewport);
+  const arrow = computeEdgeArrow(listGuideTargets(options), view, reservedRects);
+  return arrow && !isPinnedPlaceInView ? [...reservedRects, arrow.rect] : reservedRects;
+}
+
 /**
  * Gives each place of `selection`, in order, the lowest free position above its anchor. At most
  * MAX_LABEL_COUNT on screen get one, and "+n" markers count the rest.
@@ -129,18 +174,23 @@ export function layoutLabels(
   options: LayoutOptions,
 ): LabelLayout {
   const { view, reservedRects } = options;
-  const space = createLayoutSpace(view.viewport, reservedRects);
+  const area = createSignArea(view.viewport, listBlockedRects(selection, options));
+  const space = createLayoutSpace(view.viewport, area);
   const { positionedLabels, unlabeledPlaces } = stackLabels(selection, space, options);
   const markers = layoutOverflowMarkers(unlabeledPlaces, space, options);
+  const orderedLabels = [...positionedLabels].sort(compareNudgeOrder).map(({ label }) => label);
   return {
     view,
+    isTurning: isViewTurning(options),
     selection,
     labels: positionedLabels.map(({ label }) => label),
     markers,
     signs: {
-      labels: [...positionedLabels].sort(compareNudgeOrder).map(({ label }) => extractSign(label)),
+      pinnedLabels: orderedLabels.filter(({ isPinned }) => isPinned).map(extractSign),
+      labels: orderedLabels.filter(({ isPinned }) => !isPinned).map(extractSign),
       markers: markers.map(extractSign),
       reservedRects,
+      guideTargets: listGuideTargets(options),
     },
   };
 }

@@ -1,14 +1,24 @@
 import { findOverlap, isPointInViewport, type Rect, type Size } from './rect';
-import { APPEARANCE_GAP_DP, isAttachedToPole, MIN_GAP_DP, slideOntoScreen } from './sign';
+import { ANCHOR_EXIT_MARGIN_DP, computePoleVector } from './sign';
+import {
+  computeSwayRect,
+  EDGE_GAP_DP,
+  isClearOfControls,
+  joinHorizontally,
+  MIN_GAP_DP,
+  type SignArea,
+  slideIntoArea,
+  SWAY_MARGIN_DP,
+} from './sign-area';
 import type { ScreenPoint } from '../projection/projection';
 import type { Viewport } from '../projection/viewport';
 
-export const MIN_POLE_LENGTH_DP = 18;
+const MIN_POLE_LENGTH_DP = 18;
 const SIGN_GAP_DP = 7;
 const POLE_INSET_DP = 11;
-// A hand sways by about 2° in pitch. A sign raised nearer to the top edge, or to a control above
-// it, would be hidden by every sway.
-const HEADROOM_DP = 24;
+// The excess over what a frame requires absorbs rounding error.
+const CONTROL_GAP_DP = SWAY_MARGIN_DP + 1;
+const DOWNWARD_POLE_LENGTHS_DP = [MIN_POLE_LENGTH_DP, 30, 45, 60, 80, 100, 120, 140];
 
 interface Obstacle extends Rect {
   gap: number;
@@ -18,8 +28,8 @@ interface Obstacle extends Rect {
 
 export type LayoutSpace = ReturnType<typeof createLayoutSpace>;
 
-/** Raises `rect` to the lowest position that is clear of `obstacles`, which are lowest first. */
-function raiseRect(rect: Rect, driftDp: number, obstacles: readonly Obstacle[]): Rect {
+/** Returns the `y` to which `rect` must rise to clear `obstacles`, which are lowest first. */
+function findFreeY(rect: Rect, driftDp: number, obstacles: readonly Obstacle[]): number {
   const { x, width, height } = rect;
   let { y } = rect;
   for (const obstacle of obstacles) {
@@ -37,11 +47,11 @@ function raiseRect(rect: Rect, driftDp: number, obstacles: readonly Obstacle[]):
       y = obstacle.y - gap - height;
     }
   }
-  return { x, y, width, height };
+  return y;
 }
 
 /** Records what a layout has put on the screen so far, and finds room for the next sign. */
-export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Rect[]) {
+export function createLayoutSpace(viewport: Viewport, area: SignArea) {
   const signRects: Rect[] = [];
   const poleRects: Rect[] = [];
   const obstacles: Obstacle[] = [];
@@ -74,13 +84,15 @@ export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Re
     addObstacle({ ...anchorPoint, width: 0, height: 0 }, SIGN_GAP_DP, computeDriftDp(anchorPoint));
   }
 
+  /** A sign near a side edge is drawn farther inward, and needs both positions. */
+  function computeSweptRect(rect: Rect, anchorPoint: ScreenPoint): Rect {
+    return isPointInViewport(anchorPoint, viewport, ANCHOR_EXIT_MARGIN_DP)
+      ? joinHorizontally(rect, computeSwayRect(rect, area))
+      : rect;
+  }
+
   function reserveSign(rect: Rect, anchorPoint: ScreenPoint): void {
-    // A sign that crosses a side edge is drawn farther inward, and needs both positions.
-    const drawnX = isPointInViewport(anchorPoint, viewport)
-      ? slideOntoScreen(rect, viewport, MIN_GAP_DP).x
-      : rect.x;
-    const width = rect.width + Math.abs(drawnX - rect.x);
-    const sweptRect = { ...rect, x: Math.min(rect.x, drawnX), width };
+    const sweptRect = computeSweptRect(rect, anchorPoint);
     signRects.push(sweptRect);
     addObstacle(sweptRect, SIGN_GAP_DP, computeDriftDp(anchorPoint));
   }
@@ -99,44 +111,79 @@ export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Re
     return findOverlap({ ...point, width: 0, height: 0 }, signRects, MIN_GAP_DP) !== null;
   }
 
-  function hasHeadroom(rect: Rect): boolean {
-    const y = rect.y - HEADROOM_DP;
-    // On a narrow screen, a short pan would take a sign that stands beside a control behind it.
-    const isPortrait = viewport.width < viewport.height;
-    const { x, width } = isPortrait
-      ? { x: 0, width: viewport.width }
-      : slideOntoScreen(rect, viewport, 0);
-    return y >= 0 && !findOverlap({ x, y, width, height: rect.height }, reservedRects, 0);
+  /** Returns true when a new sign at `rect` is clear of controls, signs and reserved anchors. */
+  function isRectFree(rect: Rect, anchorPoint: ScreenPoint): boolean {
+    const sweptRect = computeSweptRect(rect, anchorPoint);
+    return (
+      isClearOfControls(sweptRect, area, CONTROL_GAP_DP) &&
+      !findOverlap(sweptRect, obstacles, SIGN_GAP_DP)
+    );
   }
 
-  /** Returns the lowest free position above `anchorPoint`, or null when the column is full. */
-  function findLabelRect(anchorPoint: ScreenPoint, { width, height }: Size): Rect | null {
-    const driftDp = computeDriftDp(anchorPoint);
-    const y = anchorPoint.y - MIN_POLE_LENGTH_DP - height;
-    let bestRect: Rect | null = null;
-    for (const poleX of [width / 2, POLE_INSET_DP, width - POLE_INSET_DP]) {
+  function isRectOccupied(rect: Rect): boolean {
+    return findOverlap(rect, obstacles, 0) !== null;
+  }
+
+  function hasHeadroom(rect: Rect): boolean {
+    // On a narrow screen, a short pan would take a sign that stands beside a control behind it.
+    const isPortrait = viewport.width < viewport.height;
+    const testedRect = isPortrait
+      ? { ...rect, x: 0, width: viewport.width }
+      : slideIntoArea(rect, area, MIN_GAP_DP);
+    return rect.y > viewport.height / 2 || isClearOfControls(testedRect, area, SWAY_MARGIN_DP);
+  }
+
+  /** Lists the positions at `y` with the pole in the middle, at the left and at the right. */
+  function listAlignedRects(anchorPoint: ScreenPoint, y: number, { width, height }: Size): Rect[] {
+    return [width / 2, POLE_INSET_DP, width - POLE_INSET_DP].map((poleX) => {
       const alignedRect = { x: anchorPoint.x - poleX, y, width, height };
-      const slidRect = slideOntoScreen(alignedRect, viewport, APPEARANCE_GAP_DP);
-      const startRect = isAttachedToPole(slidRect, anchorPoint) ? slidRect : alignedRect;
-      const rect = raiseRect(startRect, driftDp, obstacles);
-      const hasRoom = rect.y === y ? y >= APPEARANCE_GAP_DP : hasHeadroom(rect);
-      if (hasRoom && (!bestRect || rect.y > bestRect.y)) {
+      const rect = slideIntoArea(alignedRect, area, EDGE_GAP_DP);
+      return computePoleVector({ anchorPoint, rect }).x === 0 ? rect : alignedRect;
+    });
+  }
+
+  function findRectBelow(anchorPoint: ScreenPoint, size: Size): Rect | null {
+    for (const poleLength of DOWNWARD_POLE_LENGTHS_DP) {
+      const rects = listAlignedRects(anchorPoint, anchorPoint.y + poleLength, size);
+      const freeRect = rects.find((rect) => isRectFree(rect, anchorPoint));
+      if (freeRect) {
+        return freeRect;
+      }
+    }
+    return null;
+  }
+
+  /**
+   * Returns the lowest free position above `anchorPoint`, or null when the column is full. Where
+   * the top edge or a control leaves no room above the anchor, the position is below it.
+   */
+  function findLabelRect(anchorPoint: ScreenPoint, size: Size): Rect | null {
+    const driftDp = computeDriftDp(anchorPoint);
+    const lowestY = anchorPoint.y - MIN_POLE_LENGTH_DP - size.height;
+    const lowestRects = listAlignedRects(anchorPoint, lowestY, size);
+    let bestRect: Rect | null = null;
+    for (const lowestRect of lowestRects) {
+      const y = findFreeY(computeSweptRect(lowestRect, anchorPoint), driftDp, obstacles);
+      const rect = { ...lowestRect, y };
+      const isLowest = !bestRect || y > bestRect.y;
+      if (isLowest && y >= CONTROL_GAP_DP && (y === lowestY || hasHeadroom(rect))) {
         bestRect = rect;
       }
     }
-    return bestRect;
+    if (bestRect || !isPointInViewport(anchorPoint, viewport)) {
+      return bestRect;
+    }
+    const isBlocked = lowestRects.some(
+      (rect) => !isClearOfControls(computeSweptRect(rect, anchorPoint), area, CONTROL_GAP_DP),
+    );
+    return isBlocked ? findRectBelow(anchorPoint, size) : null;
   }
 
-  /** Returns true when `rect` crosses no control, sign, reserved anchor, top or bottom edge. */
-  function isRectFree(rect: Rect, gap: number): boolean {
-    const isWithinHeight = rect.y >= gap && rect.y + rect.height <= viewport.height - gap;
-    return isWithinHeight && !findOverlap(rect, obstacles, gap);
-  }
-
-  for (const rect of reservedRects) {
-    addObstacle(rect, APPEARANCE_GAP_DP + 1, null);
+  for (const rect of area.controlRects) {
+    addObstacle(rect, CONTROL_GAP_DP, null);
   }
   return {
+    area,
     reserveAnchor,
     reserveSign,
     reserveLabel,
@@ -144,5 +191,6 @@ export function createLayoutSpace(viewport: Viewport, reservedRects: readonly Re
     isCoveredBySign,
     findLabelRect,
     isRectFree,
+    isRectOccupied,
   };
 }

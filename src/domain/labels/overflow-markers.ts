@@ -3,12 +3,14 @@ import type { LayoutOptions, OverflowMarker } from './label-layout';
 import type { LayoutSpace } from './layout-space';
 import { isPointInViewport, type Rect, type Size } from './rect';
 import type { ProjectedPlace } from './select-labels';
-import { APPEARANCE_GAP_DP, computeSignRect } from './sign';
+import { computeSignRect } from './sign';
 import { projectAnchor } from '../projection/projection';
 
 const SECTOR_WIDTH_DP = 130;
 // From the anchor to the marker's top. Below its places, a marker competes with no label for room.
 const VERTICAL_OFFSETS_DP = [14, 30, 46, 62, 78, 94, 110, 126, 142, -40, -60, -80, -100];
+// A marker stands near the first of this many places of its sector that has room.
+const MAX_TRIED_PLACE_COUNT = 6;
 
 interface MarkerPosition extends Pick<ProjectedPlace, 'direction' | 'point'> {
   rect: Rect;
@@ -29,7 +31,7 @@ function groupBySector(places: readonly ProjectedPlace[], sectorWidthDeg: number
   return groups;
 }
 
-/** Returns where `marker` is in `view`, or null when that position is taken or off the screen. */
+/** Returns where `marker` is in `view`, or null when that position is taken. */
 function retainPosition(
   marker: OverflowMarker,
   space: LayoutSpace,
@@ -38,23 +40,27 @@ function retainPosition(
   const { direction } = marker;
   const point = projectAnchor(direction, view.pose, view.viewport);
   const rect = point && computeSignRect(marker, point);
-  return rect && space.isRectFree(rect, 0) ? { direction, point, rect } : null;
+  return rect && !space.isRectOccupied(rect) ? { direction, point, rect } : null;
 }
 
 /** Prefers a position clear of poles, on which a marker would read as that place's sign. */
 function findPosition(
-  place: ProjectedPlace,
+  places: readonly ProjectedPlace[],
   size: Size,
   space: LayoutSpace,
 ): MarkerPosition | null {
-  const { direction, point } = place;
-  const freeRects = VERTICAL_OFFSETS_DP.map((offsetY) => ({
-    x: point.x - size.width / 2,
-    y: point.y + offsetY,
-    ...size,
-  })).filter((rect) => space.isRectFree(rect, APPEARANCE_GAP_DP));
-  const rect = freeRects.find((freeRect) => !space.isCrossedByPole(freeRect)) ?? freeRects[0];
-  return rect ? { direction, point, rect } : null;
+  for (const { direction, point } of places.slice(0, MAX_TRIED_PLACE_COUNT)) {
+    const freeRects = VERTICAL_OFFSETS_DP.map((offsetY) => ({
+      x: point.x - size.width / 2,
+      y: point.y + offsetY,
+      ...size,
+    })).filter((rect) => space.isRectFree(rect, point));
+    const rect = freeRects.find((freeRect) => !space.isCrossedByPole(freeRect)) ?? freeRects[0];
+    if (rect) {
+      return { direction, point, rect };
+    }
+  }
+  return null;
 }
 
 /** Makes one "+n" marker for each sector of the compass that holds any of `unlabeledPlaces`. */
@@ -72,11 +78,10 @@ export function layoutOverflowMarkers(
     const key = `marker-${sectorIndex}-of-${sectorCount}`;
     const size = measurer.measureMarker(places.length);
     const previousMarker = previousLayout?.markers.find((marker) => marker.key === key);
-    const leadingPlace =
-      places.find(({ point }) => isPointInViewport(point, viewport, -size.width / 2)) ?? places[0];
+    const onScreenPlaces = places.filter(({ point }) => isPointInViewport(point, viewport));
     const position =
       (previousMarker && retainPosition({ ...previousMarker, ...size }, space, view)) ??
-      findPosition(leadingPlace, size, space);
+      findPosition(onScreenPlaces.length > 0 ? onScreenPlaces : places, size, space);
     if (position) {
       const { direction, point, rect } = position;
       space.reserveSign(rect, point);

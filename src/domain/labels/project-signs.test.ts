@@ -9,6 +9,7 @@ import {
   createView,
   LANDSCAPE,
   listCollidingRects,
+  PHONE_SCREENS,
   PORTRAIT,
 } from './test-support/overlay-simulation';
 import { createPlaceCluster, createScenePlace } from './test-support/scene-places';
@@ -76,7 +77,7 @@ test('no sign collides, however far the view has turned since the layout', () =>
 
       const frame = projectSigns(signs, createView(angles, viewport));
 
-      const rects = Object.values(frame).flatMap((position) => position?.rect ?? []);
+      const rects = Object.values(frame.positions).flatMap((position) => position?.rect ?? []);
       signCount += rects.length;
       expect(listCollidingRects(rects, viewport, reservedRects)).toEqual([]);
     }),
@@ -125,16 +126,44 @@ test('a roll of 2° each way hides no label', () => {
   }
 });
 
-test('a label that hand shake moves back and forth across the edge stays hidden', () => {
-  // The right edge of the portrait view is at 17.0°.
-  const simulation = createOverlaySimulation([createScenePlace({ id: 1, bearingDeg: 16.6 })]);
+test.each(PHONE_SCREENS)('hand sway hides no label of a crowded $name screen', (phoneScreen) => {
+  const simulation = createOverlaySimulation(createPlaceCluster(200, 120), phoneScreen);
 
-  const labelCounts = [0, -0.4, 0, -0.4, 0, 1].map(
+  const frames = Array.from({ length: 600 }, (_, index) =>
+    simulation.showFrame({ pitchDeg: Math.sin(index / 19), rollDeg: 2 * Math.sin(index / 27) }),
+  );
+
+  expect(frames[0].labels.length).toBeGreaterThan(10);
+  expect(listLabelSteps(frames).filter(({ nextLabel }) => !nextLabel)).toHaveLength(0);
+});
+
+test('a label stays while hand sway moves its anchor back and forth across the edge', () => {
+  // The right edge of the portrait view is at 17.0°.
+  const simulation = createOverlaySimulation([createScenePlace({ id: 1, bearingDeg: 17 })]);
+
+  const labelCounts = [-1, 1, -1, 1, -1, -5].map(
     (headingDeg) => simulation.showFrame({ headingDeg }).labels.length,
   );
 
-  expect(labelCounts).toEqual([1, 0, 0, 0, 0, 1]);
+  expect(labelCounts).toEqual([0, 1, 1, 1, 1, 0]);
 });
+
+test.each(PHONE_SCREENS)(
+  'a lone place keeps its label in a pan across a $name screen',
+  (phoneScreen) => {
+    const simulation = createOverlaySimulation([createScenePlace({ id: 1 })], phoneScreen);
+    // The edges are at 17.0° in portrait and 33.5° in landscape.
+    const limitDeg = phoneScreen.name === 'portrait' ? 16.9 : 33.4;
+
+    const labelCounts = Array.from(
+      { length: 201 },
+      (_, index) =>
+        simulation.showFrame({ headingDeg: limitDeg * (index / 100 - 1) }).labels.length,
+    );
+
+    expect(new Set(labelCounts)).toEqual(new Set([1]));
+  },
+);
 
 test('labels that enter between two layouts do not raise the count above 40', () => {
   const viewport = createCenteredViewport({ width: 2000, height: 1500 }, 1500);

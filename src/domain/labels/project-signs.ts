@@ -1,145 +1,150 @@
 import type { CameraView } from './camera-view';
+import { computeEdgeArrow, type EdgeArrow } from './edge-arrow';
 import { findOverlap, isPointInViewport, type Rect } from './rect';
 import {
-  APPEARANCE_GAP_DP,
+  ANCHOR_EXIT_MARGIN_DP,
   computeSignRect,
-  isAttachedToPole,
-  isClearOfControls,
   MAX_LABEL_COUNT,
-  MIN_GAP_DP,
   nudgeRect,
-  type ScreenArea,
   type Sign,
-  slideOntoScreen,
+  type SignPosition,
 } from './sign';
-import { projectAnchor, type ScreenPoint } from '../projection/projection';
+import {
+  computeSwayRect,
+  createSignArea,
+  isClearOfControls,
+  MIN_GAP_DP,
+  type SignArea,
+  slideIntoArea,
+  SWAY_MARGIN_DP,
+} from './sign-area';
+import type { DirectionAngles } from '../orientation/camera-pose';
+import { projectAnchor } from '../projection/projection';
 
 /** The part of a layout that the UI thread needs. In each list, a sign yields to earlier ones. */
 export interface SignLayout {
+  /** Holds the pinned label while its place is on the screen or near it. */
+  pinnedLabels: readonly Sign[];
   labels: readonly Sign[];
   markers: readonly Sign[];
   reservedRects: readonly Rect[];
+  /** The directions that the guide arrow may lead to; empty without guidance. */
+  guideTargets: readonly DirectionAngles[];
 }
 
-export interface SignPosition {
-  anchorPoint: ScreenPoint;
-  rect: Rect;
+export interface SignFrame {
+  /** By sign key. Null for a sign that has no room although its anchor is on screen. */
+  positions: Partial<Record<string, SignPosition | null>>;
+  /** Replaces the pinned label whenever that is not shown. */
+  guideArrow: EdgeArrow | null;
 }
 
-/** The position of each sign by its key; null while the sign is hidden. */
-export type SignFrame = Partial<Record<string, SignPosition | null>>;
+interface SignCandidate extends SignPosition {
+  key: string;
+}
 
-interface FrameContext extends ScreenArea {
+interface FrameContext {
   view: CameraView;
-  previousFrame: SignFrame;
-  frame: SignFrame;
+  area: SignArea;
+  previousPositions: SignFrame['positions'];
+  positions: SignFrame['positions'];
   occupiedRects: Rect[];
 }
 
-/** A hidden sign needs more space to appear than a shown one needs to stay, so neither blinks. */
-function getRequiredGap(key: string, context: FrameContext): number {
+function isBetweenSideEdges(rect: Rect, area: SignArea): boolean {
   'worklet';
-  return context.previousFrame[key] === null ? APPEARANCE_GAP_DP : MIN_GAP_DP;
+  return rect.x >= area.left + MIN_GAP_DP && rect.x <= area.right - MIN_GAP_DP - rect.width;
 }
 
-function showSignIfClear(key: string, position: SignPosition, context: FrameContext): void {
+/** A shown sign slides inward at a side edge and yields to its neighbors, while it has room. */
+function keepSign({ key, anchorPoint, rect }: SignCandidate, context: FrameContext): void {
   'worklet';
-  const { anchorPoint, rect } = position;
+  const { area, occupiedRects, positions } = context;
+  const freeRect = nudgeRect(slideIntoArea(rect, area, MIN_GAP_DP), occupiedRects);
   if (
-    isAttachedToPole(rect, anchorPoint) &&
-    isClearOfControls(rect, context, getRequiredGap(key, context))
+    freeRect &&
+    isBetweenSideEdges(freeRect, area) &&
+    isClearOfControls(freeRect, area, MIN_GAP_DP)
   ) {
-    context.frame[key] = position;
-    context.occupiedRects.push(rect);
+    positions[key] = { anchorPoint, rect: freeRect };
+    occupiedRects.push(freeRect);
   }
 }
 
-function isBetweenSideEdges(rect: Rect, { viewport }: FrameContext): boolean {
+/** A hidden sign appears only where hand sway would not hide it again. */
+function revealSign({ key, anchorPoint, rect }: SignCandidate, context: FrameContext): void {
   'worklet';
-  return rect.x >= MIN_GAP_DP && rect.x <= viewport.width - MIN_GAP_DP - rect.width;
-}
-
-/** A sign that crosses a side edge slides inward on its pole, for as long as it has room. */
-function showEdgeSign(key: string, position: SignPosition, context: FrameContext): void {
-  'worklet';
-  const { viewport, occupiedRects, previousFrame } = context;
-  const { anchorPoint } = position;
-  if (previousFrame[key] === null) {
-    const requiredRect = slideOntoScreen(position.rect, viewport, APPEARANCE_GAP_DP);
-    if (
-      !isAttachedToPole(requiredRect, anchorPoint) ||
-      findOverlap(requiredRect, occupiedRects, MIN_GAP_DP)
-    ) {
-      return;
-    }
-  }
-  const rect = nudgeRect(slideOntoScreen(position.rect, viewport, MIN_GAP_DP), occupiedRects);
-  if (rect && isBetweenSideEdges(rect, context)) {
-    showSignIfClear(key, { anchorPoint, rect }, context);
+  const { area, occupiedRects, positions } = context;
+  const slidRect = slideIntoArea(rect, area, MIN_GAP_DP);
+  if (
+    isClearOfControls(slidRect, area, SWAY_MARGIN_DP) &&
+    !findOverlap(computeSwayRect(rect, area), occupiedRects, MIN_GAP_DP)
+  ) {
+    positions[key] = { anchorPoint, rect: slidRect };
+    occupiedRects.push(slidRect);
   }
 }
 
-function showSigns(signs: readonly Sign[], context: FrameContext): void {
+/** No hidden sign appears once the frame holds `maxSignCount`. */
+function showSigns(signs: readonly Sign[], maxSignCount: number, context: FrameContext): void {
   'worklet';
   const { pose, viewport } = context.view;
-  const shownEdgeSigns: { key: string; position: SignPosition }[] = [];
-  const hiddenEdgeSigns: typeof shownEdgeSigns = [];
+  const edgeSigns: SignCandidate[] = [];
+  const hiddenSigns: SignCandidate[] = [];
   for (const sign of signs) {
     const { key } = sign;
-    context.frame[key] = null;
+    const wasShown = Boolean(context.previousPositions[key]);
+    const margin = wasShown ? ANCHOR_EXIT_MARGIN_DP : 0;
     const anchorPoint = projectAnchor(sign.direction, pose, viewport);
-    if (!anchorPoint || !isPointInViewport(anchorPoint, viewport)) {
+    if (!anchorPoint || !isPointInViewport(anchorPoint, viewport, margin)) {
       continue;
     }
-    const rect = nudgeRect(computeSignRect(sign, anchorPoint), context.occupiedRects);
-    if (!rect) {
-      continue;
-    }
-    if (isBetweenSideEdges(rect, context)) {
-      showSignIfClear(key, { anchorPoint, rect }, context);
+    context.positions[key] = null;
+    const candidate = { key, anchorPoint, rect: computeSignRect(sign, anchorPoint) };
+    if (!wasShown) {
+      hiddenSigns.push(candidate);
+    } else if (isBetweenSideEdges(candidate.rect, context.area)) {
+      keepSign(candidate, context);
     } else {
-      const edgeSigns = context.previousFrame[key] ? shownEdgeSigns : hiddenEdgeSigns;
-      edgeSigns.push({ key, position: { anchorPoint, rect } });
+      edgeSigns.push(candidate);
     }
   }
-  for (const { key, position } of shownEdgeSigns.concat(hiddenEdgeSigns)) {
-    showEdgeSign(key, position, context);
+  for (const candidate of edgeSigns) {
+    keepSign(candidate, context);
   }
-}
-
-/** Holds back labels that enter the screen while it already shows MAX_LABEL_COUNT. */
-function hideExcessLabels(labels: readonly Sign[], context: FrameContext): void {
-  'worklet';
-  const { frame, previousFrame, occupiedRects } = context;
-  const excessCount = occupiedRects.length - MAX_LABEL_COUNT;
-  if (excessCount > 0) {
-    const enteringLabels = labels.filter(({ key }) => frame[key] && !previousFrame[key]);
-    for (const { key } of enteringLabels.slice(-excessCount)) {
-      frame[key] = null;
+  for (const candidate of hiddenSigns) {
+    if (context.occupiedRects.length < maxSignCount) {
+      revealSign(candidate, context);
     }
   }
 }
 
 /**
  * Positions each sign for one orientation sample. For any `view`, however far from the one that
- * `layout` was made for, no shown sign overlaps another, a control or the screen edge.
+ * `layout` was made for, no shown sign overlaps another, a control, the guide arrow or an edge.
  */
 export function projectSigns(
   layout: SignLayout,
   view: CameraView,
-  previousFrame: SignFrame = {},
+  previousFrame?: SignFrame,
 ): SignFrame {
   'worklet';
   const context: FrameContext = {
     view,
-    viewport: view.viewport,
-    reservedRects: layout.reservedRects,
-    previousFrame,
-    frame: {},
+    area: createSignArea(view.viewport, layout.reservedRects),
+    previousPositions: previousFrame?.positions ?? {},
+    positions: {},
     occupiedRects: [],
   };
-  showSigns(layout.labels, context);
-  hideExcessLabels(layout.labels, context);
-  showSigns(layout.markers, context);
-  return context.frame;
+  showSigns(layout.pinnedLabels, MAX_LABEL_COUNT, context);
+  const isPinnedLabelShown = context.occupiedRects.length > 0;
+  const guideArrow = isPinnedLabelShown
+    ? null
+    : computeEdgeArrow(layout.guideTargets, view, layout.reservedRects);
+  if (guideArrow) {
+    context.area.controlRects.push(guideArrow.rect);
+  }
+  showSigns(layout.labels, MAX_LABEL_COUNT, context);
+  showSigns(layout.markers, Infinity, context);
+  return { positions: context.positions, guideArrow };
 }

@@ -1,18 +1,14 @@
 import type { Label, LayoutOptions } from './label-layout';
-import { MIN_POLE_LENGTH_DP } from './layout-space';
 import { isPointInViewport, type Rect } from './rect';
 import { isSameAnchor, type ProjectedPlace } from './select-labels';
 import {
+  ANCHOR_EXIT_MARGIN_DP,
+  computePoleVector,
   computeSignRect,
-  isAttachedToPole,
-  isClearOfControls,
-  MIN_GAP_DP,
+  MAX_NUDGE_DP,
   nudgeRect,
-  slideOntoScreen,
 } from './sign';
-
-// The view keeps turning while a layout renders, so a label this near the screen may be showing.
-const RETENTION_MARGIN_DP = 24;
+import { isClearOfControls, MIN_GAP_DP, type SignArea, slideIntoArea } from './sign-area';
 
 export interface PositionedLabel {
   label: Label;
@@ -30,19 +26,24 @@ export function compareNudgeOrder(first: PositionedLabel, second: PositionedLabe
  * A label that passes behind a corner control keeps its position and reappears. One that a pan
  * would not uncover gives its position up, and so does the pinned label whenever it is covered.
  */
-function canKeepPosition(label: Label, rect: Rect, { view, reservedRects }: LayoutOptions) {
-  const { viewport } = view;
-  const isClear = (testedRect: Rect) =>
-    isClearOfControls(testedRect, { viewport, reservedRects }, MIN_GAP_DP);
+function canKeepPosition({ label, rect }: PositionedLabel, area: SignArea): boolean {
+  const centeredRect = { ...rect, x: (area.left + area.right - rect.width) / 2 };
   return (
-    isClear(slideOntoScreen(rect, viewport, MIN_GAP_DP)) ||
-    (!label.isPinned && isClear({ ...rect, x: (viewport.width - rect.width) / 2 }))
+    isClearOfControls(slideIntoArea(rect, area, MIN_GAP_DP), area, MIN_GAP_DP) ||
+    (!label.isPinned && isClearOfControls(centeredRect, area, MIN_GAP_DP))
   );
+}
+
+/** Repeated nudges could move a label onto its anchor, or far to one side of it. */
+function hasUprightPole(place: ProjectedPlace, rect: Rect): boolean {
+  const pole = computePoleVector({ anchorPoint: place.point, rect });
+  return Math.abs(pole.x) <= MAX_NUDGE_DP && Math.abs(pole.y) > MIN_GAP_DP;
 }
 
 /** Returns the rectangle of each selected place whose label stays where the viewer last saw it. */
 export function retainLabels(
   selection: readonly ProjectedPlace[],
+  area: SignArea,
   options: LayoutOptions,
 ): Map<ProjectedPlace, Rect> {
   const previousLabels = new Map(
@@ -54,7 +55,7 @@ export function retainLabels(
     if (
       label &&
       isSameAnchor(label.anchor, place.anchor) &&
-      isPointInViewport(place.point, options.view.viewport, RETENTION_MARGIN_DP)
+      isPointInViewport(place.point, options.view.viewport, ANCHOR_EXIT_MARGIN_DP)
     ) {
       candidates.push({ place, label, rect: computeSignRect(label, place.point) });
     }
@@ -65,9 +66,8 @@ export function retainLabels(
     const nudgedRect = nudgeRect(rect, [...retainedRects.values()]);
     if (
       nudgedRect &&
-      isAttachedToPole(nudgedRect, place.point) &&
-      place.point.y - nudgedRect.y - nudgedRect.height >= MIN_POLE_LENGTH_DP / 2 &&
-      canKeepPosition(label, nudgedRect, options)
+      hasUprightPole(place, nudgedRect) &&
+      canKeepPosition({ label, rect: nudgedRect }, area)
     ) {
       retainedRects.set(place, nudgedRect);
     }

@@ -1,20 +1,20 @@
 import { findOverlap, type Rect, type Size } from './rect';
+import { MIN_GAP_DP } from './sign-area';
 import { clampNumber } from '../geometry/clamp';
 import type { Vector3 } from '../orientation/camera-pose';
 import type { ScreenPoint } from '../projection/projection';
-import type { ViewportSize } from '../projection/viewport';
 
 export const MAX_LABEL_COUNT = 40;
 /** The farthest that a neighbor pushes a sign from its position in the layout. */
 export const MAX_NUDGE_DP = 14;
-/** The space between a sign and the screen edge, a control or another sign never falls below it. */
-export const MIN_GAP_DP = 2;
-/** The space from edges and controls that a sign needs to appear. The excess absorbs hand shake. */
-export const APPEARANCE_GAP_DP = 8;
+/** A shown sign stays until its anchor is this far off the screen, where perspective widens sway. */
+export const ANCHOR_EXIT_MARGIN_DP = 40;
 
 const MAX_NUDGE_STEP_COUNT = 3;
 // Without it, rounding error can leave a nudged sign overlapping the neighbor that pushed it.
 const NUDGE_EXCESS_DP = 0.01;
+// Keeps the bracket at the end of a pole inside the width of its sign.
+const MIN_POLE_INSET_DP = 6;
 
 /** A rectangle that follows an anchor: a label, or a "+n" marker. */
 export interface Sign extends Size {
@@ -25,10 +25,9 @@ export interface Sign extends Size {
   offsetY: number;
 }
 
-export interface ScreenArea {
-  viewport: ViewportSize;
-  /** Controls, banners and safe-area insets. */
-  reservedRects: readonly Rect[];
+export interface SignPosition {
+  anchorPoint: ScreenPoint;
+  rect: Rect;
 }
 
 export function computeSignRect(sign: Sign, anchorPoint: ScreenPoint): Rect {
@@ -37,27 +36,14 @@ export function computeSignRect(sign: Sign, anchorPoint: ScreenPoint): Rect {
   return { x: anchorPoint.x + offsetX, y: anchorPoint.y + offsetY, width, height };
 }
 
-/** Returns true when a vertical pole from `anchorPoint` meets `rect`. */
-export function isAttachedToPole(rect: Rect, anchorPoint: ScreenPoint): boolean {
+/** Returns the vector from the anchor to the sign. It is vertical unless an edge holds the sign. */
+export function computePoleVector({ anchorPoint, rect }: SignPosition): ScreenPoint {
   'worklet';
-  return anchorPoint.x >= rect.x + 1 && anchorPoint.x <= rect.x + rect.width - 1;
-}
-
-/** Returns true when `rect` is at least `gap` from the top edge, the bottom edge and each control. */
-export function isClearOfControls(rect: Rect, area: ScreenArea, gap: number): boolean {
-  'worklet';
-  return (
-    rect.y >= gap &&
-    rect.y + rect.height <= area.viewport.height - gap &&
-    !findOverlap(rect, area.reservedRects, gap)
-  );
-}
-
-/** Moves `rect` sideways until it is at least `gap` from the left and the right edge. */
-export function slideOntoScreen(rect: Rect, viewport: ViewportSize, gap: number): Rect {
-  'worklet';
-  const { y, width, height } = rect;
-  return { x: clampNumber(rect.x, gap, viewport.width - gap - width), y, width, height };
+  const { x, y } = anchorPoint;
+  return {
+    x: clampNumber(x, rect.x + MIN_POLE_INSET_DP, rect.x + rect.width - MIN_POLE_INSET_DP) - x,
+    y: clampNumber(y, rect.y, rect.y + rect.height) - y,
+  };
 }
 
 /** Returns the shortest move along one axis that leaves the minimum gap to `obstacle`. */

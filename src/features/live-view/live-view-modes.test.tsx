@@ -212,6 +212,37 @@ describe('guide', () => {
     expect(await screen.findByText('40 km · Hidden behind terrain')).toBeOnTheScreen();
   });
 
+  test('a place underfoot has no direction and no arrow', async () => {
+    await launchWithMountains();
+
+    await guideToPlace('Mount Tabor');
+
+    await screen.findByText('Stop');
+    expect(await screen.findByText('You are here')).toBeOnTheScreen();
+    expect(queryLayer('guide-arrow')).toBeNull();
+  });
+
+  test('a place whose terrain is missing is said to be possibly hidden', async () => {
+    const phone = await createTestPhone();
+    phone.configuration.terrainUrl = `${phone.host.url}/no-tiles`;
+    await launchPastGates(phone, { enabledCategories: ['mountain'] });
+    await screen.findByText('Mount Meron');
+
+    await guideToPlace("Bar'am Synagogue");
+
+    expect(await screen.findByText('40 km · May be hidden')).toBeOnTheScreen();
+  });
+
+  test('over drawn terrain, the view turns and tilts to the place', async () => {
+    await launchWithMountains();
+    await pressMenuItem('Choose a viewpoint');
+    await submitTaborViewpoint('Drawn terrain');
+
+    await guideToPlace('Mount Meron');
+
+    await expectAnchorAt(MOUNT_MERON, { x: 195, y: 422 });
+  });
+
   test('a place beyond the farthest distance is said to be out of range', async () => {
     await launchLiveView(await createTestPhone(), { maxDistanceM: 20_000 });
 

@@ -4,7 +4,6 @@ import { Dimensions, Platform } from 'react-native';
 import { getAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { Compass } from '@/components/overlay/compass';
-import { GuideArrow } from '@/components/overlay/guide-arrow';
 import { LabelOverlay } from '@/components/overlay/label-overlay';
 import type { ViewProps } from '@/components/overlay/overlay-layer';
 import { SkylineOverlay } from '@/components/overlay/skyline-overlay';
@@ -31,10 +30,12 @@ const LABEL_PROPS = {
     createScenePlace({ id: 2, name: 'Tiberias', bearingDeg: 70 }),
   ],
   pinnedPlace: null,
+  isGuiding: false,
   reservedRects: [],
   onPressPlace: () => {},
   onPressOverflow: () => {},
 };
+const GUIDE_PROPS = { pinnedPlace: LABEL_PROPS.places[1], isGuiding: true };
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -89,8 +90,7 @@ test('600 samples within 1° of one heading move the labels and cause no React r
     <>
       <TerrainBackground {...view} skyline={SKYLINE} />
       <SkylineOverlay {...view} skyline={SKYLINE} />
-      <LabelOverlay {...view} {...LABEL_PROPS} />
-      <GuideArrow {...view} target={LABEL_PROPS.places[1]} reservedRects={[]} />
+      <LabelOverlay {...view} {...LABEL_PROPS} {...GUIDE_PROPS} />
       <Compass pose={view.pose} headingOffsetDeg={null} />
     </>
   ));
@@ -131,6 +131,23 @@ describe('labels', () => {
     },
   );
 
+  test('one that a neighbor blocks at the edge appears once the view is at rest', async () => {
+    const { turnToHeading } = await renderLabels({
+      places: [
+        createScenePlace({ id: 1, name: 'Sankt Moritz-Bad', bearingDeg: 9 }),
+        createScenePlace({ id: 2, name: 'Lej da Champfèr', bearingDeg: 22 }),
+      ],
+    });
+    await turnToHeading(5.5);
+    expect(getTranslationX('label-2')).toBeLessThan(0);
+
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    await act(() => jest.advanceTimersByTimeAsync(200));
+
+    // 195 + 637.6 × tan 16.5°.
+    expect(getTranslationX('label-anchor-2')).toBeCloseTo(383.9, 0);
+  });
+
   test('pressing one reports its place', async () => {
     const onPressPlace = jest.fn();
     await renderLabels({ onPressPlace });
@@ -162,9 +179,7 @@ describe('labels', () => {
 });
 
 test('the guide arrow shows until its target is in view', async () => {
-  const { turnToHeading } = await renderLayers((view) => (
-    <GuideArrow {...view} target={LABEL_PROPS.places[1]} reservedRects={[]} />
-  ));
+  const { turnToHeading } = await renderLabels(GUIDE_PROPS);
   expect(screen.getByTestId('guide-arrow')).toHaveAnimatedStyle({ opacity: 1 });
 
   await turnToHeading(65);

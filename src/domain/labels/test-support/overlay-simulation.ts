@@ -7,6 +7,7 @@ import type { ScenePlace } from '../../scene/scene';
 import { createBearingIndex } from '../bearing-index';
 import { type CameraView, hasViewChanged } from '../camera-view';
 import { computeLabelLayout } from '../compute-label-layout';
+import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '../rest-layout';
 import { createSignStyle } from '../label-content';
 import type { LabelLayout } from '../label-layout';
 import { projectSigns, type SignFrame } from '../project-signs';
@@ -15,8 +16,34 @@ import type { Sign } from '../sign';
 
 // 67° across the long side: 422 / tan(33.5°).
 const FOCAL_LENGTH_DP = 637.6;
+const REST_FRAME_COUNT = (60 * REST_INTERVAL_MS) / 1000;
 export const PORTRAIT = createCenteredViewport({ width: 390, height: 844 }, FOCAL_LENGTH_DP);
 export const LANDSCAPE = createCenteredViewport({ width: 844, height: 390 }, FOCAL_LENGTH_DP);
+
+/** A phone with a notch: its safe-area insets, the compass and the toolbar. */
+export const PHONE_SCREENS = [
+  {
+    name: 'portrait',
+    viewport: PORTRAIT,
+    reservedRects: [
+      { x: 0, y: 0, width: 390, height: 47 },
+      { x: 0, y: 810, width: 390, height: 34 },
+      { x: 143, y: 55, width: 104, height: 48 },
+      { x: 8, y: 746, width: 374, height: 56 },
+    ],
+  },
+  {
+    name: 'landscape',
+    viewport: LANDSCAPE,
+    reservedRects: [
+      { x: 0, y: 0, width: 47, height: 390 },
+      { x: 797, y: 0, width: 47, height: 390 },
+      { x: 0, y: 369, width: 844, height: 21 },
+      { x: 47, y: 8, width: 104, height: 48 },
+      { x: 741, y: 8, width: 56, height: 353 },
+    ],
+  },
+];
 
 export function createView(angles: Partial<ViewAngles>, viewport = PORTRAIT): CameraView {
   return {
@@ -46,33 +73,36 @@ export function createOverlaySimulation(places: ScenePlace[], options: Simulatio
   const index = createBearingIndex(places);
   const measurer = createEnglishMeasurer(viewport, fontScale);
   let layout: LabelLayout | null = null;
-  let frame: SignFrame = {};
+  let frame: SignFrame = { positions: {}, guideArrow: null };
+  let recentViews: CameraView[] = [];
 
   function listShown<Kind extends Sign>(signs: Kind[]) {
     return signs.flatMap((sign) => {
-      const position = frame[sign.key];
+      const position = frame.positions[sign.key];
       return position ? [{ ...sign, ...position }] : [];
     });
   }
 
   function showFrame(angles: Partial<ViewAngles> = {}) {
     const view = createView(angles, viewport);
+    const inputs = { view, reservedRects, measurer, pinnedPlace, isGuiding: true };
     if (!layout || hasViewChanged(view, layout.view)) {
-      const previousLayout = layout;
-      layout = computeLabelLayout(index, {
-        view,
-        reservedRects,
-        measurer,
-        pinnedPlace,
-        previousLayout,
-      });
+      layout = computeLabelLayout(index, { ...inputs, previousLayout: layout });
+      recentViews = [];
+    } else if (recentViews[0] && recentViews.length === REST_FRAME_COUNT) {
+      if (isViewAtRest(view, recentViews[0])) {
+        layout = computeRestLayout(index, { ...inputs, previousLayout: layout }, frame) ?? layout;
+      }
+      recentViews = [];
     }
+    recentViews.push(view);
     frame = projectSigns(layout.signs, view, frame);
     const labels = listShown(layout.labels);
     const markers = listShown(layout.markers);
     return {
       labels,
       markers,
+      guideArrow: frame.guideArrow,
       placeIds: labels.map(({ scenePlace }) => scenePlace.place.id),
       rects: [...labels, ...markers].map(({ rect }) => rect),
     };

@@ -2,18 +2,17 @@ import { router } from 'expo-router';
 import { type Atom, atom, useAtomValue } from 'jotai';
 import { useCallback } from 'react';
 
-import { GuideArrow } from '@/components/overlay/guide-arrow';
 import { LabelOverlay } from '@/components/overlay/label-overlay';
 import { listSparseLandmarks } from '@/domain/calibration/landmarks';
 import type { BearingSector } from '@/domain/labels/bearing-sector';
 import type { ScenePlace } from '@/domain/scene/scene';
 import { createPlacesInViewHref } from '@/features/places-in-view/places-in-view-href';
 import { labelCandidatesAtom } from '@/state/labels';
-import { guidedScenePlaceAtom } from '@/state/scene';
 import { useServices } from '@/state/services';
 
 import type { CalibrationMode } from '../calibration/use-calibration';
 import { useReservedRects } from '../controls/reserved-rects';
+import { guideTargetAtom } from '../guide/guide-target';
 import type { LiveView } from '../use-live-view';
 
 const noPlacesAtom = atom<ScenePlace[]>(() => []);
@@ -37,7 +36,7 @@ export function PlaceLayers({ liveView }: { liveView: LiveView }) {
   const { isOpen: isCalibrating, landmark, selectLandmark } = liveView.calibration;
   const { hapticsService } = useServices();
   const places = useAtomValue(selectPlacesAtom(liveView.calibration));
-  const guidedPlace = useAtomValue(guidedScenePlaceAtom);
+  const guidedPlace = useAtomValue(guideTargetAtom);
   const reservedRects = useReservedRects();
 
   const handlePlacePress = useCallback(
@@ -53,24 +52,15 @@ export function PlaceLayers({ liveView }: { liveView: LiveView }) {
   );
 
   return (
-    <>
-      <LabelOverlay
-        pose={pose}
-        viewport={viewport}
-        places={places}
-        pinnedPlace={landmark ?? guidedPlace}
-        reservedRects={reservedRects}
-        onPressPlace={handlePlacePress}
-        onPressOverflow={openPlacesInView}
-      />
-      {guidedPlace && !isCalibrating && (
-        <GuideArrow
-          pose={pose}
-          viewport={viewport}
-          target={guidedPlace}
-          reservedRects={reservedRects}
-        />
-      )}
-    </>
+    <LabelOverlay
+      pose={pose}
+      viewport={viewport}
+      places={places}
+      pinnedPlace={landmark ?? guidedPlace}
+      isGuiding={guidedPlace !== null && !isCalibrating}
+      reservedRects={reservedRects}
+      onPressPlace={handlePlacePress}
+      onPressOverflow={openPlacesInView}
+    />
   );
 }

@@ -5,26 +5,29 @@ import { cancelAnimation, withDecay, withTiming } from 'react-native-reanimated'
 
 import { DEGREES_PER_RADIAN, normalizeSignedAngleDeg } from '@/domain/geometry/angles';
 import { clampNumber } from '@/domain/geometry/clamp';
-import { guidedScenePlaceAtom } from '@/state/scene';
 
+import { guideTargetAtom } from '../guide/guide-target';
 import type { ViewGeometry } from '../use-view-geometry';
 
 const MAX_PITCH_DEG = 45;
 
-const guidedBearingDegAtom = atom((get) => get(guidedScenePlaceAtom)?.anchor.bearingDeg);
+const guidedBearingDegAtom = atom((get) => get(guideTargetAtom)?.anchor.bearingDeg);
+const guidedPitchDegAtom = atom((get) => get(guideTargetAtom)?.anchor.elevationAngleDeg ?? 0);
 
 /** Drag to turn the terrain preview. It also turns by itself to a place that the user searched. */
 export function useTurnGesture(geometry: ViewGeometry, isEnabled: boolean): GestureType {
   const { previewHeadingDeg, previewPitchDeg, viewport } = geometry;
   const guidedBearingDeg = useAtomValue(guidedBearingDegAtom);
+  const guidedPitchDeg = useAtomValue(guidedPitchDegAtom);
 
   useEffect(() => {
     if (isEnabled && guidedBearingDeg !== undefined) {
       const headingDeg = previewHeadingDeg.get();
       const turnDeg = normalizeSignedAngleDeg(guidedBearingDeg - headingDeg);
       previewHeadingDeg.set(withTiming(headingDeg + turnDeg));
+      previewPitchDeg.set(withTiming(clampNumber(guidedPitchDeg, -MAX_PITCH_DEG, MAX_PITCH_DEG)));
     }
-  }, [isEnabled, guidedBearingDeg, previewHeadingDeg]);
+  }, [isEnabled, guidedBearingDeg, guidedPitchDeg, previewHeadingDeg, previewPitchDeg]);
 
   function convertToDeg(lengthDp: number): number {
     'worklet';

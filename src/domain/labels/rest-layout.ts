@@ -1,0 +1,80 @@
+import type { BearingIndex } from './bearing-index';
+import type { CameraView } from './camera-view';
+import { computeLabelLayout } from './compute-label-layout';
+import type { Label, LabelLayout, LayoutOptions } from './label-layout';
+import { layoutLabels } from './layout-labels';
+import type { SignFrame } from './project-signs';
+import { findOverlap, type Rect } from './rect';
+import { computeSignRect, type Sign } from './sign';
+import { computeSwayRect, createSignArea, isPointInArea, MIN_GAP_DP } from './sign-area';
+import { normalizeSignedAngleDeg } from '../geometry/angles';
+import { computeViewAngles } from '../orientation/camera-pose';
+import { projectAnchor } from '../projection/projection';
+
+export const REST_INTERVAL_MS = 1000;
+const MAX_REST_TURN_DEG = 0.5;
+// This many places on screen get a label even when that displaces others.
+const LEADING_PLACE_COUNT = 3;
+
+/** `previousView` is the view REST_INTERVAL_MS earlier. Even a slow pan does not count as rest. */
+export function isViewAtRest(view: CameraView, previousView: CameraView): boolean {
+  const turnDeg =
+    computeViewAngles(view.pose).headingDeg - computeViewAngles(previousView.pose).headingDeg;
+  return Math.abs(normalizeSignedAngleDeg(turnDeg)) < MAX_REST_TURN_DEG;
+}
+
+/** Lists the anchor of `label`, and its rectangle before and after it slides in from an edge. */
+function listOccupiedRects(label: Label, { view, reservedRects }: LayoutOptions): Rect[] {
+  const point = projectAnchor(label.direction, view.pose, view.viewport);
+  if (!point) {
+    return [];
+  }
+  const rect = computeSignRect(label, point);
+  const area = createSignArea(view.viewport, reservedRects);
+  return [{ ...point, width: 0, height: 0 }, rect, computeSwayRect(rect, area)];
+}
+
+/** Labels that were on screen first can hold all the room of a leading place that entered later. */
+function addLeadingLabels(index: BearingIndex, layout: LabelLayout, options: LayoutOptions) {
+  const area = createSignArea(layout.view.viewport, options.reservedRects);
+  const leadingPlaces = layout.selection
+    .filter(({ point }) => isPointInArea(point, area))
+    .slice(0, LEADING_PLACE_COUNT);
+  const leadingLayout = layoutLabels(leadingPlaces, { ...options, previousLayout: layout });
+  const existingKeys = new Set(layout.labels.map(({ key }) => key));
+  const newLabels = leadingLayout.labels.filter(({ key }) => !existingKeys.has(key));
+  if (newLabels.length === 0) {
+    return layout;
+  }
+  const newRects = newLabels.flatMap((label) => listOccupiedRects(label, options));
+  const keptLabels = layout.labels.filter((label) =>
+    listOccupiedRects(label, options).every((rect) => !findOverlap(rect, newRects, MIN_GAP_DP)),
+  );
+  const previousLayout = { ...layout, labels: [...newLabels, ...keptLabels] };
+  return computeLabelLayout(index, { ...options, previousLayout });
+}
+
+/**
+ * A turn can leave a sign without room, such as one that a neighbor keeps from sliding in at an
+ * edge. Returns a layout that keeps the signs of `frame` and labels or counts each other place; or
+ * null when `previousLayout` already does.
+ */
+export function computeRestLayout(
+  index: BearingIndex,
+  options: LayoutOptions & { previousLayout: LabelLayout },
+  { positions }: SignFrame,
+): LabelLayout | null {
+  const { labels, markers, isTurning } = options.previousLayout;
+  if (!isTurning && !Object.values(positions).includes(null)) {
+    return null;
+  }
+  const isShown = ({ key }: Sign) => Boolean(positions[key]);
+  const previousLayout = {
+    ...options.previousLayout,
+    view: options.view,
+    labels: labels.filter(isShown),
+    markers: markers.filter(isShown),
+  };
+  const layout = computeLabelLayout(index, { ...options, previousLayout });
+  return addLeadingLabels(index, layout, options);
+}
