@@ -34,16 +34,15 @@ test.each(readReferenceFiles('skyline'))(
   },
 );
 
-// The others are shoulders and knolls on the face of a higher mountain, which form no crest.
 test.each([
   ['Piz Nair', { latitude: 46.5063, longitude: 9.7875 }, 50_000],
   ['Mount Tabor', { latitude: 32.687, longitude: 35.39 }, 100_000],
-])('from %s, three in four summits are within 0.1° of a drawn line', async (_, center, rangeM) => {
+])('from %s, 99% of the summits are within 0.1° of a drawn line', async (_, center, rangeM) => {
   const { scene, skyline } = await loadRealView({ center, rangeM });
 
   const gapsDeg = scene.places
     .filter(({ place, visibility }) => place.category === 'mountain' && visibility === 'visible')
     .map(({ anchor }) => measureGapToNearestLineDeg(skyline, anchor));
 
-  expect(computeShareWithin(gapsDeg, 0.1)).toBeGreaterThanOrEqual(0.75);
+  expect(computeShareWithin(gapsDeg, 0.1)).toBeGreaterThanOrEqual(0.99);
 });

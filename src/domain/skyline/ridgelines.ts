@@ -2,8 +2,8 @@ import simplify from 'simplify-js';
 
 import { type Crest, PROFILE_STEP_DEG } from './horizon-profile';
 import { isSameRidge } from './link-crests';
-import { raiseToSummits } from './ridge-points';
-import type { Anchor, Ridgeline, RidgePoint } from '../scene/scene';
+import { raiseToSummits, type Summit } from './ridge-points';
+import type { Ridgeline, RidgePoint } from '../scene/scene';
 
 /** Over 360°. The overlay projects the points in view on every frame. */
 export const RIDGELINE_POINT_LIMIT = 900;
@@ -33,16 +33,16 @@ function simplifyPoints(points: RidgePoint[]): RidgePoint[] {
   }));
 }
 
-function createRidgeline(crests: Crest[], summits: Anchor[]): Ridgeline {
+function createRidgeline(crests: Crest[], summits: Summit[]): Ridgeline {
   return {
     distanceM: crests.reduce((sumM, crest) => sumM + crest.distanceM, 0) / crests.length,
     points: simplifyPoints(raiseToSummits(crests, summits)),
   };
 }
 
-/** Returns the most distinct of `ridges` that fit in RIDGELINE_POINT_LIMIT, farthest first. */
-export function selectRidgelines(ridges: Crest[][], summits: Anchor[]): Ridgeline[] {
-  const summitsByProfile: Anchor[][] = [];
+/** Returns the most distinct of `ridges` that fit in RIDGELINE_POINT_LIMIT. */
+export function selectRidgelines(ridges: Crest[][], summits: Summit[]): Ridgeline[] {
+  const summitsByProfile: Summit[][] = [];
   for (const summit of summits) {
     (summitsByProfile[getProfileIndex(summit)] ??= []).push(summit);
   }
@@ -71,5 +71,5 @@ export function selectRidgelines(ridges: Crest[][], summits: Anchor[]): Ridgelin
     }
     ridgelines.push(ridgeline);
   }
-  return ridgelines.sort((first, second) => second.distanceM - first.distanceM);
+  return ridgelines;
 }

@@ -1,6 +1,6 @@
 import { type Crest, type HorizonProfile, LAYER_DISTANCES_M } from './horizon-profile';
-import { interpolateAngleDeg, raiseToSummits } from './ridge-points';
-import type { Anchor, RidgePoint, TerrainLayer } from '../scene/scene';
+import { interpolateAngleDeg, raiseToSummits, type Summit } from './ridge-points';
+import type { RidgePoint, TerrainLayer } from '../scene/scene';
 
 const FULL_TURN_DEG = 360;
 
@@ -16,15 +16,14 @@ export function closeProfiles(profiles: HorizonProfile[]): HorizonProfile[] {
   );
 }
 
-export function createOutline(closedProfiles: HorizonProfile[], summits: Anchor[]): RidgePoint[] {
-  const horizons = closedProfiles.map(({ horizon }) => horizon);
-  return raiseToSummits(horizons, summits).filter(({ bearingDeg }) => bearingDeg < FULL_TURN_DEG);
+export function createOutline(horizon: RidgePoint[], summits: Summit[]): RidgePoint[] {
+  return raiseToSummits(horizon, summits).filter(({ bearingDeg }) => bearingDeg < FULL_TURN_DEG);
 }
 
 /** `distanceM` is one of LAYER_DISTANCES_M. */
 export function createLayer(
   closedProfiles: HorizonProfile[],
-  { distanceM, summits, outline }: { distanceM: number; summits: Anchor[]; outline: RidgePoint[] },
+  { distanceM, summits, outline }: { distanceM: number; summits: Summit[]; outline: RidgePoint[] },
 ): TerrainLayer {
   const layerIndex = LAYER_DISTANCES_M.indexOf(distanceM);
   const silhouette = raiseToSummits(

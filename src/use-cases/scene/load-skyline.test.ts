@@ -79,6 +79,27 @@ test('a ridgeline rises to the listed elevation of a summit', async () => {
   expect(ridgelines[0].points).toContainEqual(SUMMIT_POINT);
 });
 
+test('a near summit that is listed far above its tile has flanks of 35°, not a spike', async () => {
+  const knoll = createConeLandscape({ eastM: 600, northM: 0, heightM: 60, slope: 0.2 });
+  const summit = { ...SUMMIT, ...offsetOrigin({ eastM: 600 }), elevationM: 130 };
+
+  const { outline } = await traceSkyline(knoll, [summit]);
+
+  // The summit is at atan(128.3 / 600) = 12.07°; 5° aside, the flank is 5° × tan(35°) lower.
+  expect(interpolateAngleDeg(outline, 95)).toBeCloseTo(8.57, 1);
+});
+
+test('a summit on an even slope, where no crest forms, gets a line of its own', async () => {
+  const { ridgelines } = await traceSkyline(
+    ({ eastM }) => Math.max(eastM - 3_000, 0) * 0.3,
+    [SUMMIT],
+  );
+
+  // The slope is 300 m high on both sides: atan((300 - 1.7 - 1.1 of curvature) / 4,000).
+  const groundPoint = { elevationAngleDeg: expect.closeTo(4.25, 1) };
+  expect(ridgelines).toMatchObject([{ points: [groundPoint, SUMMIT_POINT, groundPoint] }]);
+});
+
 test('a layer shows only the terrain within its distance', async () => {
   const { outline, layers } = await traceSkyline(HILL_AND_PLATEAU);
   const eastIndex = outline.findIndex(({ bearingDeg }) => bearingDeg === 90);

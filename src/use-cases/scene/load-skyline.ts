@@ -6,8 +6,10 @@ import {
   listProfileBearingsDeg,
 } from '@/domain/skyline/horizon-profile';
 import { linkCrests } from '@/domain/skyline/link-crests';
+import { createSummit } from '@/domain/skyline/ridge-points';
 import { selectRidgelines } from '@/domain/skyline/ridgelines';
 import { closeProfiles, createLayer, createOutline } from '@/domain/skyline/silhouettes';
+import { createSummitLine, isOnLine, SUMMIT_LINE_LIMIT } from '@/domain/skyline/summit-lines';
 import { getGroundElevationM } from '@/domain/terrain/terrain';
 
 import type { SceneSources } from './scene-sources';
@@ -25,19 +27,37 @@ export async function loadSkyline(
   }
 
   const surroundings = createSurroundings(job.terrain, observer);
-  const summits = places
-    .filter(({ place, visibility }) => place.category === 'mountain' && visibility === 'visible')
-    .map(({ anchor }) => anchor);
   const profiles = closeProfiles(
     await job.mapItems(listProfileBearingsDeg(), (bearingDeg) =>
       computeHorizonProfile(surroundings, { bearingDeg, rangeM }),
     ),
   );
-  const outline = createOutline(profiles, summits);
+  const horizon = profiles.map((profile) => profile.horizon);
+  const summits = await job.mapItems(
+    places.filter(
+      ({ place, visibility }) => place.category === 'mountain' && visibility === 'visible',
+    ),
+    ({ anchor }) => createSummit(anchor, horizon),
+  );
+  const outline = createOutline(horizon, summits);
+  await job.yieldIfDue();
   const layers = await job.mapItems(listLayerDistancesM(rangeM).reverse(), (distanceM) =>
     createLayer(profiles, { distanceM, summits, outline }),
   );
   const ridges = linkCrests(profiles);
   await job.yieldIfDue();
-  return { outline, layers, ridgelines: selectRidgelines(ridges, summits) };
+  const mainRidgelines = selectRidgelines(ridges, summits);
+
+  const drawnLines = [outline, ...mainRidgelines.map(({ points }) => points)];
+  const detachedSummits = await job.mapItems(summits, (summit) =>
+    drawnLines.some((line) => isOnLine(summit, line)) ? [] : [summit],
+  );
+  const summitLines = await job.mapItems(
+    detachedSummits.flat().slice(0, SUMMIT_LINE_LIMIT),
+    (summit) => createSummitLine(surroundings, profiles, summit),
+  );
+  const ridgelines = [...mainRidgelines, ...summitLines].sort(
+    (first, second) => second.distanceM - first.distanceM,
+  );
+  return { outline, layers, ridgelines };
 }
