@@ -11,6 +11,7 @@ import { getTileAt, listTilesInBox, projectToWorldPixel } from '@/domain/terrain
 import { loadScene } from './load-scene';
 import { storeTerrainTile } from './store-terrain-tile';
 import { createSceneFixture } from './test-support/scene-fixture';
+import { yieldToEventLoop } from './yield-to-event-loop';
 import { encodeTerrariumPng } from '../../../dev/terrain/render-tile';
 
 test.each([21_845, 1_453])('a place behind one pixel of %d m stays visible', async (spikeM) => {
@@ -57,4 +58,20 @@ test('a corrupt tile is rejected and not stored', async () => {
 
   await expect(storeTerrainTile(database, download)).rejects.toThrow(InvalidTileError);
   expect(await listStoredTiles(database)).toEqual([]);
+});
+
+test('a timer runs between tiles that arrive together', async () => {
+  const { database } = await createSceneFixture({ places: [] });
+  const pngBytes = encodeTerrariumPng(new Int16Array(256 * 256));
+  const storeTile = (x: number) =>
+    storeTerrainTile(database, { tile: { x, y: 0 }, pngBytes, fetchedAtMs: 0 });
+
+  const [storedTiles] = await Promise.all([
+    storeTile(1)
+      .then(yieldToEventLoop)
+      .then(() => listStoredTiles(database)),
+    storeTile(2),
+  ]);
+
+  expect(storedTiles).toEqual([{ x: 1, y: 0 }]);
 });
