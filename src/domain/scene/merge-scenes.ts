@@ -11,6 +11,28 @@ export function compareDistances(first: ScenePlace, second: ScenePlace): number 
   return first.anchor.distanceM - second.anchor.distanceM;
 }
 
+/** Both lists are nearest first. Sorting a whole scene after each ring would block the thread. */
+export function mergeByDistance(
+  firstPlaces: ScenePlace[],
+  secondPlaces: ScenePlace[],
+): ScenePlace[] {
+  const mergedPlaces = [];
+  let secondIndex = 0;
+  for (const first of firstPlaces) {
+    let second = secondPlaces[secondIndex];
+    while (second && second.anchor.distanceM < first.anchor.distanceM) {
+      mergedPlaces.push(second);
+      second = secondPlaces[++secondIndex];
+    }
+    mergedPlaces.push(first);
+  }
+  return mergedPlaces.concat(secondPlaces.slice(secondIndex));
+}
+
+function collectPlaceIds(scenePlaces: ScenePlace[]): Set<number> {
+  return new Set(scenePlaces.map(({ place }) => place.id));
+}
+
 /** Fills in what a reload has not reached yet from `previousScene`, so that no label blinks. */
 export function mergeScenes(previousScene: Scene, progress: SceneProgress): Scene {
   const { scene, completedRangeM } = progress;
@@ -18,19 +40,17 @@ export function mergeScenes(previousScene: Scene, progress: SceneProgress): Scen
   // After a move, a place may lie up to movedM farther away than previousScene says.
   const isPending = ({ distanceM }: Anchor) => distanceM + movedM >= completedRangeM;
 
-  const placesById = new Map(scene.places.map((scenePlace) => [scenePlace.place.id, scenePlace]));
-  for (const previous of previousScene.places) {
-    // A water area is replaced only when all of its anchors have been reached.
-    const keepsPrevious = previous.areaAnchors
-      ? previous.areaAnchors.some(isPending)
-      : isPending(previous.anchor) && !placesById.has(previous.place.id);
-    if (keepsPrevious) {
-      placesById.set(previous.place.id, previous);
-    }
-  }
+  const pendingPlaces = previousScene.places.filter(({ anchor, areaAnchors }) =>
+    areaAnchors ? areaAnchors.some(isPending) : isPending(anchor),
+  );
+  // A water area is replaced only when all of its anchors have been reached.
+  const pendingAreaIds = collectPlaceIds(pendingPlaces.filter(({ areaAnchors }) => areaAnchors));
+  const reloadedPlaces = scene.places.filter(({ place }) => !pendingAreaIds.has(place.id));
+  const reloadedIds = collectPlaceIds(reloadedPlaces);
+  const retainedPlaces = pendingPlaces.filter(({ place }) => !reloadedIds.has(place.id));
   return {
     ...scene,
-    places: [...placesById.values()].sort(compareDistances),
+    places: mergeByDistance(reloadedPlaces, retainedPlaces),
     hiddenPlaceCount: Math.max(scene.hiddenPlaceCount, previousScene.hiddenPlaceCount),
     isComplete: previousScene.isComplete && previousScene.rangeM >= scene.rangeM,
   };

@@ -1,6 +1,6 @@
 import { queryPlaces } from '@/database/pack/place-queries';
 import { createSurroundings } from '@/domain/scene/line-of-sight';
-import { compareDistances, type SceneProgress } from '@/domain/scene/merge-scenes';
+import { compareDistances, mergeByDistance, type SceneProgress } from '@/domain/scene/merge-scenes';
 import type { Scene, ScenePlace } from '@/domain/scene/scene';
 import { computeMinLabelDistanceM } from '@/domain/scene/scene-request';
 import { computeSighting, type Sighting } from '@/domain/scene/sighting';
@@ -123,9 +123,10 @@ export async function loadScene(sources: SceneSources, options: LoadSceneOptions
 
   function assembleScene(isComplete: boolean): Scene {
     const waterPlaces = waterSurvey.listWaterPlaces();
-    const places = excludeWaterAreas(pointPlaces, waterPlaces)
-      .concat(waterPlaces.filter(isListed))
-      .sort(compareDistances);
+    const places = mergeByDistance(
+      excludeWaterAreas(pointPlaces, waterPlaces),
+      waterPlaces.filter(isListed).sort(compareDistances),
+    );
     const hiddenPlaceCount = hiddenPointCount + waterPlaces.filter(isHidden).length;
     return { observer, rangeM, places, hiddenPlaceCount, isComplete };
   }
