@@ -19,14 +19,20 @@ export const SCREEN_CENTER = { x: 195, y: 422 };
 // At the test phone's heading of 14°: 195 + 609.65 × tan(3.709° − 14°).
 export const INITIAL_MERON_X = 84.3;
 
+// Each poll walks the whole tree on the thread that also downloads and decodes the tiles.
+const LAUNCH_POLL_INTERVAL_MS = 250;
+
 /** Launches, and waits until the download has finished and the scene is complete. */
 export async function launchLiveView(phone: TestPhone, settings?: Partial<Settings>) {
   const app = await launchPastGates(phone, settings);
-  await waitFor(() => {
-    expect(queryLabels().length).toBeGreaterThan(0);
-    expect(queryLayer('skyline-overlay')).not.toBeNull();
-    expect(screen.queryAllByRole('progressbar').length).toBe(0);
-  });
+  await waitFor(
+    () => {
+      expect(screen.queryAllByRole('progressbar').length).toBe(0);
+      expect(queryLayer('skyline-overlay')).not.toBeNull();
+      expect(queryLabels().length).toBeGreaterThan(0);
+    },
+    { interval: LAUNCH_POLL_INTERVAL_MS },
+  );
   return app;
 }
 
