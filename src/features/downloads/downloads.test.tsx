@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { NETWORK_FAULTS } from '@/use-cases/downloads/test-support/network-faults';
 import {
+  type HostExchange,
   isPackPath,
   isTilePath,
   startTestHost,
@@ -101,6 +102,24 @@ describe('the banner of Live View', () => {
     expect(await screen.findByText(/^Downloading region/)).toBeOnTheScreen();
   });
 
+  test('progress renders the banner, and not the screen that holds the overlay', async () => {
+    const packExchange = new Promise<HostExchange>((resolve) => {
+      host.selectResponder = (requestPath) => isPackPath(requestPath) && resolve;
+    });
+    await host.publishPack('US', { sizeBytes: 300_000 });
+    await launchLiveView(await createPhone(SEATTLE));
+    await screen.findByText('Downloading region 25%');
+    const { response } = await packExchange;
+    response.write(new Uint8Array(100_000));
+    await screen.findByText('Downloading region 50%');
+    const previousProps = screen.getByTestId('live-view-screen').props;
+
+    response.write(new Uint8Array(100_000));
+
+    await screen.findByText('Downloading region 75%');
+    expect(screen.getByTestId('live-view-screen').props === previousProps).toBe(true);
+  });
+
   test('a failed download offers a retry, which completes it', async () => {
     host.selectResponder = () => NETWORK_FAULTS.send500;
     await launchLiveView(await createPhone());
@@ -189,9 +208,10 @@ describe('Downloads', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a region whose terrain is unfinished can be deleted', async () => {
-    host.selectResponder = (requestPath) => isTilePath(requestPath) && NETWORK_FAULTS.stallInBody;
+  test('a region whose terrain has failed can be deleted', async () => {
+    host.selectResponder = (requestPath) => isTilePath(requestPath) && NETWORK_FAULTS.send403;
     await openDownloads(await createPhone());
+    await screen.findByRole('button', { name: 'Try again, Liechtenstein' });
 
     await pressButton('Delete, Liechtenstein');
     await pressButton('Delete, Liechtenstein');

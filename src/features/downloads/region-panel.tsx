@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
+import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { SPACING } from '@/components/theme/tokens';
@@ -15,14 +15,9 @@ import { useMessages } from '@/i18n/use-messages';
 import { useRegionOverview } from '@/state/downloads';
 import { languageAtom } from '@/state/settings';
 
+import { type RegionAction, RegionButtons } from './region-buttons';
 import { RegionRow } from './region-row';
 import { useDownloadCommand } from './use-download-command';
-
-interface RegionAction {
-  label: string;
-  onPress: () => void;
-  variant?: 'primary' | 'danger';
-}
 
 /** A region's row with the actions that apply to its status. Delete asks for confirmation. */
 export function RegionPanel({ regionId, isLink }: { regionId: string; isLink: boolean }) {
@@ -32,7 +27,15 @@ export function RegionPanel({ regionId, isLink }: { regionId: string; isLink: bo
   const { status, storage, isUnavailable, canUpdate } = useRegionOverview(regionId);
   const { manager, trackCommand, hasCommandFailed } = useDownloadCommand();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  // Also for a halted download: on a full disk, it can never become ready.
+  const canDelete = storage !== null && status !== null && !('progressPercent' in status);
   const heldBytes = status?.kind === 'needsConsent' ? status.sizeBytes : 0;
+  const question = messages.confirmDeletion(isolateText(name));
+
+  function requestConfirmation(): void {
+    setIsConfirmingDeletion(true);
+    AccessibilityInfo.announceForAccessibility(question);
+  }
 
   function deleteRegion(): void {
     setIsConfirmingDeletion(false);
@@ -41,7 +44,24 @@ export function RegionPanel({ regionId, isLink }: { regionId: string; isLink: bo
 
   const cancelDownload = () => trackCommand(manager.cancelDownload(regionId));
 
-  const statusActions: (RegionAction & { isShown: boolean })[] = [
+  // The question replaces the row, because under the last row it would be off the screen.
+  if (isConfirmingDeletion) {
+    return (
+      <View style={[styles.panel, styles.confirmation]}>
+        <AppText>{question}</AppText>
+        <RegionButtons
+          regionName={name}
+          actions={[
+            { label: messages.delete, variant: 'danger', onPress: deleteRegion },
+            // Keep is last, so a double tap on the row's button cannot delete.
+            { label: messages.keep, onPress: () => setIsConfirmingDeletion(false) },
+          ]}
+        />
+      </View>
+    );
+  }
+
+  const actions: (RegionAction & { isShown: boolean })[] = [
     {
       isShown: !status && !isUnavailable,
       label: messages.download,
@@ -60,25 +80,16 @@ export function RegionPanel({ regionId, isLink }: { regionId: string; isLink: bo
       onPress: () => trackCommand(manager.updateRegion(regionId)),
     },
     {
-      isShown: storage !== null && status?.kind !== 'ready',
+      isShown: canDelete && status.kind !== 'ready',
       label: messages.cancel,
       onPress: cancelDownload,
     },
   ];
-  const confirmationActions: RegionAction[] = [
-    { label: messages.keep, onPress: () => setIsConfirmingDeletion(false) },
-    { label: messages.delete, variant: 'danger', onPress: deleteRegion },
-  ];
-  const shownActions = isConfirmingDeletion
-    ? confirmationActions
-    : statusActions.filter((action) => action.isShown);
-
-  // Stored data can be deleted in any status: on a full disk, the download can never become ready.
-  const rowButton = storage ? (
+  const rowButton = canDelete ? (
     <IconButton
       icon="delete-outline"
       label={`${messages.delete}, ${name}`}
-      onPress={() => setIsConfirmingDeletion(true)}
+      onPress={requestConfirmation}
     />
   ) : (
     <IconButton icon="close" label={`${messages.cancel}, ${name}`} onPress={cancelDownload} />
@@ -86,35 +97,14 @@ export function RegionPanel({ regionId, isLink }: { regionId: string; isLink: bo
 
   return (
     <View style={styles.panel}>
-      <RegionRow
-        regionId={regionId}
-        isLink={isLink}
-        button={status && !isConfirmingDeletion && rowButton}
-      />
+      <RegionRow regionId={regionId} isLink={isLink} button={status && rowButton} />
       {hasCommandFailed && <Notice tone="error" text={messages.commandFailed} />}
-      {isConfirmingDeletion && (
-        <Notice icon="delete" text={messages.confirmDeletion(isolateText(name))} />
-      )}
-      {shownActions.length > 0 && (
-        <View style={styles.buttons}>
-          {shownActions.map(({ label, onPress, variant }) => (
-            <Button
-              key={label}
-              label={label}
-              accessibilityLabel={`${label}, ${name}`}
-              variant={variant ?? 'secondary'}
-              onPress={onPress}
-              style={styles.button}
-            />
-          ))}
-        </View>
-      )}
+      <RegionButtons regionName={name} actions={actions.filter((action) => action.isShown)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingBottom: SPACING.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  confirmation: { paddingTop: SPACING.sm },
 });

@@ -48,6 +48,9 @@ export function TerrainAreas({ regionId }: { regionId: string }) {
   return (
     <>
       {explanation}
+      {hasCommandFailed && <Notice tone="error" text={messages.commandFailed} />}
+      {/* The key clears the query once a place has been added. */}
+      <PlaceSearch key={region.areas.length} regionId={regionId} onSelect={addArea} />
       <View>
         {region.areas.map((area) => (
           <ListRow
@@ -67,9 +70,6 @@ export function TerrainAreas({ regionId }: { regionId: string }) {
           />
         ))}
       </View>
-      {hasCommandFailed && <Notice tone="error" text={messages.commandFailed} />}
-      {/* The key clears the query once a place has been added. */}
-      <PlaceSearch key={region.areas.length} regionId={regionId} onSelect={addArea} />
     </>
   );
 }

@@ -17,7 +17,8 @@ export function TerrainSection({ regionId }: { regionId: string }) {
   const messages = useMessages(downloadMessages);
   const { retry: retryLabel } = useMessages(commonMessages);
   const { formatByteSize } = useFormatter();
-  const { status, downloadBytes, terrainCoverage, hasRefusedTiles } = useRegionOverview(regionId);
+  const { status, storage, downloadBytes, terrainCoverage, hasRefusedTiles } =
+    useRegionOverview(regionId);
   const { manager, trackCommand, hasCommandFailed } = useDownloadCommand();
 
   const isSmallRegion = listRegionTileKeys(regionId) !== null;
@@ -25,7 +26,10 @@ export function TerrainSection({ regionId }: { regionId: string }) {
 
   return (
     <Section title={messages.terrain} gap={SPACING.md}>
-      <AppText color="secondaryText">{messages.terrainPurpose}</AppText>
+      {/* The place search of a large region needs the room, with the keyboard open. */}
+      {(isSmallRegion || !storage) && (
+        <AppText color="secondaryText">{messages.terrainPurpose}</AppText>
+      )}
       {isSmallRegion ? (
         <AppText>{isPartial ? messages.partialTerrain : messages.wholeTerrain}</AppText>
       ) : (

@@ -43,7 +43,7 @@ export const downloadBannerMessages = defineMessages({
     incomplete: 'جزء من هذه المنطقة لم يُنزَّل — اتصل بالإنترنت لإكماله',
     openSea: 'أنت في عرض البحر ولا توجد يابسة ضمن النطاق',
     unavailable: 'لا تتوفر بيانات لهذه المنطقة بعد',
-    notDownloaded: 'لم يتم تنزيل هذه المنطقة',
+    notDownloaded: 'لم تُنزَّل هذه المنطقة',
     needsAppUpdate: 'حدّث التطبيق لتنزيل هذه المنطقة',
     needsConsent: (size) => `تحتاج هذه المنطقة إلى نحو ${size}. هل تريد تنزيلها عبر بيانات الجوال؟`,
     failed: {
@@ -53,6 +53,6 @@ export const downloadBannerMessages = defineMessages({
     },
     download: 'تنزيل',
     waitForWifi: 'انتظار Wi-Fi',
-    freeSpace: 'إفراغ مساحة',
+    freeSpace: 'إخلاء مساحة',
   },
 });

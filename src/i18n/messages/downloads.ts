@@ -46,7 +46,7 @@ export const downloadMessages = defineMessages({
 
     terrain: 'Terrain',
     terrainPurpose: 'Terrain draws the skyline and hides places that are behind hills.',
-    wholeTerrain: 'The whole country is included.',
+    wholeTerrain: 'The whole country is included, with its surroundings.',
     partialTerrain: 'Only part of this country is included.',
     downloadWholeTerrain: 'Download all terrain',
     refusedTerrain: 'Some terrain wasn’t available. Labels there have a dashed outline.',
@@ -104,7 +104,7 @@ export const downloadMessages = defineMessages({
 
     terrain: 'פני השטח',
     terrainPurpose: 'פני השטח משמשים לציור קו הרקיע ולהסתרת מקומות שמאחורי הרים.',
-    wholeTerrain: 'כל המדינה כלולה.',
+    wholeTerrain: 'כל המדינה כלולה, וגם סביבתה.',
     partialTerrain: 'רק חלק מהמדינה כלול.',
     downloadWholeTerrain: 'הורדת כל פני השטח',
     refusedTerrain: 'חלק מפני השטח לא היו זמינים. התוויות שם מוצגות במסגרת מקווקוות.',
@@ -162,7 +162,7 @@ export const downloadMessages = defineMessages({
 
     terrain: 'التضاريس',
     terrainPurpose: 'تُستخدم التضاريس لرسم خط الأفق وإخفاء الأماكن الواقعة خلف الجبال.',
-    wholeTerrain: 'البلد كله مشمول.',
+    wholeTerrain: 'البلد كله مشمول مع ما يحيط به.',
     partialTerrain: 'جزء فقط من هذا البلد مشمول.',
     downloadWholeTerrain: 'تنزيل كل التضاريس',
     refusedTerrain: 'بعض التضاريس لم تكن متوفرة. تظهر التسميات هناك بإطار متقطع.',

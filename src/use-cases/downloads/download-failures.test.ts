@@ -1,6 +1,6 @@
 import { listRegionTileKeys } from '@/domain/regions/region-table';
 
-import { createDownloadFixture, waitUntil } from './test-support/download-fixture';
+import { createDownloadFixture } from './test-support/download-fixture';
 import { NETWORK_FAULTS } from './test-support/network-faults';
 import { isPackPath, isTilePath } from './test-support/test-host';
 import { getTestPack } from './test-support/test-packs';
@@ -121,6 +121,17 @@ describe('a tile that was refused', () => {
     await app.waitUntilIdle();
 
     expect(await app.listStoredTilePaths()).toContain(VADUZ_TILE_PATH);
+  });
+
+  test('does not reload the scene when it is refused again', async () => {
+    const { host, app } = await refuseTileOnce();
+    host.selectResponder = () => NETWORK_FAULTS.send403;
+    app.reportedTileCounts.length = 0;
+
+    app.retryDownloads();
+    await app.waitUntilIdle();
+
+    expect(app.reportedTileCounts).toEqual([]);
   });
 
   test('is fetched on another network', async () => {

@@ -1,4 +1,4 @@
-import { rm, truncate, writeFile } from 'node:fs/promises';
+import { mkdir, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createDownloadFixture, waitUntil } from './test-support/download-fixture';
@@ -74,6 +74,19 @@ test.each([
 
   expect(await app.packStorage.computeMd5(entry.fileName)).toBe(entry.md5);
   expect(await app.readPackEditions()).toEqual({ US: 1 });
+});
+
+test('a pack that cannot be opened for another reason stays installed', async () => {
+  const { directory, launchApp } = await createDownloadFixture(['LI']);
+  await (await launchApp()).showView();
+  const packPath = path.join(directory, 'packs', (await getTestPack('LI')).entry.fileName);
+  // Opening a directory gives an I/O error.
+  await rm(packPath);
+  await mkdir(packPath);
+
+  const app = await launchApp({ networkStatus: OFFLINE });
+
+  expect(app.getRegionStatus('LI')).toEqual({ kind: 'ready' });
 });
 
 test('a download that gave up for lack of space continues after Delete', async () => {

@@ -24,7 +24,8 @@ export function createTaskScheduler(
   { backoffTracker, onTaskEnd }: { backoffTracker: BackoffTracker; onTaskEnd: () => void },
 ) {
   const controllersByTask = new Map<DownloadTask, AbortController>();
-  let wasTerrainRunning = false;
+  /** The stored tiles when the current run of tile transfers began; null between runs. */
+  let initialTileKeys: ReadonlySet<number> | null = null;
 
   async function runTask(task: DownloadTask): Promise<void> {
     const controller = new AbortController();
@@ -50,11 +51,15 @@ export function createTaskScheduler(
 
   /** Tiles beyond the range can change only the skyline, so one report covers them all. */
   function reportTerrainEnd(): void {
-    const isTerrainRunning = [...controllersByTask.keys()].some((task) => task.kind === 'tile');
-    if (wasTerrainRunning && !isTerrainRunning) {
+    const { storedTileKeys } = context.getState();
+    if ([...controllersByTask.keys()].some((task) => task.kind === 'tile')) {
+      initialTileKeys ??= storedTileKeys;
+      return;
+    }
+    if (initialTileKeys && initialTileKeys !== storedTileKeys) {
       context.reportDataChange();
     }
-    wasTerrainRunning = isTerrainRunning;
+    initialTileKeys = null;
   }
 
   function reconcileTasks(): void {
