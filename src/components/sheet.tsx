@@ -54,7 +54,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
     });
 
   return (
-    <RootView aria-modal style={StyleSheet.absoluteFill}>
+    <RootView accessibilityViewIsModal style={StyleSheet.absoluteFill}>
       <Pressable
         aria-hidden
         onPress={onClose}

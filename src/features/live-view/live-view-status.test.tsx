@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { launchPastGates } from '../../../test/support/launch-app';
+import { launchPastGates, queryLabels } from '../../../test/support/launch-app';
 import {
   expectAnchorAt,
   INITIAL_MERON_X,
@@ -248,4 +248,12 @@ describe('an empty view', () => {
 
     expect(app.getPathname()).toBe('/filter');
   });
+});
+
+test('the open menu hides the labels from screen readers', async () => {
+  await launchLiveView(await createTestPhone());
+
+  await pressButton('More');
+
+  expect(queryLabels()).toHaveLength(0);
 });

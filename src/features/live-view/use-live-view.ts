@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { RefObject } from 'react';
+import { type RefObject, useState } from 'react';
 import type { View } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
@@ -26,6 +26,8 @@ export interface LiveView {
   areSensorsRunning: boolean;
   /** True while Freeze or Share is in progress. The camera takes one picture at a time. */
   isBusy: boolean;
+  isMenuOpen: boolean;
+  setIsMenuOpen: (isOpen: boolean) => void;
 
   sensorPose: SharedValue<CameraPose | null>;
   geometry: ViewGeometry;
@@ -42,6 +44,7 @@ export function useLiveView(isActive: boolean, canvasRef: RefObject<View | null>
   const isTerrainChosen = chosenViewpoint?.background === 'terrain';
   const isTerrainPreview = isTerrainChosen || (chosenViewpoint !== null && !hasCompass);
 
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const sensorPose = useSharedValue<CameraPose | null>(null);
   const camera = useCamera(isActive);
   const freeze = useFreeze({ cameraRef: camera.handleRef, sensorPose });
@@ -62,6 +65,8 @@ export function useLiveView(isActive: boolean, canvasRef: RefObject<View | null>
     isCameraRunning,
     areSensorsRunning,
     isBusy: freeze.freezeAction.status === 'pending' || shareAction.status === 'pending',
+    isMenuOpen,
+    setIsMenuOpen,
     sensorPose,
     geometry,
     camera,

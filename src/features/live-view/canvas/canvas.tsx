@@ -22,7 +22,7 @@ export function Canvas({ ref, liveView }: CanvasProps) {
   const { geometry, isCameraRunning } = liveView;
   const { handleRef, reportFailure } = liveView.camera;
   const { stillFrame } = liveView.freeze;
-  const isCovered = liveView.calibration.pickerSector !== null;
+  const isCovered = liveView.isMenuOpen || liveView.calibration.pickerSector !== null;
 
   return (
     <GestureDetector gesture={useCanvasGesture(liveView)}>

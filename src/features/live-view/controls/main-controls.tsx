@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/components/theme/tokens';
@@ -18,7 +17,7 @@ import { ZoomIndicator } from '../zoom/zoom-indicator';
 
 export function MainControls({ liveView }: { liveView: LiveView }) {
   const { freeze, shareAction, geometry, isBusy, isTerrainPreview } = liveView;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { isMenuOpen, setIsMenuOpen } = liveView;
   const menuItems = useMenuItems(liveView);
 
   // Labels stack upward from the horizon, so the footer covers none of their space.

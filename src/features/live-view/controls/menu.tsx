@@ -30,7 +30,7 @@ export function Menu({ items, onClose }: { items: MenuItem[]; onClose: () => voi
   useBackButton(onClose);
 
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <Pressable
         role="button"
         aria-label={messages.close}
