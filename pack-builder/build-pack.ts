@@ -46,7 +46,7 @@ async function generatePackPlaces(
   handlePlace: (place: PackPlace) => void,
 ): Promise<void> {
   const { countries, enrichers, reportProgress } = context;
-  const tables = { countries, alternateNamesById: await readUsedNames(sourcePlaces, context) };
+  const tables = { countries, getAlternateNames: await readUsedNames(sourcePlaces, context) };
   if (enrichers.length === 0) {
     sourcePlaces.forEach((place) => handlePlace(createPackPlace(place, tables)));
     return;

@@ -6,11 +6,15 @@ import { chooseNames } from './choose-names';
 import type { SourcePlace } from './collect-places';
 import { containsScript } from './name-text';
 import type { PackPlace, PackText } from './pack-place';
-import { type AlternateName, NONSTANDARD_NAME_TAG } from '../sources/alternate-names';
+import {
+  type AlternateName,
+  type AlternateNameLookup,
+  NONSTANDARD_NAME_TAG,
+} from '../sources/alternate-names';
 import type { Country } from '../sources/country-info';
 
 interface NameTables {
-  alternateNamesById: Map<number, AlternateName[]>;
+  getAlternateNames: AlternateNameLookup;
   countries: Map<string, Country>;
 }
 
@@ -75,10 +79,8 @@ function chooseElevationM({ primary, duplicates, waterArea }: SourcePlace): numb
 /** Combines the features of `sourcePlace`; a duplicate supplies what the primary one lacks. */
 export function createPackPlace(sourcePlace: SourcePlace, tables: NameTables): PackPlace {
   const { primary, duplicates, waterArea } = sourcePlace;
-  const alternateNames: AlternateName[] = [];
-  for (const { id } of [primary, ...duplicates]) {
-    alternateNames.push(...(tables.alternateNamesById.get(id) ?? []));
-  }
+  const alternateNames = tables.getAlternateNames(primary.id);
+  duplicates.forEach(({ id }) => alternateNames.push(...tables.getAlternateNames(id)));
   const localLanguages = tables.countries.get(primary.dumpName)?.languages ?? LANGUAGES;
   const wikiTitles = parseWikiTitles(alternateNames);
   const texts = {

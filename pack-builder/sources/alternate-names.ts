@@ -10,6 +10,9 @@ export interface AlternateName {
   isPreferred: boolean;
 }
 
+/** Returns the alternate names of a feature, in file order. */
+export type AlternateNameLookup = (featureId: number) => AlternateName[];
+
 const LAYOUT = { columnCount: 10, minColumnCount: 4 };
 const COLUMNS = {
   featureId: { index: 1, name: 'geonameid' },
@@ -42,14 +45,31 @@ function parseTag(row: TableRow): string {
   return isNonstandard ? NONSTANDARD_NAME_TAG : parseLanguageTag(row.getText(COLUMNS.tag));
 }
 
+/** `join` copies its parts, so the result does not retain the chunk that `value` was cut from. */
+function appendName(encodedNames: string, { tag, value, isPreferred }: AlternateName): string {
+  return [encodedNames, '\n', tag, '\t', value, isPreferred ? '\t1' : ''].join('');
+}
+
+function decodeNames(encodedNames: string): AlternateName[] {
+  if (encodedNames === '') {
+    return [];
+  }
+  const [, ...lines] = encodedNames.split('\n');
+  return lines.map((line) => {
+    const [tag = '', value = '', preferredFlag] = line.split('\t');
+    return { tag, value, isPreferred: preferredFlag === '1' };
+  });
+}
+
 /** Reads the names of `features` that pass `isIncluded`, from the files that accompany their dumps. */
 export async function readAlternateNames(
   dataDirectory: string,
   features: Feature[],
   isIncluded: (tag: string, value: string) => boolean,
-): Promise<Map<number, AlternateName[]>> {
-  const featureIds = new Set(features.map((feature) => feature.id));
-  const namesByFeatureId = new Map<number, AlternateName[]>();
+): Promise<AlternateNameLookup> {
+  // One string for each feature takes much less memory than an array of objects.
+  const encodedNamesById = new Map<number, string>();
+  features.forEach(({ id }) => encodedNamesById.set(id, ''));
   for (const dumpName of new Set(features.map((feature) => feature.dumpName))) {
     const filePath = findAlternateNamesFile(dataDirectory, dumpName);
     if (!filePath) {
@@ -57,17 +77,19 @@ export async function readAlternateNames(
     }
     await readTable(filePath, LAYOUT, (row) => {
       const featureId = row.getInteger(COLUMNS.featureId);
-      if (!featureIds.has(featureId)) {
+      const encodedNames = encodedNamesById.get(featureId);
+      if (encodedNames === undefined) {
         return;
       }
-      const tag = parseTag(row);
-      const isPreferred = row.getFlag(COLUMNS.isPreferred);
-      if (isIncluded(tag, row.getText(COLUMNS.value))) {
-        const name = { tag, value: row.copyText(COLUMNS.value), isPreferred };
-        // Unlike push, concat reserves no spare capacity in each of these many short arrays.
-        namesByFeatureId.set(featureId, namesByFeatureId.get(featureId)?.concat([name]) ?? [name]);
+      const name = {
+        tag: parseTag(row),
+        value: row.getText(COLUMNS.value),
+        isPreferred: row.getFlag(COLUMNS.isPreferred),
+      };
+      if (isIncluded(name.tag, name.value)) {
+        encodedNamesById.set(featureId, appendName(encodedNames, name));
       }
     });
   }
-  return namesByFeatureId;
+  return (featureId) => decodeNames(encodedNamesById.get(featureId) ?? '');
 }

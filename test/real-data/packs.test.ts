@@ -103,7 +103,7 @@ describe.each([
     ['יְרוּשָׁלַיִם', 281184],
     ['بيروت', 276781],
     ['ام الفحم', 293286],
-    ['bodensee', 2659347],
+    ['lago di garda', 3176317],
   ])('puts "%s" first', async (query, expectedId) => {
     const [place] = await searchPlaces(Object.values(packs), { query, origin, limit: 10 });
 
