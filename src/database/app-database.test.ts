@@ -5,7 +5,7 @@ import { gunzipSync } from 'node:zlib';
 
 import type { SqliteConnection } from '@/services/sqlite-connection';
 import { loadCalibration } from '@/use-cases/calibration/calibration-storage';
-import { readCachedCatalog } from '@/use-cases/downloads/download-records';
+import { readCachedCatalog } from '@/use-cases/downloads/download-catalog';
 import { loadTrial } from '@/use-cases/entitlement/trial-storage';
 import { loadSettings } from '@/use-cases/settings/settings-storage';
 
