@@ -31,7 +31,7 @@ test.each([
 
 test.each([
   [505, 10],
-  [560, 0],
+  [560, 8],
 ])('rising to a summit of %d m leaves a tolerance of %d m', (elevationM, expectedToleranceM) => {
   const summit = createSummit({ eastM: 0, elevationM });
 
@@ -51,4 +51,16 @@ test('the nearest listed elevation applies without a tile or a GPS altitude', ()
   ];
 
   expect(locateObserver(MISSING_TERRAIN, VIEWPOINT, places).elevationM).toBe(1_801.7);
+});
+
+test('without a tile or a GPS altitude, a town is preferred to a nearer summit', () => {
+  const town: PlacePoint = {
+    id: 2,
+    category: 'city',
+    elevationM: 800,
+    ...offsetOrigin({ eastM: 2_000 }),
+  };
+  const places = [createSummit({ eastM: 600, elevationM: 1_800 }), town];
+
+  expect(locateObserver(MISSING_TERRAIN, VIEWPOINT, places).elevationM).toBe(801.7);
 });

@@ -3,7 +3,7 @@ import type { Observer } from './scene';
 import type { Viewpoint } from './viewpoint';
 import { computeDistanceM } from '../geometry/great-circle';
 import type { PlacePoint } from '../places/place';
-import { SEA_LEVEL_M } from '../terrain/elevation';
+import { SEA_LEVEL_M, UNKNOWN_ELEVATION_ALLOWANCE_M } from '../terrain/elevation';
 import { getGroundElevationM, type Terrain } from '../terrain/terrain';
 
 /** A viewer this close to a listed summit stands on it. Covers the GPS and the listing error. */
@@ -11,11 +11,13 @@ const SUMMIT_RADIUS_M = 100;
 // A tile pixel averages about 100 m of ground, trees and roofs, so without a tolerance the pixels
 // beside the observer would hide much of the view.
 const OBSERVER_TOLERANCE_M = 15;
+// Remains on a listed summit, for the error of the ridges that lead up to it.
+const MIN_OBSERVER_TOLERANCE_M = 8;
 
 /**
  * Places the eye above the terrain, or above the listed summit that the viewer stands on. GPS
  * altitude applies only without a tile, because the platforms' vertical datums differ by tens of
- * meters. Without either, the nearest of `nearbyPlaces` with an elevation gives an estimate.
+ * meters. Without either, one of `nearbyPlaces`, preferably not a summit, gives an estimate.
  */
 export function locateObserver(
   terrain: Terrain,
@@ -34,11 +36,15 @@ export function locateObserver(
 
   const terrainM = getGroundElevationM(terrain, viewpoint);
   const groundM =
-    terrainM === null
-      ? (summitM ?? altitudeM ?? listedPlaces[0]?.elevationM ?? SEA_LEVEL_M)
-      : Math.max(terrainM, summitM ?? terrainM);
+    terrainM === null ? (summitM ?? altitudeM) : Math.max(terrainM, summitM ?? terrainM);
+  if (groundM === null) {
+    const reference =
+      listedPlaces.find(({ category }) => category !== 'mountain') ?? listedPlaces[0];
+    const elevationM = (reference?.elevationM ?? SEA_LEVEL_M) + eyeHeightM;
+    return { latitude, longitude, elevationM, toleranceM: UNKNOWN_ELEVATION_ALLOWANCE_M };
+  }
   // Rising to a listed summit corrects the same terrain error, so it counts toward the tolerance.
   const correctionM = groundM - (terrainM ?? groundM);
-  const toleranceM = Math.max(OBSERVER_TOLERANCE_M - correctionM, 0);
+  const toleranceM = Math.max(OBSERVER_TOLERANCE_M - correctionM, MIN_OBSERVER_TOLERANCE_M);
   return { latitude, longitude, elevationM: groundM + eyeHeightM, toleranceM };
 }

@@ -113,6 +113,12 @@ describe('occlusion', () => {
     expect(sightPlace(landscape, { eastM: 5_000 }).visibility).toBe('hidden');
   });
 
+  test('a plateau does not hide its places from a viewer whose elevation is unknown', () => {
+    const landscape = removeTerrain(() => 1_500, { fromEastM: -1_000, toEastM: 1_000 });
+
+    expect(sightPlace(landscape, { eastM: 5_000 }).visibility).toBe('unknown');
+  });
+
   test('a low ridge does not hide a place whose elevation is unknown', () => {
     const ridge = createRidgeLandscape({ eastM: 1_000, heightM: 100 });
     const landscape = removeTerrain(ridge, { fromEastM: 2_000, toEastM: 12_000 });

@@ -5,12 +5,11 @@ import type { Coordinates } from '../geometry/coordinates';
 import { computeElevationAngleDeg } from '../geometry/elevation-angle';
 import { computeBearingDeg } from '../geometry/great-circle';
 import type { PlacePoint } from '../places/place';
+import { UNKNOWN_ELEVATION_ALLOWANCE_M } from '../terrain/elevation';
 import { sampleCircleM, type Terrain } from '../terrain/terrain';
 
 // Covers terrain error at the place and the height of its buildings.
 const TARGET_TOLERANCE_M = 20;
-// A place of unknown elevation counts as hidden only if it would be this far above the observer too.
-const UNKNOWN_ELEVATION_ALLOWANCE_M = 3_000;
 const RELIEF_RADIUS_M = 1_500;
 
 /** A ScenePlace without the names, which are read only for the places that are shown. */

@@ -5,3 +5,6 @@ export const SEA_LEVEL_M = 0;
 export const MIN_SEA_FLOOR_ELEVATION_M = -11_000;
 export const MIN_LAND_ELEVATION_M = -450;
 export const MAX_LAND_ELEVATION_M = 8_900;
+
+/** Raises an end of a line of sight whose elevation is guessed, so that the guess hides nothing. */
+export const UNKNOWN_ELEVATION_ALLOWANCE_M = 3_000;
