@@ -17,6 +17,10 @@ export type ViewReport = ReturnType<typeof createViewReport>;
 /** Flattens the app's state into the JSON that inspect-view prints. */
 export function createViewReport({ scene, skyline, layout, language }: ReportSources) {
   const { positions } = projectSigns(layout.signs, layout.view);
+  // A sea or large lake has many anchors. Its label uses one in the facing direction.
+  const labelAnchorsById = new Map(
+    layout.labels.map(({ scenePlace, anchor }) => [scenePlace.place.id, anchor]),
+  );
   return {
     observerElevationM: scene.observer.elevationM,
     places: scene.places.map(({ place, anchor, visibility }) => ({
@@ -24,7 +28,7 @@ export function createViewReport({ scene, skyline, layout, language }: ReportSou
       regionId: place.regionId,
       name: getPlaceName(place, language),
       category: place.category,
-      ...anchor,
+      ...(labelAnchorsById.get(place.id) ?? anchor),
       visibility,
     })),
     labels: layout.labels.flatMap(({ key, scenePlace, anchor, content }) => {

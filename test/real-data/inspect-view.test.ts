@@ -62,10 +62,23 @@ test('language and unit apply to the labels', () => {
   );
 });
 
-test('from Mount Carmel, facing west, the Mediterranean is labelled once', () => {
-  const { labels } = runInspectView('--latitude 32.729 --longitude 35.048 --heading-deg 270');
+describe('from Mount Carmel, facing west', () => {
+  const isMediterranean = ({ name }: { name: string }) => name.includes('Mediterranean');
+  let report: ViewReport;
 
-  expect(labels.filter(({ name }) => name.includes('Mediterranean'))).toHaveLength(1);
+  beforeAll(() => {
+    report = runInspectView('--latitude 32.805 --longitude 34.98 --heading-deg 270');
+  });
+
+  test('the Mediterranean is labelled once', () => {
+    expect(report.labels.filter(isMediterranean)).toHaveLength(1);
+  });
+
+  test('the Mediterranean is listed at the point in the facing direction', () => {
+    expect(report.places.filter(isMediterranean)).toMatchObject([
+      { bearingDeg: expect.closeTo(270, -1), elevationM: 0, visibility: 'visible' },
+    ]);
+  });
 });
 
 test.each([
