@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Coordinates } from '@/domain/geometry/coordinates';
 
+import { OFFLINE } from '../../../../dev/fakes/fake-network-monitor';
 import { encodeTerrariumPng, renderTile } from '../../../../dev/terrain/render-tile';
 import { launchPastGates } from '../../../../test/support/launch-app';
 import { createTestPhone } from '../../../../test/support/test-phone';
@@ -36,4 +37,17 @@ test('a view that terrain empties says so, and leads to Viewpoint', async () => 
   await pressButton('Choose a viewpoint');
 
   expect(app.getPathname()).toBe('/viewpoint');
+});
+
+test('filters that empty the view are reported offline in a partly downloaded area', async () => {
+  const phone = await createTestPhone();
+  // Tile requests stay unanswered, so only the pack arrives.
+  phone.host.interceptRequest = (request) => TILE_PATH_PATTERN.test(request.url);
+  await launchPastGates(phone, { minDistanceM: 49_990 });
+  await waitFor(() => expect(phone.host.requestPaths.join()).toContain('.png'));
+
+  act(() => phone.networkMonitor.setStatus(OFFLINE));
+
+  await screen.findByText(/^Part of this area isn’t downloaded/);
+  expect(await screen.findByText(/^Your filters hide every place/)).toBeOnTheScreen();
 });

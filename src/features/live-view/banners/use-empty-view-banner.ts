@@ -13,13 +13,14 @@ const REMEDIES = {
   terrain: { icon: 'image-filter-hdr', href: '/viewpoint' },
 } as const;
 
-/** Explains why no direction has a label although the area is downloaded. */
+/** Explains why no direction has a label although the area's places are downloaded. */
 export function useEmptyViewBanner(): BannerContent | null {
   const messages = useMessages(bannerMessages);
   const reason = useAtomValue(emptyViewReasonAtom);
   const areaStatus = useAtomValue(areaStatusAtom);
 
-  if (!reason || areaStatus.kind !== 'ready') {
+  const hasPlaceData = areaStatus.kind === 'ready' || areaStatus.kind === 'incomplete';
+  if (!reason || !hasPlaceData) {
     return null;
   }
   const { icon, href } = REMEDIES[reason];
