@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { type BearingIndex, createBearingIndex } from '@/domain/labels/bearing-index';
 import { carryOverLayout, computeLabelLayout } from '@/domain/labels/compute-label-layout';
-import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '@/domain/labels/rest-layout';
 import type { LabelLayout, LayoutOptions } from '@/domain/labels/label-layout';
+import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '@/domain/labels/rest-layout';
 import type { ScenePlace } from '@/domain/scene/scene';
 
 import type { ViewProps } from './overlay-layer';

@@ -3,6 +3,7 @@ import {
   createOverlaySimulation,
   createView,
   doRectsIntersect,
+  LANDSCAPE,
   PHONE_SCREENS,
 } from './test-support/overlay-simulation';
 import { createPlaceCluster, createScenePlace, createSea } from './test-support/scene-places';
@@ -49,6 +50,14 @@ test('the arrow stops short of a control', () => {
   const { y } = computeEdgeArrow([NORTH], createView({ pitchDeg: 50 }), [toolbar]).rect;
 
   expect(y).toBeCloseTo(760 - 64, -1);
+});
+
+test('the arrow rises above banners that cover the lower half of the screen', () => {
+  const banners = { x: 47, y: 155, width: 520, height: 214 };
+
+  const { rect } = computeEdgeArrow([NORTH], createView({ headingDeg: 90 }, LANDSCAPE), [banners]);
+
+  expect(rect.y + rect.height).toBeLessThan(155);
 });
 
 test('of the points of a sea, the arrow leads to the one with the smallest turn', () => {

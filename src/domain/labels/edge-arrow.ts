@@ -10,8 +10,10 @@ import {
   type DirectionAngles,
 } from '../orientation/camera-pose';
 import { projectAnchor } from '../projection/projection';
+import type { ViewportSize } from '../projection/viewport';
 
 export const EDGE_ARROW_SIZE_DP = 56;
+const CLEARANCE_DP = EDGE_ARROW_SIZE_DP / 2 + EDGE_GAP_DP;
 const SEARCH_STEP_DP = 2;
 // Labels fill the screen from the horizon upward, so a sideways arrow sits below the middle.
 const ORIGIN_HEIGHT_FRACTION = 2 / 3;
@@ -40,22 +42,31 @@ function computeTurnAngleRad(target: DirectionAngles, { pose }: CameraView): num
   );
 }
 
+/** Returns the height from which the arrow moves outward. Banners can reach the usual one. */
+function findOriginY({ width, height }: ViewportSize, reservedRects: readonly Rect[]): number {
+  'worklet';
+  const origin = { x: width / 2, y: height * ORIGIN_HEIGHT_FRACTION, width: 0, height: 0 };
+  while (origin.y > CLEARANCE_DP && findOverlap(origin, reservedRects, CLEARANCE_DP)) {
+    origin.y -= SEARCH_STEP_DP;
+  }
+  return origin.y;
+}
+
 /** Returns the point farthest along `angleRad` where the arrow covers no control. */
 function findArrowCenter(angleRad: number, view: CameraView, reservedRects: readonly Rect[]) {
   'worklet';
   const { width, height } = view.viewport;
-  const originY = height * ORIGIN_HEIGHT_FRACTION;
+  const originY = findOriginY(view.viewport, reservedRects);
   const cosine = Math.cos(angleRad);
   const sine = Math.sin(angleRad);
-  const clearance = EDGE_ARROW_SIZE_DP / 2 + EDGE_GAP_DP;
   const edgeDistance = Math.min(
-    (width / 2 - clearance) / Math.abs(cosine),
-    ((sine < 0 ? originY : height - originY) - clearance) / Math.abs(sine),
+    (width / 2 - CLEARANCE_DP) / Math.abs(cosine),
+    ((sine < 0 ? originY : height - originY) - CLEARANCE_DP) / Math.abs(sine),
   );
   for (let distance = edgeDistance; distance > 0; distance -= SEARCH_STEP_DP) {
     const x = width / 2 + cosine * distance;
     const y = originY + sine * distance;
-    if (!findOverlap({ x, y, width: 0, height: 0 }, reservedRects, clearance)) {
+    if (!findOverlap({ x, y, width: 0, height: 0 }, reservedRects, CLEARANCE_DP)) {
       return { x, y };
     }
   }

@@ -13,8 +13,8 @@ import type { ScreenPoint } from '../projection/projection';
 const MAX_OFF_SCREEN_LABEL_COUNT = 24;
 const COLUMN_WIDTH_DP = 50;
 // A column of the screen counts as full once this many of its places have found no room. That
-// bounds the work, whatever the number of places.
-const MAX_COLUMN_FAILURE_COUNT = 8;
+// bounds the work, whatever the number of places. A turn runs many layouts, so its limit is lower.
+const MAX_COLUMN_FAILURE_COUNTS = { turning: 3, atRest: 8 };
 // In a pan, new labels leave this many slots to the ones about to enter. Otherwise the last label
 // would come and go with each one that crosses an edge.
 const SPARE_LABEL_COUNT = 4;
@@ -125,6 +125,7 @@ function stackLabels(
   const freeSlotCounts = { onScreen: MAX_LABEL_COUNT, offScreen: MAX_OFF_SCREEN_LABEL_COUNT };
   const failureCounts = new Map<number, number>();
   const spareCount = isViewTurning(options) ? SPARE_LABEL_COUNT : 0;
+  const maxFailureCount = MAX_COLUMN_FAILURE_COUNTS[isViewTurning(options) ? 'turning' : 'atRest'];
   const positionedLabels: PositionedLabel[] = [];
   const unlabeledPlaces: ProjectedPlace[] = [];
   for (const place of listInLayoutOrder(selection, space.area, options)) {
@@ -132,7 +133,7 @@ function stackLabels(
     const columnIndex = getColumnIndex(place.point);
     const failureCount = failureCounts.get(columnIndex) ?? 0;
     let rect = fixedRects.get(place) ?? null;
-    if (!rect && freeSlotCounts[area] > spareCount && failureCount < MAX_COLUMN_FAILURE_COUNT) {
+    if (!rect && freeSlotCounts[area] > spareCount && failureCount < maxFailureCount) {
       rect = reserveLabelRect(place, space, options);
       failureCounts.set(columnIndex, rect ? failureCount : failureCount + 1);
     }

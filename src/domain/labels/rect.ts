@@ -16,7 +16,9 @@ export function findOverlap(rect: Rect, obstacles: readonly Rect[], gap: number)
   const right = rect.x + rect.width + gap;
   const top = rect.y - gap;
   const bottom = rect.y + rect.height + gap;
-  for (const obstacle of obstacles) {
+  // This is the inner loop of a frame, and an iterator is slow without a JIT compiler.
+  for (let index = 0, count = obstacles.length; index < count; index++) {
+    const obstacle = obstacles[index] as Rect;
     if (
       obstacle.y < bottom &&
       obstacle.x < right &&

@@ -7,11 +7,11 @@ import type { ScenePlace } from '../../scene/scene';
 import { createBearingIndex } from '../bearing-index';
 import { type CameraView, hasViewChanged } from '../camera-view';
 import { computeLabelLayout } from '../compute-label-layout';
-import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '../rest-layout';
 import { createSignStyle } from '../label-content';
 import type { LabelLayout } from '../label-layout';
 import { projectSigns, type SignFrame } from '../project-signs';
 import type { Rect } from '../rect';
+import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '../rest-layout';
 import type { Sign } from '../sign';
 
 // 67° across the long side: 422 / tan(33.5°).
