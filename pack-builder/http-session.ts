@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { parseRetryAfterMs } from '@camera-place-labeler/contracts/retry-after';
+
 import { formatErrorMessage } from './error-message';
 
 export interface HttpRequest {
@@ -48,19 +50,13 @@ class HttpStatusError extends Error {
   }
 }
 
-/** The header holds either seconds or a date. */
-function parseRetryAfterMs(header: string): number | null {
-  const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
-  return Number.isNaN(delayMs) ? null : Math.max(delayMs, 0);
-}
-
 /** Returns Infinity when a retry cannot succeed. */
 function computeRetryDelayMs(error: unknown, attemptCount: number): number {
   const backoffMs = FIRST_BACKOFF_MS * 2 ** (attemptCount - 1);
   if (!(error instanceof HttpStatusError)) {
     return backoffMs;
   }
-  const retryAfterMs = parseRetryAfterMs(error.retryAfter ?? '');
+  const retryAfterMs = parseRetryAfterMs(error.retryAfter, Date.now());
   if (error.status === 429) {
     return retryAfterMs ?? RATE_LIMIT_BACKOFF_MS;
   }

@@ -8,6 +8,7 @@ import {
   createTemporaryDatabase,
   type TemporaryDatabase,
 } from '../dev/postgres/temporary-database';
+import { waitUntil } from '../test/support/wait-until';
 
 // These tests submit no proof, so the production entry contacts neither store.
 

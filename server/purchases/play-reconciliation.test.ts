@@ -4,8 +4,8 @@ import {
   createTestBackend,
   type TestBackend,
   type TestInstance,
-  waitUntil,
 } from '../test-support/test-backend';
+import { waitUntil } from '../../test/support/wait-until';
 
 const TOKEN = createStandInToken();
 

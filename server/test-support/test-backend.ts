@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { createTemporaryDatabase } from '../../dev/postgres/temporary-database';
 import { startStandInStores } from '../../dev/stores/stand-in-stores';
 import { createServer, type ServerOptions } from '../create-server';
@@ -63,15 +61,4 @@ export async function createTestBackend() {
       await database.dropDatabase();
     },
   };
-}
-
-export async function waitUntil(isMet: () => boolean | Promise<boolean>): Promise<void> {
-  const timeoutMs = 30_000;
-  const deadlineMs = Date.now() + timeoutMs;
-  while (!(await isMet())) {
-    if (Date.now() > deadlineMs) {
-      throw new Error(`The condition was not met within timeoutMs ${timeoutMs}`);
-    }
-    await setTimeout(10);
-  }
 }

@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -13,6 +11,7 @@ import { createFakeDevice } from '../../dev/fakes/fake-device';
 import { createFakeLinkService } from '../../dev/fakes/fake-link-service';
 import { createFakePurchaseService } from '../../dev/fakes/fake-purchase-service';
 import { createFakeShareService } from '../../dev/fakes/fake-share-service';
+import { startLoopbackServer } from '../../dev/node/loopback-server';
 import { createNodeHttpClient } from '../../dev/node/node-http-client';
 import { createNodePackStorage } from '../../dev/node/node-pack-storage';
 import { openNodeSqliteConnection } from '../../dev/node/node-sqlite-connection';
@@ -27,16 +26,15 @@ async function startSampleHost() {
   const hostedData = JSON.parse(process.env.HOSTED_SAMPLE);
   const serveFile = createDataHost(hostedData);
   const host = { ...hostedData, url: '', requestPaths: [], interceptRequest: () => false };
-  const server = createServer((request, response) => {
+  const server = await startLoopbackServer((request, response) => {
     host.requestPaths.push(request.url);
     if (!host.interceptRequest(request, response, () => serveFile(request, response))) {
       serveFile(request, response);
     }
   });
 
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  cleanups.push(() => server.close().closeAllConnections());
-  host.url = `http://127.0.0.1:${server.address().port}`;
+  cleanups.push(server.closeServer);
+  host.url = server.url;
   return host;
 }
 

@@ -13,6 +13,7 @@ import {
 import { MOBILE_DATA, OFFLINE } from '../../../dev/fakes/fake-network-monitor';
 import { launchPastGates } from '../../../test/support/launch-app';
 import { createTestPhone } from '../../../test/support/test-phone';
+import { pressButton } from '../../../test/support/user-actions';
 
 const VADUZ = { latitude: 47.141, longitude: 9.521 };
 /** The middle of one tile, so that a 5 km view needs only that one. */
@@ -33,20 +34,15 @@ async function createPhone(position = VADUZ) {
   };
 }
 
-function launchLiveView(phone, settings = {}) {
+function launchWithShortRange(phone, settings = {}) {
   return launchPastGates(phone, { maxDistanceM: 5000, ...settings });
 }
 
 async function openDownloads(phone, settings = {}) {
-  const app = await launchLiveView(phone, settings);
+  const app = await launchWithShortRange(phone, settings);
   await screen.findByTestId('live-view-screen');
   act(() => router.navigate('/downloads'));
   return app;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function openCountry(query: string, name: RegExp): Promise<void> {
@@ -60,7 +56,7 @@ describe('the banner of Live View', () => {
     const phone = await createPhone();
     phone.networkMonitor.setStatus(OFFLINE);
 
-    await launchLiveView(phone);
+    await launchWithShortRange(phone);
 
     expect(
       await screen.findByText('No data for this area — connect to download'),
@@ -82,7 +78,7 @@ describe('the banner of Live View', () => {
   });
 
   test('on the open sea, it says so', async () => {
-    await launchLiveView(await createPhone({ latitude: 30, longitude: -45 }));
+    await launchWithShortRange(await createPhone({ latitude: 30, longitude: -45 }));
 
     expect(await screen.findByText(/open sea/)).toBeOnTheScreen();
   });
@@ -93,7 +89,7 @@ describe('the banner of Live View', () => {
     host.selectResponder = (requestPath) => isPackPath(requestPath) && NETWORK_FAULTS.stallInBody;
     const phone = await createPhone(SEATTLE);
     phone.networkMonitor.setStatus(MOBILE_DATA);
-    await launchLiveView(phone);
+    await launchWithShortRange(phone);
     await screen.findByText('This area needs about 80 MB. Download on mobile data?');
     expect(host.requestPaths).toEqual(['/catalog.json']);
 
@@ -107,7 +103,7 @@ describe('the banner of Live View', () => {
       host.selectResponder = (requestPath) => isPackPath(requestPath) && resolve;
     });
     await host.publishPack('US', { sizeBytes: 300_000 });
-    await launchLiveView(await createPhone(SEATTLE));
+    await launchWithShortRange(await createPhone(SEATTLE));
     await screen.findByText('Downloading region 25%');
     const { response } = await packExchange;
     response.write(new Uint8Array(100_000));
@@ -122,7 +118,7 @@ describe('the banner of Live View', () => {
 
   test('a failed download offers a retry, which completes it', async () => {
     host.selectResponder = () => NETWORK_FAULTS.send500;
-    await launchLiveView(await createPhone());
+    await launchWithShortRange(await createPhone());
     await screen.findByText('This area couldn’t be downloaded');
     host.selectResponder = () => false;
 
@@ -136,7 +132,7 @@ describe('the banner of Live View', () => {
   test('a pack format that is too new asks for an app update', async () => {
     await host.publishPack('LI', { formatVersion: 999 });
 
-    await launchLiveView(await createPhone());
+    await launchWithShortRange(await createPhone());
 
     expect(await screen.findByText('Update the app to download this area')).toBeOnTheScreen();
   });
@@ -144,7 +140,7 @@ describe('the banner of Live View', () => {
   test('a full phone leads to Downloads', async () => {
     const phone = await createPhone();
     phone.packStorage.getFreeBytes = async () => 1_000_000;
-    const app = await launchLiveView(phone);
+    const app = await launchWithShortRange(phone);
 
     await pressButton('Free up space');
 

@@ -1,3 +1,5 @@
+import { parseRetryAfterMs } from '@camera-place-labeler/contracts/retry-after';
+
 import { clampNumber } from '@/domain/geometry/clamp';
 import { createSummaryUrl, type WikipediaArticle } from '@/domain/links/wikipedia-urls';
 import type { Configuration } from '@/services/configuration';
@@ -24,14 +26,9 @@ function createUserAgent({ appVersion, contact }: Configuration): string {
   return `CameraPlaceLabeler/${appVersion} (${contact})`.replace(/[^ -~]+/g, encodeURIComponent);
 }
 
-/** `retryAfter` is a number of seconds or an HTTP date. */
-function computeRetryDelayMs(retryAfter: string, nowMs: number): number {
-  const delayMs = /^\d+$/.test(retryAfter)
-    ? Number(retryAfter) * 1000
-    : Date.parse(retryAfter) - nowMs;
-  return Number.isNaN(delayMs)
-    ? DEFAULT_RETRY_DELAY_MS
-    : clampNumber(delayMs, MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
+function computeRetryDelayMs(retryAfter: string | null, nowMs: number): number {
+  const delayMs = parseRetryAfterMs(retryAfter, nowMs) ?? DEFAULT_RETRY_DELAY_MS;
+  return clampNumber(delayMs, MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
 }
 
 /** After a 429, the client sends no request for any article until Retry-After has passed. */
@@ -59,7 +56,7 @@ export function createWikipediaClient(
       }
 
       if (response.status === 429) {
-        const retryAfter = response.getHeader('Retry-After') ?? '';
+        const retryAfter = response.getHeader('Retry-After');
         const retryDelayMs = computeRetryDelayMs(retryAfter, clock.getTimeMs());
         rateLimitEndMs = clock.getMonotonicTimeMs() + retryDelayMs;
         return { status: 'rateLimited', retryDelayMs };

@@ -1,7 +1,8 @@
-import { createDownloadFixture, waitUntil } from './test-support/download-fixture';
+import { createDownloadFixture } from './test-support/download-fixture';
 import { NETWORK_FAULTS } from './test-support/network-faults';
 import { type HostExchange, isPackPath, isTilePath } from './test-support/test-host';
 import { OFFLINE, WIFI } from '../../../dev/fakes/fake-network-monitor';
+import { waitUntil } from '../../../test/support/wait-until';
 
 const MANARA = { latitude: 33.196, longitude: 35.545 };
 const SEATTLE = { latitude: 47.62, longitude: -122.17 };

@@ -1,10 +1,12 @@
+import { parseRetryAfterMs } from '@camera-place-labeler/contracts/retry-after';
+
 import { runWithTimeout } from '@/services/run-with-timeout';
 
 import type { DownloadContext } from './download-context';
 
 export class HttpStatusError extends Error {
   readonly status: number;
-  /** From a Retry-After header in seconds; otherwise 0. */
+  /** From a Retry-After header; otherwise 0. */
   readonly retryAfterMs: number;
 
   constructor(url: string, status: number, retryAfterMs: number) {
@@ -17,7 +19,7 @@ export class HttpStatusError extends Error {
 
 /** Returns the body of `url`. Rejects on a stall, and with HttpStatusError on any status but 200. */
 export async function fetchResource(
-  { httpClient, timing }: DownloadContext,
+  { httpClient, timing, clock }: DownloadContext,
   url: string,
   signal: AbortSignal,
 ): Promise<Uint8Array> {
@@ -27,8 +29,8 @@ export async function fetchResource(
     { timeoutMs: timing.stallTimeoutMs, signal },
   );
   if (response.status !== 200) {
-    const retryAfterSeconds = Number(response.getHeader('Retry-After')) || 0;
-    throw new HttpStatusError(url, response.status, retryAfterSeconds * 1000);
+    const retryAfterMs = parseRetryAfterMs(response.getHeader('Retry-After'), clock.getTimeMs());
+    throw new HttpStatusError(url, response.status, retryAfterMs ?? 0);
   }
   return response.body;
 }

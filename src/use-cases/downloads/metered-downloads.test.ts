@@ -1,7 +1,8 @@
-import { createDownloadFixture, waitUntil } from './test-support/download-fixture';
+import { createDownloadFixture } from './test-support/download-fixture';
 import { NETWORK_FAULTS } from './test-support/network-faults';
 import { isPackPath } from './test-support/test-host';
 import { MOBILE_DATA, WIFI } from '../../../dev/fakes/fake-network-monitor';
+import { waitUntil } from '../../../test/support/wait-until';
 
 /** The middle of one tile, so that a 5 km view needs only that one. */
 const SEATTLE = { latitude: 47.62, longitude: -122.17 };

@@ -1,7 +1,6 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { listStoredTiles } from '@/database/terrain-tiles';
 import { getAreaStatus } from '@/domain/downloads/area-status';
@@ -26,12 +25,6 @@ afterEach(async () => {
     await cleanUp();
   }
 });
-
-export async function waitUntil(isSatisfied: () => boolean): Promise<void> {
-  while (!isSatisfied()) {
-    await sleep(2);
-  }
-}
 
 /** Starts a host with the packs of `regionIds`. Each `launchApp` is a launch on the same storage. */
 export async function createDownloadFixture(regionIds = ['LI', 'CH', 'AT']) {
