@@ -2,7 +2,6 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-import { waitUntil } from './test-support/test-backend';
 import { createTestEnvironment, type TestEnvironment } from './test-support/test-environment';
 import {
   createTemporaryDatabase,

@@ -1,11 +1,11 @@
 import { createPlayError } from '../../dev/stores/stand-in-play-api';
 import { createStandInToken } from '../../dev/stores/stand-in-token';
+import { waitUntil } from '../../test/support/wait-until';
 import {
   createTestBackend,
   type TestBackend,
   type TestInstance,
 } from '../test-support/test-backend';
-import { waitUntil } from '../../test/support/wait-until';
 
 const TOKEN = createStandInToken();
 

@@ -6,7 +6,8 @@ import type { ScreenPoint } from '@/domain/projection/projection';
 import type { Settings } from '@/domain/settings/settings';
 
 import { launchPastGates, queryLabels } from './launch-app';
-import type { createTestPhone } from './test-phone';
+import { createTestPhone } from './test-phone';
+import { pressButton, pressControl } from './user-actions';
 
 type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
 
@@ -71,4 +72,19 @@ export async function turnPhone(phone: TestPhone, viewAngles: Partial<ViewAngles
       await new Promise(requestAnimationFrame);
     }
   });
+}
+
+export async function launchWithMountains() {
+  const phone = await createTestPhone();
+  return { phone, app: await launchLiveView(phone, { enabledCategories: ['mountain'] }) };
+}
+
+export async function pressMenuItem(name: string) {
+  await pressButton('More');
+  await pressControl('menuitem', name);
+}
+
+export async function freezeView() {
+  await pressMenuItem('Freeze');
+  await screen.findByText('Picture frozen');
 }
