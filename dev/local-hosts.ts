@@ -1,7 +1,8 @@
+import Constants from 'expo-constants';
+
 import { createExpoHttpClient } from '@/adapters/expo-http-client';
 import type { Configuration } from '@/services/configuration';
 import type { PurchaseService } from '@/services/purchase-service';
-import Constants from 'expo-constants';
 
 import { createFakePurchaseService, type FakePurchaseOutcome } from './fakes/fake-purchase-service';
 import { createStandInPurchaseService } from './stores/stand-in-purchase-service';

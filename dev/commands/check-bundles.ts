@@ -5,8 +5,7 @@ import { program } from 'commander';
 import * as v from 'valibot';
 
 const MAX_BYTECODE_SIZE_BYTES = 6_000_000;
-const NON_PRODUCTION_SOURCE =
-  /^\/(dev|test|benchmarks|server|pack-builder)\/|^\/src\/.*(\.test\.|test-support)/;
+const NON_PRODUCTION_SOURCE = /^\/(dev|test|benchmarks|server|pack-builder)\/|^\/src\/.*\.test\./;
 
 const bundleSchema = v.object({ bundle: v.string() });
 const metadataSchema = v.object({

@@ -23,8 +23,8 @@ export function createDataHost({ dataDirectory, packDirectory }: HostedData): Re
       response.end();
       return;
     }
-    servePack(request, response, () =>
-      serveTile(request, response, () => response.writeHead(404).end()),
-    );
+    servePack(request, response, () => {
+      serveTile(request, response, () => response.writeHead(404).end());
+    });
   };
 }

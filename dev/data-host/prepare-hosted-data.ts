@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { buildPacks } from '@camera-place-labeler/pack-builder/build-packs';
 
-import { writeSampleSources } from '../sample/write-sample';
 import type { HostedData } from './data-host';
+import { writeSampleSources } from '../sample/write-sample';
 
 interface PreparationOptions {
   /** Source files. Defaults to the sample, written into `outputDirectory`. */

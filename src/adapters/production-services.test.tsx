@@ -1,7 +1,7 @@
 import { createProductionServices } from './production-services';
 import { launchApp, passGate } from '../../test/support/launch-app';
+import { recordedCalls } from '../../test/support/recording-module';
 import { createTestPhone } from '../../test/support/test-phone';
-import { recordedCalls } from './test-support/recording-module';
 
 jest.mock('@react-native-community/netinfo', () => mockModule('netinfo'));
 jest.mock('expo/fetch', () => mockModule('expo/fetch'));
@@ -13,7 +13,9 @@ jest.mock('expo-sensors', () => mockModule('expo-sensors'));
 jest.mock('react-native-haptic-feedback', () => mockModule('haptic-feedback'));
 
 function mockModule(moduleName) {
-  return jest.requireActual('./test-support/recording-module').createRecordingModule(moduleName);
+  return jest
+    .requireActual('../../test/support/recording-module')
+    .createRecordingModule(moduleName);
 }
 
 async function launchProductionApp() {

@@ -1,4 +1,3 @@
-import type { Configuration } from '@/services/configuration';
 import type { Services } from '@/services/services';
 
 import { createAppStateLifecycle } from './app-state-lifecycle';
@@ -22,9 +21,7 @@ import { DeviceOrientationSource } from './orientation/device-orientation-source
 import { createStorePurchaseService } from './store-purchase-service';
 import { createSystemClock } from './system-clock';
 
-export function createProductionServices(
-  configuration: Configuration = readExpoConfiguration(),
-): Services {
+export function createProductionServices(configuration = readExpoConfiguration()): Services {
   const httpClient = createExpoHttpClient();
 
   return {

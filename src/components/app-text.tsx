@@ -2,14 +2,13 @@ import type { Language } from '@camera-place-labeler/contracts/language';
 import { useAtomValue } from 'jotai';
 import { Text, type TextProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/domain/labels/label-content';
 import { useDirection } from '@/i18n/direction';
 import { languageAtom } from '@/state/settings';
 
 import type { Colors } from './theme/tokens';
 import { FONT_FAMILIES, TEXT_VARIANTS, type TextVariant } from './theme/typography';
 import { useColors } from './theme/use-colors';
-
-const MAX_FONT_SCALE = 2;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

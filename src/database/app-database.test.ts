@@ -54,7 +54,7 @@ test('opening a migrated database writes nothing', async () => {
 // Never regenerate this file: it stands for the databases on users' phones. Add one for each release
 // that changes the schema or a stored value.
 describe('the database of version 1', () => {
-  const fixturePath = path.join(__dirname, 'test-support/app-database-v1.sqlite.gz');
+  const fixturePath = path.join(__dirname, '../../test/fixtures/app-database-v1.sqlite.gz');
   const directory = mkdtempSync(path.join(tmpdir(), 'app-database-'));
   let connection: SqliteConnection;
   let database: AppDatabase;

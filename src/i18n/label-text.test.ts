@@ -1,7 +1,6 @@
-import { createScenePlace } from '@/domain/labels/test-support/scene-places';
-
 import { createFormatter } from './formatter';
 import { createLabelText } from './label-text';
+import { createScenePlace } from '../../test/support/labels/scene-places';
 
 const MOUNTAIN = { id: 1, place: { category: 'mountain' } } as const;
 

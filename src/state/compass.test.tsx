@@ -2,7 +2,11 @@ import { renderHook } from '@testing-library/react-native';
 
 import { compassStatusAtom, isOrientationAvailableAtom, useCompassMonitoring } from './compass';
 import { usePositionTracking } from './position';
-import { advanceTime, createSensorStore, MOUNT_TABOR } from './test-support/sensor-store';
+import {
+  advanceTime,
+  createSensorStore,
+  MOUNT_TABOR,
+} from '../../test/support/orientation/sensor-store';
 
 const GALILEE_FIELD_MICROTESLA = 45;
 

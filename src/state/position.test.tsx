@@ -10,8 +10,12 @@ import {
   suspectPositionAtom,
   usePositionTracking,
 } from './position';
-import { advanceTime, createSensorStore, MOUNT_TABOR } from './test-support/sensor-store';
 import type { FakePosition } from '../../dev/fakes/fake-location-service';
+import {
+  advanceTime,
+  createSensorStore,
+  MOUNT_TABOR,
+} from '../../test/support/orientation/sensor-store';
 
 const BEIRUT_AIRPORT = { latitude: 33.82, longitude: 35.49 };
 

@@ -3,12 +3,6 @@ import { Provider } from 'jotai';
 
 import { commitRegionPack, writeRegionRequests } from '@/database/regions';
 import type { Place } from '@/domain/places/place';
-import {
-  createRidgeLandscape,
-  offsetOrigin,
-  ORIGIN,
-} from '@/domain/terrain/test-support/landscape';
-import { createSceneFixture, listPlaceNames } from '@/use-cases/scene/test-support/scene-fixture';
 
 import { createAppStore } from './app-store';
 import { guidedPlaceAtom } from './guide';
@@ -23,6 +17,8 @@ import {
 import { databaseAtom } from './services';
 import { updateSettingsAtom } from './settings';
 import { chosenViewpointAtom } from './viewpoint';
+import { createRidgeLandscape, offsetOrigin, ORIGIN } from '../../test/support/scene/landscape';
+import { createSceneFixture, listPlaceNames } from '../../test/support/scene/scene-fixture';
 
 const PLACES = [
   { id: 1, name: 'Near', ...offsetOrigin({ northM: 3_000 }) },

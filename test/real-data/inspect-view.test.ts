@@ -1,9 +1,8 @@
 import { execFileSync } from 'node:child_process';
 
-import { listCollidingRects, PORTRAIT } from '@/domain/labels/test-support/overlay-simulation';
-
 import { resolveDataPath } from './data-directory';
 import type { ViewReport } from '../../dev/inspect-view/view-report';
+import { listCollidingRects, PORTRAIT } from '../support/labels/overlay-simulation';
 
 const MOUNT_TABOR = '--latitude 32.687 --longitude 35.39';
 

@@ -10,7 +10,6 @@ import {
 import { computeAttitude, type DeviceVector } from '@/domain/orientation/gravity-and-field';
 import { computeCameraPose } from '@/domain/orientation/orientation-sample';
 import { decodeRotationPayload, type RotationPayload } from '@/domain/orientation/rotation-payload';
-import { requireValue } from '@/domain/orientation/test-support/pose-assertions';
 import { projectAnchor } from '@/domain/projection/projection';
 import { createCenteredViewport } from '@/domain/projection/viewport';
 
@@ -19,6 +18,7 @@ import {
   createDeviceOrientation,
   encodeRotationPayload,
 } from '../../dev/fakes/rotation-payload-encoder';
+import { requireValue } from '../support/orientation/pose-assertions';
 
 interface OrientationCase {
   id: string;

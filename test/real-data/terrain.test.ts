@@ -3,10 +3,10 @@ import { readFileSync } from 'node:fs';
 import { cleanElevations } from '@/domain/terrain/clean-elevations';
 import { getGroundElevationM, sampleCircleM } from '@/domain/terrain/terrain';
 import { decodeTerrariumPng } from '@/domain/terrain/terrarium-png';
-import { createRenderedTerrain } from '@/domain/terrain/test-support/landscape';
 import type { TileCoordinates } from '@/domain/terrain/tile-coordinates';
 
 import { resolveDataPath } from './data-directory';
+import { createRenderedTerrain } from '../support/scene/landscape';
 
 function decodeTile({ x, y }: TileCoordinates): Int16Array {
   return decodeTerrariumPng(readFileSync(resolveDataPath(`terrarium/10/${x}/${y}.png`)));

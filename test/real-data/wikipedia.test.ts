@@ -1,12 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { getDescription } from '@/use-cases/descriptions/get-description';
-import {
-  createDescriptionFixture,
-  type DescriptionFixture,
-} from '@/use-cases/descriptions/test-support/description-fixture';
 
 import { resolveDataPath } from './data-directory';
+import { createDescriptionFixture, type DescriptionFixture } from '../support/description-fixture';
 
 // A recorded response is named after its kind, such as "he_standard_london.json".
 const fileNames = readdirSync(resolveDataPath('wikipedia'));

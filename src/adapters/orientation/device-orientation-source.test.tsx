@@ -10,9 +10,9 @@ import {
 
 import { createCameraPose } from '@/domain/orientation/camera-pose';
 import { computeCameraPose, type OrientationSample } from '@/domain/orientation/orientation-sample';
-import { expectEqualPoses, expectHeading } from '@/domain/orientation/test-support/pose-assertions';
 
 import { DeviceOrientationSource } from './device-orientation-source';
+import { expectEqualPoses, expectHeading } from '../../../test/support/orientation/pose-assertions';
 
 jest.mock('expo-sensors', () => ({
   Accelerometer: { setUpdateInterval: jest.fn(), addListener: jest.fn() },

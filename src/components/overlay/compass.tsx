@@ -5,6 +5,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { normalizeBearingDeg } from '@/domain/geometry/angles';
 import { clampNumber } from '@/domain/geometry/clamp';
+import { MAX_FONT_SCALE } from '@/domain/labels/label-content';
 import { type FontFamily, measureTextWidth } from '@/domain/labels/text-width';
 import { computeDirectionAngles } from '@/domain/orientation/camera-pose';
 import { overlayMessages } from '@/i18n/messages/overlay';
@@ -23,7 +24,6 @@ import type { ViewProps } from './overlay-layer';
 
 const POINT_COUNT = 8;
 const POINT_STEP_DEG = 360 / POINT_COUNT;
-const MAX_FONT_SCALE = 2;
 
 interface CompassProps extends Pick<ViewProps, 'pose'> {
   /** The calibration's heading offset; null while the view is not calibrated. */

@@ -20,7 +20,7 @@ const GALILEE_BOX = { west: 35, south: 32, east: 36, north: 33 };
 function openFixture(formatVersion: number): Pack {
   return openTestPack(
     'IL',
-    path.join(__dirname, `test-support/pack-format-${formatVersion}.sqlite`),
+    path.join(__dirname, `../../../test/fixtures/pack-format-${formatVersion}.sqlite`),
   );
 }
 

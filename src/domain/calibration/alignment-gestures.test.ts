@@ -2,6 +2,11 @@ import fc from 'fast-check';
 
 import { applyDrag, applyPinch } from './alignment-gestures';
 import { applyCalibration, NO_CALIBRATION } from './calibration';
+import {
+  createRangeArbitrary,
+  PROPERTY_OPTIONS,
+} from '../../../test/support/orientation/arbitraries';
+import { requireValue } from '../../../test/support/orientation/pose-assertions';
 import { DEGREES_PER_RADIAN } from '../geometry/angles';
 import {
   type CameraPose,
@@ -9,8 +14,6 @@ import {
   createCameraPose,
   type Vector3,
 } from '../orientation/camera-pose';
-import { createRangeArbitrary, PROPERTY_OPTIONS } from '../orientation/test-support/arbitraries';
-import { requireValue } from '../orientation/test-support/pose-assertions';
 import { projectAnchor, type ScreenPoint, unprojectPoint } from '../projection/projection';
 import { createCenteredViewport, createViewport, type Viewport } from '../projection/viewport';
 

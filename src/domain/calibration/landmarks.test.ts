@@ -3,7 +3,7 @@ import {
   createPlaceCluster,
   createScenePlace,
   createSea,
-} from '../labels/test-support/scene-places';
+} from '../../../test/support/labels/scene-places';
 
 const NORTH_VIEW = { headingDeg: 0, widthDeg: 34 };
 

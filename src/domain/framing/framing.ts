@@ -3,7 +3,7 @@ import type { ScreenPoint } from '../projection/projection';
 import { createViewport, type Viewport, type ViewportSize } from '../projection/viewport';
 
 export const MIN_ZOOM = 1;
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 const MIDDLE_ZOOM = 2;
 
 /** The part of the camera picture that the screen shows. */

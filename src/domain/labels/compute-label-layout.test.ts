@@ -1,8 +1,12 @@
 import { createBearingIndex } from './bearing-index';
 import { carryOverLayout, computeLabelLayout } from './compute-label-layout';
 import type { LabelLayout } from './label-layout';
-import { createEnglishMeasurer, createView, PORTRAIT } from './test-support/overlay-simulation';
-import { createPlaceCluster, createScenePlace } from './test-support/scene-places';
+import {
+  createEnglishMeasurer,
+  createView,
+  PORTRAIT,
+} from '../../../test/support/labels/overlay-simulation';
+import { createPlaceCluster, createScenePlace } from '../../../test/support/labels/scene-places';
 import type { ScenePlace } from '../scene/scene';
 
 const OPTIONS = { reservedRects: [], measurer: createEnglishMeasurer(PORTRAIT), pinnedPlace: null };

@@ -5,8 +5,12 @@ import {
   doRectsIntersect,
   LANDSCAPE,
   PHONE_SCREENS,
-} from './test-support/overlay-simulation';
-import { createPlaceCluster, createScenePlace, createSea } from './test-support/scene-places';
+} from '../../../test/support/labels/overlay-simulation';
+import {
+  createPlaceCluster,
+  createScenePlace,
+  createSea,
+} from '../../../test/support/labels/scene-places';
 
 const NORTH = { bearingDeg: 0, elevationAngleDeg: 0 };
 

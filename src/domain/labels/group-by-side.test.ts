@@ -1,5 +1,5 @@
 import { groupPlacesBySide } from './group-by-side';
-import { createScenePlace, createSea } from './test-support/scene-places';
+import { createScenePlace, createSea } from '../../../test/support/labels/scene-places';
 
 const PLACES = [180, 270, 90, 10, 350].map((bearingDeg) =>
   createScenePlace({ id: bearingDeg, bearingDeg }),

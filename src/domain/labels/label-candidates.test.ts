@@ -1,5 +1,5 @@
 import { type LabelSettings, listLabelCandidates } from './label-candidates';
-import { createAnchor, createScenePlace } from './test-support/scene-places';
+import { createAnchor, createScenePlace } from '../../../test/support/labels/scene-places';
 import type { ScenePlace } from '../scene/scene';
 import { parseSettings } from '../settings/settings';
 

@@ -5,7 +5,7 @@ import { EDGE_GAP_DP } from './sign-area';
 import { type FontFamily, measureTextWidth } from './text-width';
 import { clampNumber } from '../geometry/clamp';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 const MAX_NAME_WIDTH_DP = 140;
 // Kerning, and the rounding of glyph positions, can make a line wider than its advances.
 const WIDTH_TOLERANCE = 1.01;

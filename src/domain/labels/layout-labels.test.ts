@@ -6,8 +6,12 @@ import {
   listCollidingRects,
   PHONE_SCREENS,
   PORTRAIT,
-} from './test-support/overlay-simulation';
-import { createPlaceCluster, createScenePlace, createSea } from './test-support/scene-places';
+} from '../../../test/support/labels/overlay-simulation';
+import {
+  createPlaceCluster,
+  createScenePlace,
+  createSea,
+} from '../../../test/support/labels/scene-places';
 import { computeDirectionAngles } from '../orientation/camera-pose';
 import { unprojectPoint } from '../projection/projection';
 import { createCenteredViewport } from '../projection/viewport';

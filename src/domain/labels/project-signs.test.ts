@@ -11,8 +11,8 @@ import {
   listCollidingRects,
   PHONE_SCREENS,
   PORTRAIT,
-} from './test-support/overlay-simulation';
-import { createPlaceCluster, createScenePlace } from './test-support/scene-places';
+} from '../../../test/support/labels/overlay-simulation';
+import { createPlaceCluster, createScenePlace } from '../../../test/support/labels/scene-places';
 import { createCenteredViewport } from '../projection/viewport';
 
 const SEED = 20_270_108;

@@ -3,8 +3,6 @@ import fc from 'fast-check';
 import { type AttitudeFilterState, smoothAttitude } from './attitude-filter';
 import { type CameraPose, computeDotProduct } from './camera-pose';
 import { computeCameraPose, type OrientationSample } from './orientation-sample';
-import { PROPERTY_OPTIONS, viewAnglesArbitrary } from './test-support/arbitraries';
-import { expectHeading, requireValue } from './test-support/pose-assertions';
 import {
   measureFastPanLagMs,
   measurePanStartLagDeg,
@@ -12,6 +10,11 @@ import {
   measureSlowPanLagDeg,
 } from '../../../benchmarks/smoothing-simulation';
 import { createDeviceOrientation } from '../../../dev/fakes/rotation-payload-encoder';
+import {
+  PROPERTY_OPTIONS,
+  viewAnglesArbitrary,
+} from '../../../test/support/orientation/arbitraries';
+import { expectHeading, requireValue } from '../../../test/support/orientation/pose-assertions';
 
 function createSample(headingDeg: number, timestampMs: number): OrientationSample {
   return { ...createDeviceOrientation({ headingDeg, pitchDeg: 0, rollDeg: 0 }), timestampMs };

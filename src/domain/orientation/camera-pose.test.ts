@@ -7,8 +7,14 @@ import {
   createCameraPose,
   createDirection,
 } from './camera-pose';
-import { PROPERTY_OPTIONS, viewAnglesArbitrary } from './test-support/arbitraries';
-import { expectEqualPoses, expectEqualVectors } from './test-support/pose-assertions';
+import {
+  PROPERTY_OPTIONS,
+  viewAnglesArbitrary,
+} from '../../../test/support/orientation/arbitraries';
+import {
+  expectEqualPoses,
+  expectEqualVectors,
+} from '../../../test/support/orientation/pose-assertions';
 
 test('a level camera that faces east has south on its right', () => {
   const pose = createCameraPose({ headingDeg: 90, pitchDeg: 0, rollDeg: 0 });

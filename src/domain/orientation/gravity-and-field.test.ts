@@ -3,8 +3,15 @@ import fc from 'fast-check';
 import { type CameraPose, computeDotProduct, createCameraPose, type Vector3 } from './camera-pose';
 import { computeAttitude, type GravityAndField, smoothGravityAndField } from './gravity-and-field';
 import { computeCameraPose } from './orientation-sample';
-import { PROPERTY_OPTIONS, viewAnglesArbitrary } from './test-support/arbitraries';
-import { expectEqualPoses, expectHeading, requireValue } from './test-support/pose-assertions';
+import {
+  PROPERTY_OPTIONS,
+  viewAnglesArbitrary,
+} from '../../../test/support/orientation/arbitraries';
+import {
+  expectEqualPoses,
+  expectHeading,
+  requireValue,
+} from '../../../test/support/orientation/pose-assertions';
 
 const EAST_FACING_POSE = createCameraPose({ headingDeg: 90, pitchDeg: 0, rollDeg: 0 });
 

@@ -3,12 +3,19 @@ import fc from 'fast-check';
 import { createCameraPose, type ViewAngles } from './camera-pose';
 import { computeCameraPose } from './orientation-sample';
 import { decodeRotationPayload, type RotationPayload } from './rotation-payload';
-import { PROPERTY_OPTIONS, viewAnglesArbitrary } from './test-support/arbitraries';
-import { expectEqualPoses, expectHeading, requireValue } from './test-support/pose-assertions';
 import {
   createDeviceOrientation,
   encodeRotationPayload,
 } from '../../../dev/fakes/rotation-payload-encoder';
+import {
+  PROPERTY_OPTIONS,
+  viewAnglesArbitrary,
+} from '../../../test/support/orientation/arbitraries';
+import {
+  expectEqualPoses,
+  expectHeading,
+  requireValue,
+} from '../../../test/support/orientation/pose-assertions';
 
 const INTERFACE_ORIENTATIONS_DEG = [0, 90, 180, 270];
 

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import { projectAnchor, unprojectPoint } from './projection';
 import { createCenteredViewport, createViewportFromFov } from './viewport';
-import { createCameraPose, createDirection } from '../orientation/camera-pose';
 import {
   createRangeArbitrary,
   PROPERTY_OPTIONS,
   viewAnglesArbitrary,
-} from '../orientation/test-support/arbitraries';
+} from '../../../test/support/orientation/arbitraries';
+import { createCameraPose, createDirection } from '../orientation/camera-pose';
 
 const LANDSCAPE = createViewportFromFov({ width: 844, height: 390, horizontalFovDeg: 67 });
 const PORTRAIT = createCenteredViewport({ width: 390, height: 844 }, LANDSCAPE.focalLengthDp);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createRidgeMesh, createSilhouetteMesh } from './ridge-mesh';
 import { buildGroundPath, buildStrokePath, PATH_UNITS_PER_DP } from './ridge-paths';
-import { createView, LANDSCAPE, PORTRAIT } from '../labels/test-support/overlay-simulation';
+import { createView, LANDSCAPE, PORTRAIT } from '../../../test/support/labels/overlay-simulation';
 import { computeDirectionAngles } from '../orientation/camera-pose';
 import { type ScreenPoint, unprojectPoint } from '../projection/projection';
 

@@ -8,13 +8,13 @@ import {
   type Surroundings,
 } from './line-of-sight';
 import { renderTile } from '../../../dev/terrain/render-tile';
-import type { Coordinates } from '../geometry/coordinates';
-import { createTerrain, getGroundElevationM } from '../terrain/terrain';
 import {
   createLandscapeTerrain,
   createRenderedTerrain,
   ORIGIN,
-} from '../terrain/test-support/landscape';
+} from '../../../test/support/scene/landscape';
+import type { Coordinates } from '../geometry/coordinates';
+import { createTerrain, getGroundElevationM } from '../terrain/terrain';
 import { getTileAt, getTileKey } from '../terrain/tile-coordinates';
 
 const SEA_LEVEL_OBSERVER = { ...ORIGIN, elevationM: 0, toleranceM: 15 };

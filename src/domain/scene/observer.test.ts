@@ -1,7 +1,11 @@
 import { locateObserver } from './observer';
+import {
+  createLandscapeTerrain,
+  offsetOrigin,
+  VIEWPOINT,
+} from '../../../test/support/scene/landscape';
 import type { PlacePoint } from '../places/place';
 import { createTerrain } from '../terrain/terrain';
-import { createLandscapeTerrain, offsetOrigin, VIEWPOINT } from '../terrain/test-support/landscape';
 
 const PLATEAU = createLandscapeTerrain(() => 500);
 const MISSING_TERRAIN = createTerrain(() => undefined);

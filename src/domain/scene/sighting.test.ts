@@ -1,8 +1,6 @@
 import { createSurroundings } from './line-of-sight';
 import { locateObserver } from './observer';
 import { computeSighting } from './sighting';
-import type { PlacePoint } from '../places/place';
-import { NO_DATA } from '../terrain/elevation';
 import {
   createConeLandscape,
   createLandscapeTerrain,
@@ -10,7 +8,9 @@ import {
   type Landscape,
   offsetOrigin,
   VIEWPOINT,
-} from '../terrain/test-support/landscape';
+} from '../../../test/support/scene/landscape';
+import type { PlacePoint } from '../places/place';
+import { NO_DATA } from '../terrain/elevation';
 
 /** Sights a place due east of the viewer: by default a town with no listed elevation. */
 function sightPlace(landscape: Landscape, place: Partial<PlacePoint> & { eastM: number }) {

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 export const DISTANCE_UNITS = ['km', 'mi'] as const;
 export const LABEL_ORDERS = ['nearest', 'bestKnown'] as const;
 export const DISTANCE_LIMIT_M = 300_000;
-export const DEFAULT_MIN_DISTANCE_M = 0;
+const DEFAULT_MIN_DISTANCE_M = 0;
 export const DEFAULT_MAX_DISTANCE_M = 50_000;
 
 export type DistanceUnit = (typeof DISTANCE_UNITS)[number];

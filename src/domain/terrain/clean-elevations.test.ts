@@ -1,7 +1,7 @@
 import { cleanElevations } from './clean-elevations';
 import { NO_DATA } from './elevation';
 import { getGroundElevationM } from './terrain';
-import { createRenderedTerrain } from './test-support/landscape';
+import { createRenderedTerrain } from '../../../test/support/scene/landscape';
 
 const ALPINE_TILE = { x: 534, y: 362 };
 const CENTER_INDEX = 128 * 256 + 128;

@@ -1,16 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { NETWORK_FAULTS } from '@/use-cases/downloads/test-support/network-faults';
+import { MOBILE_DATA, OFFLINE } from '../../../dev/fakes/fake-network-monitor';
+import { NETWORK_FAULTS } from '../../../test/support/downloads/network-faults';
 import {
   type HostExchange,
   isPackPath,
   isTilePath,
   startTestHost,
   type TestHost,
-} from '@/use-cases/downloads/test-support/test-host';
-
-import { MOBILE_DATA, OFFLINE } from '../../../dev/fakes/fake-network-monitor';
+} from '../../../test/support/downloads/test-host';
 import { launchPastGates } from '../../../test/support/launch-app';
 import { createTestPhone } from '../../../test/support/test-phone';
 import { pressButton } from '../../../test/support/user-actions';

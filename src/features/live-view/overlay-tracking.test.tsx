@@ -8,12 +8,12 @@ import { LabelOverlay } from '@/components/overlay/label-overlay';
 import type { ViewProps } from '@/components/overlay/overlay-layer';
 import { SkylineOverlay } from '@/components/overlay/skyline-overlay';
 import { TerrainBackground } from '@/components/overlay/terrain-background';
-import { PORTRAIT } from '@/domain/labels/test-support/overlay-simulation';
-import { createScenePlace } from '@/domain/labels/test-support/scene-places';
 import { ServicesProvider } from '@/state/services-provider';
 
 import { PoseTracker } from './sensors/pose-tracker';
 import { createFakeOrientation } from '../../../dev/fakes/fake-orientation';
+import { PORTRAIT } from '../../../test/support/labels/overlay-simulation';
+import { createScenePlace } from '../../../test/support/labels/scene-places';
 
 const FRAME_INTERVAL_MS = 17;
 const SKYLINE = {

@@ -4,7 +4,7 @@ import { getDescription } from './get-description';
 import {
   createDescriptionFixture,
   type DescriptionFixture,
-} from './test-support/description-fixture';
+} from '../../../test/support/description-fixture';
 import { createSummaryReply } from '../../../test/support/wikipedia-server';
 
 const DAY_MS = 86_400_000;

@@ -1,8 +1,8 @@
+import { createWikipediaClient } from './wikipedia-client';
 import {
   createDescriptionFixture,
   type DescriptionFixture,
-} from './test-support/description-fixture';
-import { createWikipediaClient } from './wikipedia-client';
+} from '../../../test/support/description-fixture';
 import { createSummaryReply } from '../../../test/support/wikipedia-server';
 
 let fixture: DescriptionFixture;

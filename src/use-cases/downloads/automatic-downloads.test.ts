@@ -1,7 +1,11 @@
-import { createDownloadFixture } from './test-support/download-fixture';
-import { NETWORK_FAULTS } from './test-support/network-faults';
-import { type HostExchange, isPackPath, isTilePath } from './test-support/test-host';
 import { OFFLINE, WIFI } from '../../../dev/fakes/fake-network-monitor';
+import { createDownloadFixture } from '../../../test/support/downloads/download-fixture';
+import { NETWORK_FAULTS } from '../../../test/support/downloads/network-faults';
+import {
+  type HostExchange,
+  isPackPath,
+  isTilePath,
+} from '../../../test/support/downloads/test-host';
 import { waitUntil } from '../../../test/support/wait-until';
 
 const MANARA = { latitude: 33.196, longitude: 35.545 };

@@ -1,10 +1,10 @@
 import { listRegionTileKeys } from '@/domain/regions/region-table';
 
-import { createDownloadFixture } from './test-support/download-fixture';
-import { NETWORK_FAULTS } from './test-support/network-faults';
-import { isPackPath, isTilePath } from './test-support/test-host';
-import { getTestPack } from './test-support/test-packs';
 import { MOBILE_DATA, OFFLINE, WIFI } from '../../../dev/fakes/fake-network-monitor';
+import { createDownloadFixture } from '../../../test/support/downloads/download-fixture';
+import { NETWORK_FAULTS } from '../../../test/support/downloads/network-faults';
+import { isPackPath, isTilePath } from '../../../test/support/downloads/test-host';
+import { getTestPack } from '../../../test/support/downloads/test-packs';
 
 const VADUZ_TILE_PATH = '/10/539/359.png';
 

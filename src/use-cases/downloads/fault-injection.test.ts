@@ -11,15 +11,15 @@ import type { DownloadState } from '@/domain/downloads/download-state';
 import { getRegionOverview } from '@/domain/downloads/region-overview';
 import { getTileKey } from '@/domain/terrain/tile-coordinates';
 
+import { openNodeStorage } from '../../../dev/node/node-storage';
 import {
   type LaunchFaults,
   type NetworkFaultName,
   runFaultyLaunch,
-} from './test-support/fault-run';
-import { NETWORK_FAULTS } from './test-support/network-faults';
-import { getHostedElevationM, startTestHost } from './test-support/test-host';
-import { getTestPack, readPackEditions } from './test-support/test-packs';
-import { openNodeStorage } from '../../../dev/node/node-storage';
+} from '../../../test/support/downloads/fault-run';
+import { NETWORK_FAULTS } from '../../../test/support/downloads/network-faults';
+import { getHostedElevationM, startTestHost } from '../../../test/support/downloads/test-host';
+import { getTestPack, readPackEditions } from '../../../test/support/downloads/test-packs';
 
 const SEED = 20_270_108;
 const RUN_COUNT = 200;

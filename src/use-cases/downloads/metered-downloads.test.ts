@@ -1,7 +1,7 @@
-import { createDownloadFixture } from './test-support/download-fixture';
-import { NETWORK_FAULTS } from './test-support/network-faults';
-import { isPackPath } from './test-support/test-host';
 import { MOBILE_DATA, WIFI } from '../../../dev/fakes/fake-network-monitor';
+import { createDownloadFixture } from '../../../test/support/downloads/download-fixture';
+import { NETWORK_FAULTS } from '../../../test/support/downloads/network-faults';
+import { isPackPath } from '../../../test/support/downloads/test-host';
 import { waitUntil } from '../../../test/support/wait-until';
 
 /** The middle of one tile, so that a 5 km view needs only that one. */

@@ -1,5 +1,5 @@
-import { createDownloadFixture, VADUZ } from './test-support/download-fixture';
 import { OFFLINE } from '../../../dev/fakes/fake-network-monitor';
+import { createDownloadFixture, VADUZ } from '../../../test/support/downloads/download-fixture';
 
 const SEATTLE = { latitude: 47.62, longitude: -122.17 };
 /** In CH, 4 km from Vaduz. */

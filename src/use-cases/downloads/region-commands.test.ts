@@ -1,11 +1,11 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { createDownloadFixture } from './test-support/download-fixture';
-import { NETWORK_FAULTS } from './test-support/network-faults';
-import { isPackPath, isTilePath } from './test-support/test-host';
-import { getTestPack } from './test-support/test-packs';
 import { OFFLINE } from '../../../dev/fakes/fake-network-monitor';
+import { createDownloadFixture } from '../../../test/support/downloads/download-fixture';
+import { NETWORK_FAULTS } from '../../../test/support/downloads/network-faults';
+import { isPackPath, isTilePath } from '../../../test/support/downloads/test-host';
+import { getTestPack } from '../../../test/support/downloads/test-packs';
 import { waitUntil } from '../../../test/support/wait-until';
 
 const DAY_MS = 24 * 3_600_000;

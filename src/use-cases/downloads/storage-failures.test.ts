@@ -1,10 +1,10 @@
 import { mkdir, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createDownloadFixture } from './test-support/download-fixture';
-import { getTestPack } from './test-support/test-packs';
 import { OFFLINE } from '../../../dev/fakes/fake-network-monitor';
 import { openNodeSqliteConnection } from '../../../dev/node/node-sqlite-connection';
+import { createDownloadFixture } from '../../../test/support/downloads/download-fixture';
+import { getTestPack } from '../../../test/support/downloads/test-packs';
 import { waitUntil } from '../../../test/support/wait-until';
 
 async function changeFormatVersion(filePath: string): Promise<void> {

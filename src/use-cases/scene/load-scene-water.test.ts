@@ -1,12 +1,11 @@
-import { type Landscape, offsetOrigin, VIEWPOINT } from '@/domain/terrain/test-support/landscape';
-
 import { loadScene } from './load-scene';
+import { type Landscape, offsetOrigin, VIEWPOINT } from '../../../test/support/scene/landscape';
 import {
   createFixturePack,
   createSceneFixture,
   type FixturePlace,
   listPlaceNames,
-} from './test-support/scene-fixture';
+} from '../../../test/support/scene/scene-fixture';
 
 const OPTIONS = { viewpoint: { ...VIEWPOINT, eyeHeightM: 100 }, rangeM: 30_000 };
 

@@ -1,15 +1,14 @@
+import { loadScene } from './load-scene';
 import {
   createRidgeLandscape,
   offsetOrigin,
   VIEWPOINT,
-} from '@/domain/terrain/test-support/landscape';
-
-import { loadScene } from './load-scene';
+} from '../../../test/support/scene/landscape';
 import {
   createFixturePack,
   createSceneFixture,
   listPlaceNames,
-} from './test-support/scene-fixture';
+} from '../../../test/support/scene/scene-fixture';
 
 const NEAR_TOWN = { id: 1, name: 'Near', ...offsetOrigin({ eastM: -2_000 }) };
 const MIDDLE_TOWN = { id: 2, name: 'Middle', ...offsetOrigin({ northM: -15_000 }) };

@@ -1,16 +1,16 @@
 import { interpolateAngleDeg } from '@/domain/skyline/ridge-points';
 import { RIDGELINE_POINT_LIMIT } from '@/domain/skyline/ridgelines';
+
+import { loadScene } from './load-scene';
+import { loadSkyline } from './load-skyline';
 import {
   createConeLandscape,
   createRidgeLandscape,
   type Landscape,
   offsetOrigin,
   VIEWPOINT,
-} from '@/domain/terrain/test-support/landscape';
-
-import { loadScene } from './load-scene';
-import { loadSkyline } from './load-skyline';
-import { createSceneFixture, type FixturePlace } from './test-support/scene-fixture';
+} from '../../../test/support/scene/landscape';
+import { createSceneFixture, type FixturePlace } from '../../../test/support/scene/scene-fixture';
 
 const PLATEAU: Landscape = ({ eastM }) => (eastM > 10_000 ? 1_500 : 0);
 // atan((1,500 - 1.7 - 6.8 of curvature) / 10,000), less up to 0.2° for a pixel and a sample step.

@@ -1,12 +1,8 @@
 import { queryPlaces } from '@/database/pack/place-queries';
-import {
-  createRidgeLandscape,
-  offsetOrigin,
-  ORIGIN,
-} from '@/domain/terrain/test-support/landscape';
 
 import { locatePlace } from './locate-place';
-import { createSceneFixture, type FixturePlace } from './test-support/scene-fixture';
+import { createRidgeLandscape, offsetOrigin, ORIGIN } from '../../../test/support/scene/landscape';
+import { createSceneFixture, type FixturePlace } from '../../../test/support/scene/scene-fixture';
 
 const OBSERVER = { ...ORIGIN, elevationM: 1.7, toleranceM: 15 };
 

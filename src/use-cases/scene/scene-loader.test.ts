@@ -1,12 +1,16 @@
 import type { SceneRequest } from '@/domain/scene/scene-request';
+
+import { createSceneLoader, type SceneState } from './scene-loader';
 import {
   createRidgeLandscape,
   offsetOrigin,
   VIEWPOINT,
-} from '@/domain/terrain/test-support/landscape';
-
-import { createSceneLoader, type SceneState } from './scene-loader';
-import { createSceneFixture, listPlaceNames, storeLandscape } from './test-support/scene-fixture';
+} from '../../../test/support/scene/landscape';
+import {
+  createSceneFixture,
+  listPlaceNames,
+  storeLandscape,
+} from '../../../test/support/scene/scene-fixture';
 
 const PLACES = [
   { id: 1, name: 'Near', ...offsetOrigin({ eastM: 5_000 }) },

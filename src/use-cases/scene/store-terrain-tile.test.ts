@@ -1,18 +1,18 @@
 import { listStoredTiles } from '@/database/terrain-tiles';
 import { InvalidTileError } from '@/domain/terrain/terrarium-png';
+import { getTileAt, listTilesInBox, projectToWorldPixel } from '@/domain/terrain/tile-coordinates';
+
+import { loadScene } from './load-scene';
+import { storeTerrainTile } from './store-terrain-tile';
+import { yieldToEventLoop } from './yield-to-event-loop';
+import { encodeTerrariumPng } from '../../../dev/terrain/render-tile';
 import {
   offsetOrigin,
   ORIGIN,
   renderLandscapeTile,
   VIEWPOINT,
-} from '@/domain/terrain/test-support/landscape';
-import { getTileAt, listTilesInBox, projectToWorldPixel } from '@/domain/terrain/tile-coordinates';
-
-import { loadScene } from './load-scene';
-import { storeTerrainTile } from './store-terrain-tile';
-import { createSceneFixture } from './test-support/scene-fixture';
-import { yieldToEventLoop } from './yield-to-event-loop';
-import { encodeTerrariumPng } from '../../../dev/terrain/render-tile';
+} from '../../../test/support/scene/landscape';
+import { createSceneFixture } from '../../../test/support/scene/scene-fixture';
 
 test.each([21_845, 1_453])('a place behind one pixel of %d m stays visible', async (spikeM) => {
   const sources = await createSceneFixture({

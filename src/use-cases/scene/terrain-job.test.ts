@@ -1,10 +1,10 @@
 import { deleteTerrainTile, writeTerrainTile } from '@/database/terrain-tiles';
 import { getGroundElevationM } from '@/domain/terrain/terrain';
-import { ORIGIN } from '@/domain/terrain/test-support/landscape';
 import { getTileAt, getTileKey } from '@/domain/terrain/tile-coordinates';
 
 import { startTerrainJob } from './terrain-job';
-import { createSceneFixture } from './test-support/scene-fixture';
+import { ORIGIN } from '../../../test/support/scene/landscape';
+import { createSceneFixture } from '../../../test/support/scene/scene-fixture';
 
 /** 75 MB of flat tiles, each as high as its column index. */
 const TILE_ROW = Array.from({ length: 600 }, (_, x) => ({ x, y: 0 }));

@@ -5,12 +5,12 @@ import { makeMutable } from 'react-native-reanimated';
 
 import type { CameraPose } from '@/domain/orientation/camera-pose';
 import type { PhonePlatform } from '@/domain/orientation/rotation-payload';
-import { expectHeading } from '@/domain/orientation/test-support/pose-assertions';
 import { usePositionTracking } from '@/state/position';
-import { createSensorStore } from '@/state/test-support/sensor-store';
 
 import { PoseTracker } from './pose-tracker';
 import { createFakeOrientation } from '../../../../dev/fakes/fake-orientation';
+import { expectHeading } from '../../../../test/support/orientation/pose-assertions';
+import { createSensorStore } from '../../../../test/support/orientation/sensor-store';
 
 const SEATTLE = { latitude: 47.61, longitude: -122.33 };
 

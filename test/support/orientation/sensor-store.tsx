@@ -3,13 +3,13 @@ import { createStore, Provider } from 'jotai';
 import type { PropsWithChildren } from 'react';
 
 import type { Services } from '@/services/services';
+import { servicesAtom } from '@/state/services';
 
 import { createFakeCompassService } from '../../../dev/fakes/fake-compass-service';
 import {
   createFakeLocationService,
   type FakePosition,
 } from '../../../dev/fakes/fake-location-service';
-import { servicesAtom } from '../services';
 
 export const MOUNT_TABOR = { latitude: 32.687, longitude: 35.39 };
 

@@ -6,9 +6,9 @@ import type { CatalogEntry } from '@camera-place-labeler/contracts/catalog';
 import { buildPacks } from '@camera-place-labeler/pack-builder/build-packs';
 
 import { queryPlaces } from '@/database/pack/place-queries';
+import type { PackRegistry } from '@/use-cases/packs/pack-registry';
 
-import { formatCountryDump } from '../../../../dev/sample/geonames-files';
-import type { PackRegistry } from '../../packs/pack-registry';
+import { formatCountryDump } from '../../../dev/sample/geonames-files';
 
 export interface TestPack {
   entry: CatalogEntry;

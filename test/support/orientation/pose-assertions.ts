@@ -1,5 +1,5 @@
-import { normalizeSignedAngleDeg } from '../../geometry/angles';
-import { type CameraPose, computeViewAngles, type Vector3 } from '../camera-pose';
+import { normalizeSignedAngleDeg } from '@/domain/geometry/angles';
+import { type CameraPose, computeViewAngles, type Vector3 } from '@/domain/orientation/camera-pose';
 
 export function requireValue<Value>(value: Value | null): Value {
   if (value === null) {

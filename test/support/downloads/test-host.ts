@@ -5,8 +5,8 @@ import type { CatalogEntry } from '@camera-place-labeler/contracts/catalog';
 import type { TileCoordinates } from '@/domain/terrain/tile-coordinates';
 
 import { getTestPack, type TestPack } from './test-packs';
-import { startLoopbackServer } from '../../../../dev/node/loopback-server';
-import { encodeTerrariumPng } from '../../../../dev/terrain/render-tile';
+import { startLoopbackServer } from '../../../dev/node/loopback-server';
+import { encodeTerrariumPng } from '../../../dev/terrain/render-tile';
 
 export interface HostExchange {
   path: string;

@@ -1,8 +1,9 @@
-import { renderTile } from '../../../../dev/terrain/render-tile';
-import type { Coordinates } from '../../geometry/coordinates';
-import type { Viewpoint } from '../../scene/viewpoint';
-import { createTerrain, type Terrain } from '../terrain';
-import { getTileFromKey, type TileCoordinates } from '../tile-coordinates';
+import type { Coordinates } from '@/domain/geometry/coordinates';
+import type { Viewpoint } from '@/domain/scene/viewpoint';
+import { createTerrain, type Terrain } from '@/domain/terrain/terrain';
+import { getTileFromKey, type TileCoordinates } from '@/domain/terrain/tile-coordinates';
+
+import { renderTile } from '../../../dev/terrain/render-tile';
 
 /** Near the center of its tile, which reaches about 16 km in each direction. */
 export const ORIGIN: Coordinates = { latitude: 32.7, longitude: 35.34 };

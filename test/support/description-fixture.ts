@@ -1,10 +1,10 @@
 import { openAppDatabase } from '@/database/app-database';
 import type { Configuration } from '@/services/configuration';
+import { createWikipediaClient } from '@/use-cases/descriptions/wikipedia-client';
 
-import { createNodeHttpClient } from '../../../../dev/node/node-http-client';
-import { openNodeSqliteConnection } from '../../../../dev/node/node-sqlite-connection';
-import { startWikipediaServer } from '../../../../test/support/wikipedia-server';
-import { createWikipediaClient } from '../wikipedia-client';
+import { startWikipediaServer } from './wikipedia-server';
+import { createNodeHttpClient } from '../../dev/node/node-http-client';
+import { openNodeSqliteConnection } from '../../dev/node/node-sqlite-connection';
 
 const START_TIME_MS = Date.parse('2027-01-08T12:00:00Z');
 

@@ -1,6 +1,6 @@
-import { computeDestination } from '../../geometry/great-circle';
-import type { Place } from '../../places/place';
-import type { Anchor, ScenePlace } from '../../scene/scene';
+import { computeDestination } from '@/domain/geometry/great-circle';
+import type { Place } from '@/domain/places/place';
+import type { Anchor, ScenePlace } from '@/domain/scene/scene';
 
 type ScenePlaceOptions = Partial<Anchor> &
   Partial<Omit<ScenePlace, 'place' | 'anchor'>> & {

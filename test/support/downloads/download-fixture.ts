@@ -6,13 +6,13 @@ import { listStoredTiles } from '@/database/terrain-tiles';
 import { getAreaStatus } from '@/domain/downloads/area-status';
 import { getRegionOverview } from '@/domain/downloads/region-overview';
 import type { Coordinates } from '@/domain/geometry/coordinates';
+import { createDownloadManager } from '@/use-cases/downloads/download-manager';
 
-import { createDownloadManager } from '../download-manager';
 import { startTestHost } from './test-host';
 import { readPackEditions } from './test-packs';
-import { WIFI } from '../../../../dev/fakes/fake-network-monitor';
-import { createNodeHttpClient } from '../../../../dev/node/node-http-client';
-import { openNodeStorage } from '../../../../dev/node/node-storage';
+import { WIFI } from '../../../dev/fakes/fake-network-monitor';
+import { createNodeHttpClient } from '../../../dev/node/node-http-client';
+import { openNodeStorage } from '../../../dev/node/node-storage';
 
 /** Vaduz. CH and AT are within DEFAULT_RANGE_M. */
 export const VADUZ = { latitude: 47.141, longitude: 9.521 };

@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import type { PackStorage } from '@/services/pack-storage';
 
-import { createNodeHttpClient } from '../../../../dev/node/node-http-client';
-import { createNodePackStorage } from '../../../../dev/node/node-pack-storage';
-import { openNodeSqliteConnection } from '../../../../dev/node/node-sqlite-connection';
+import { createNodeHttpClient } from '../../../dev/node/node-http-client';
+import { createNodePackStorage } from '../../../dev/node/node-pack-storage';
+import { openNodeSqliteConnection } from '../../../dev/node/node-sqlite-connection';
 
 /**
  * Opens the real storage in `directory` for one process. A step is one SQL statement, file

@@ -1,18 +1,17 @@
+import { createBearingIndex } from '@/domain/labels/bearing-index';
+import { type CameraView, hasViewChanged } from '@/domain/labels/camera-view';
+import { computeLabelLayout } from '@/domain/labels/compute-label-layout';
+import { createSignStyle } from '@/domain/labels/label-content';
+import type { LabelLayout } from '@/domain/labels/label-layout';
+import { projectSigns, type SignFrame } from '@/domain/labels/project-signs';
+import type { Rect } from '@/domain/labels/rect';
+import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '@/domain/labels/rest-layout';
+import type { Sign } from '@/domain/labels/sign';
+import { createCameraPose, type ViewAngles } from '@/domain/orientation/camera-pose';
+import { createCenteredViewport, type Viewport } from '@/domain/projection/viewport';
+import type { ScenePlace } from '@/domain/scene/scene';
 import { createFormatter } from '@/i18n/formatter';
 import { createSignMeasurer } from '@/i18n/label-text';
-
-import { createCameraPose, type ViewAngles } from '../../orientation/camera-pose';
-import { createCenteredViewport, type Viewport } from '../../projection/viewport';
-import type { ScenePlace } from '../../scene/scene';
-import { createBearingIndex } from '../bearing-index';
-import { type CameraView, hasViewChanged } from '../camera-view';
-import { computeLabelLayout } from '../compute-label-layout';
-import { createSignStyle } from '../label-content';
-import type { LabelLayout } from '../label-layout';
-import { projectSigns, type SignFrame } from '../project-signs';
-import type { Rect } from '../rect';
-import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '../rest-layout';
-import type { Sign } from '../sign';
 
 // 67° across the long side: 422 / tan(33.5°).
 const FOCAL_LENGTH_DP = 637.6;

@@ -12,15 +12,11 @@ import type { Pack } from '@/database/pack/pack';
 import { writeTerrainTile } from '@/database/terrain-tiles';
 import type { Coordinates } from '@/domain/geometry/coordinates';
 import type { Scene } from '@/domain/scene/scene';
-import {
-  type Landscape,
-  ORIGIN,
-  renderLandscapeTile,
-} from '@/domain/terrain/test-support/landscape';
 import { listTilesInRange } from '@/domain/terrain/tile-coordinates';
+import { createTileCache } from '@/use-cases/scene/tile-cache';
 
-import { openNodeSqliteConnection } from '../../../../dev/node/node-sqlite-connection';
-import { createTileCache } from '../tile-cache';
+import { type Landscape, ORIGIN, renderLandscapeTile } from './landscape';
+import { openNodeSqliteConnection } from '../../../dev/node/node-sqlite-connection';
 
 const EMPTY_TEXT = { wikiTitle: null, shortDescription: null, isMachineTranslated: false };
 const TERRAIN_RADIUS_M = 20_000;
@@ -62,7 +58,7 @@ function createPackPlace(place: FixturePlace): PackPlace {
   };
 }
 
-export function serializeFixturePack(regionId: string, places: FixturePlace[]): Buffer {
+function serializeFixturePack(regionId: string, places: FixturePlace[]): Buffer {
   const writer = createPackWriter(regionId);
   places
     .map(createPackPlace)

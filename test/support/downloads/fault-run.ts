@@ -2,13 +2,13 @@ import path from 'node:path';
 
 import { openAppDatabase } from '@/database/app-database';
 import type { DownloadState } from '@/domain/downloads/download-state';
+import { createDownloadManager } from '@/use-cases/downloads/download-manager';
+import { createPackRegistry } from '@/use-cases/packs/pack-registry';
 
-import { createPackRegistry } from '../../packs/pack-registry';
-import { createDownloadManager } from '../download-manager';
 import { openFaultyDevice } from './faulty-device';
 import { NETWORK_FAULTS } from './network-faults';
 import type { TestHost } from './test-host';
-import { WIFI } from '../../../../dev/fakes/fake-network-monitor';
+import { WIFI } from '../../../dev/fakes/fake-network-monitor';
 
 export type NetworkFaultName = keyof typeof NETWORK_FAULTS;
 
