@@ -10,7 +10,6 @@ const UNTRANSPILED_PACKAGES = [
   'make-plural',
   'p-limit',
   'yocto-queue',
-  'quick-lru',
 ];
 
 const commonOptions = {

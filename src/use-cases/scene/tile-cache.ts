@@ -1,4 +1,4 @@
-import QuickLRU from 'quick-lru';
+import { LRU } from 'tiny-lru';
 
 import type { AppDatabase } from '@/database/app-database';
 import { listStoredTiles, readTerrainTile } from '@/database/terrain-tiles';
@@ -9,7 +9,7 @@ import {
 } from '@/domain/terrain/tile-coordinates';
 
 // A line of sight needs all of its tiles at once: up to 130, or 17 MB, for 300 km at 85° N.
-const TILE_CACHE_LIMIT_BYTES = 56 * 2 ** 20;
+const TILE_CACHE_LIMIT_BYTES = 48 * 2 ** 20;
 
 /** The stored tiles, of which the recently used ones are in memory. */
 export interface TileCache {
@@ -20,9 +20,7 @@ export interface TileCache {
 }
 
 export function createTileCache(database: AppDatabase): TileCache {
-  // QuickLRU holds two generations of up to maxSize entries each.
-  const maxSize = TILE_CACHE_LIMIT_BYTES / STORED_TILE_SIZE_BYTES / 2;
-  const loadedTiles = new QuickLRU<number, Int16Array>({ maxSize });
+  const loadedTiles = new LRU<Int16Array>(TILE_CACHE_LIMIT_BYTES / STORED_TILE_SIZE_BYTES);
 
   return {
     listStoredTileKeys: async () => new Set((await listStoredTiles(database)).map(getTileKey)),
