@@ -5,7 +5,7 @@ import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native
 
 import { TerrainBackground } from '@/components/overlay/terrain-background';
 import type { CameraPose } from '@/domain/orientation/camera-pose';
-import { createViewport, type ViewportSize } from '@/domain/projection/viewport';
+import { createViewport, type Size } from '@/domain/projection/viewport';
 import type {
   CameraPicture,
   CameraPreviewComponent,
@@ -16,12 +16,12 @@ import { skylineAtom } from '@/state/scene';
 
 type PoseValue = DerivedValue<CameraPose | null>;
 
-function Landscape({ pose, width, height }: ViewportSize & { pose: PoseValue }) {
+function Landscape({ pose, width, height }: Size & { pose: PoseValue }) {
   const viewport = useDerivedValue(() => createViewport({ width, height }));
   return <TerrainBackground pose={pose} viewport={viewport} skyline={useAtomValue(skylineAtom)} />;
 }
 
-function createPicture(pose: CameraPose | null, size: ViewportSize): CameraPicture {
+function createPicture(pose: CameraPose | null, size: Size): CameraPicture {
   function PictureView({ onDisplay }: PictureViewProps) {
     useEffect(() => onDisplay(), [onDisplay]);
     return <Landscape pose={useSharedValue(pose)} {...size} />;

@@ -1,7 +1,7 @@
 import { createBearingIndex } from '@/domain/labels/bearing-index';
 import { computeLabelLayout } from '@/domain/labels/compute-label-layout';
 import { listLabelCandidates } from '@/domain/labels/label-candidates';
-import { createSignStyle } from '@/domain/labels/label-content';
+import { createCalloutStyle } from '@/domain/labels/label-content';
 import { createCameraPose } from '@/domain/orientation/camera-pose';
 import { createViewport, createViewportFromFov } from '@/domain/projection/viewport';
 import type { Scene } from '@/domain/scene/scene';
@@ -28,7 +28,7 @@ function layoutScene(scene: Scene, settings: Settings, options: InspectOptions) 
     measurer: createSignMeasurer({
       language,
       formatter: createFormatter(language, unit),
-      style: createSignStyle({ language, fontScale, viewportWidth: width }),
+      style: createCalloutStyle({ language, fontScale, viewportWidth: width }),
     }),
     reservedRects: [],
     pinnedPlace: null,

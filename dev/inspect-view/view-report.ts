@@ -1,7 +1,7 @@
 import type { Language } from '@camera-place-labeler/contracts/language';
 
 import type { LabelLayout } from '@/domain/labels/label-layout';
-import { projectSigns } from '@/domain/labels/project-signs';
+import { projectCallouts } from '@/domain/labels/project-callouts';
 import { getPlaceName } from '@/domain/places/place';
 import type { Scene, Skyline } from '@/domain/scene/scene';
 
@@ -16,7 +16,7 @@ export type ViewReport = ReturnType<typeof createViewReport>;
 
 /** Flattens the app's state into the JSON that inspect-view prints. */
 export function createViewReport({ scene, skyline, layout, language }: ReportSources) {
-  const { positions } = projectSigns(layout.signs, layout.view);
+  const { positions } = projectCallouts(layout.callouts, layout.view);
   // A sea or large lake has many anchors. Its label uses one in the facing direction.
   const labelAnchorsById = new Map(
     layout.labels.map(({ scenePlace, anchor }) => [scenePlace.place.id, anchor]),

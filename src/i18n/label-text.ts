@@ -5,9 +5,9 @@ import {
   type LabelText,
   measureLabelContent,
   measureMarkerSize,
-  type SignStyle,
+  type CalloutStyle,
 } from '@/domain/labels/label-content';
-import type { SignMeasurer } from '@/domain/labels/label-layout';
+import type { CalloutMeasurer } from '@/domain/labels/label-layout';
 import { getPlaceName } from '@/domain/places/place';
 import type { ScenePlace } from '@/domain/scene/scene';
 
@@ -40,7 +40,9 @@ export function formatMarkerText(placeCount: number): string {
 }
 
 /** Returns a measurer that formats and measures each place once. */
-export function createSignMeasurer(options: TextOptions & { style: SignStyle }): SignMeasurer {
+export function createSignMeasurer(
+  options: TextOptions & { style: CalloutStyle },
+): CalloutMeasurer {
   const contents = new WeakMap<ScenePlace, LabelContent>();
   return {
     measureLabel(scenePlace) {

@@ -3,7 +3,7 @@ import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-rean
 import Svg, { Polygon } from 'react-native-svg';
 
 import { EDGE_ARROW_SIZE_DP } from '@/domain/labels/edge-arrow';
-import type { SignFrame } from '@/domain/labels/project-signs';
+import type { CalloutFrame } from '@/domain/labels/project-callouts';
 
 import { DARK_COLORS } from '../theme/tokens';
 
@@ -11,7 +11,7 @@ import { DARK_COLORS } from '../theme/tokens';
 const ARROW_POINTS = '5,20 27,20 27,7 53,28 27,49 27,36 5,36';
 
 /** An arrow at the edge of the screen that shows which way to turn to the guided place. */
-export function GuideArrow({ frame }: { frame: DerivedValue<SignFrame> }) {
+export function GuideArrow({ frame }: { frame: DerivedValue<CalloutFrame> }) {
   const arrowStyle = useAnimatedStyle(() => {
     const { guideArrow } = frame.get();
     const { rect, rotationDeg } = guideArrow ?? { rect: { x: 0, y: 0 }, rotationDeg: 0 };

@@ -2,10 +2,10 @@ import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { BearingSector } from '@/domain/labels/bearing-sector';
-import type { CameraView } from '@/domain/labels/camera-view';
-import { createSignStyle } from '@/domain/labels/label-content';
-import type { Rect } from '@/domain/labels/rect';
+import type { BearingSector } from '@/domain/geometry/bearing-sector';
+import { createCalloutStyle } from '@/domain/labels/label-content';
+import type { CameraView } from '@/domain/projection/camera-view';
+import type { Rect } from '@/domain/projection/rect';
 import type { ScenePlace } from '@/domain/scene/scene';
 import { createSignMeasurer } from '@/i18n/label-text';
 import { useFormatter } from '@/i18n/use-formatter';
@@ -37,7 +37,7 @@ function useSignMeasurer(viewportWidth: number) {
   const { fontScale } = useWindowDimensions();
 
   return useMemo(() => {
-    const signStyle = createSignStyle({ language, fontScale, viewportWidth });
+    const signStyle = createCalloutStyle({ language, fontScale, viewportWidth });
     return { signStyle, measurer: createSignMeasurer({ language, formatter, style: signStyle }) };
   }, [language, formatter, fontScale, viewportWidth]);
 }

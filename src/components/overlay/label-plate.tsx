@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { LabelContent, SignStyle } from '@/domain/labels/label-content';
+import type { LabelContent, CalloutStyle } from '@/domain/labels/label-content';
 import type { ScenePlace } from '@/domain/scene/scene';
 import { useDirection } from '@/i18n/direction';
 
@@ -27,7 +27,7 @@ export function getPlateColors(isPinned: boolean) {
 interface LabelPlateProps {
   scenePlace: ScenePlace;
   content: LabelContent;
-  signStyle: SignStyle;
+  signStyle: CalloutStyle;
   isPinned: boolean;
 }
 

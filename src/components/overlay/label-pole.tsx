@@ -5,8 +5,8 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 
-import type { SignFrame } from '@/domain/labels/project-signs';
-import { computePoleVector } from '@/domain/labels/sign';
+import { computeLeaderLineVector } from '@/domain/labels/callout';
+import type { CalloutFrame } from '@/domain/labels/project-callouts';
 
 import { getPlateColors } from './label-plate';
 import { DARK_COLORS, OVERLAY_COLORS } from '../theme/tokens';
@@ -19,7 +19,7 @@ const FOOT_SIZE = 7;
 const BRACKET_SIZE = 8;
 
 interface LabelPoleProps {
-  frame: DerivedValue<SignFrame>;
+  frame: DerivedValue<CalloutFrame>;
   signKey: string;
   isPinned: boolean;
 }
@@ -28,7 +28,7 @@ interface LabelPoleProps {
 function usePoleOffset({ frame, signKey }: LabelPoleProps, axis: 'x' | 'y'): DerivedValue<number> {
   return useDerivedValue(() => {
     const position = frame.get().positions[signKey];
-    return position ? Math.round(computePoleVector(position)[axis]) : 0;
+    return position ? Math.round(computeLeaderLineVector(position)[axis]) : 0;
   });
 }
 

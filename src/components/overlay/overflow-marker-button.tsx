@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 
-import type { BearingSector } from '@/domain/labels/bearing-sector';
-import type { SignStyle } from '@/domain/labels/label-content';
+import type { BearingSector } from '@/domain/geometry/bearing-sector';
+import type { CalloutStyle } from '@/domain/labels/label-content';
 import type { OverflowMarker } from '@/domain/labels/label-layout';
-import type { SignFrame } from '@/domain/labels/project-signs';
+import type { CalloutFrame } from '@/domain/labels/project-callouts';
 import { formatMarkerText } from '@/i18n/label-text';
 import { overlayMessages } from '@/i18n/messages/overlay';
 import { useMessages } from '@/i18n/use-messages';
@@ -16,8 +16,8 @@ import { DARK_COLORS } from '../theme/tokens';
 
 interface OverflowMarkerButtonProps {
   marker: OverflowMarker;
-  frame: DerivedValue<SignFrame>;
-  signStyle: SignStyle;
+  frame: DerivedValue<CalloutFrame>;
+  signStyle: CalloutStyle;
   onPress: (sector: BearingSector) => void;
 }
 

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import type { LabelContent, SignStyle } from '@/domain/labels/label-content';
-import type { SignFrame } from '@/domain/labels/project-signs';
+import type { LabelContent, CalloutStyle } from '@/domain/labels/label-content';
+import type { CalloutFrame } from '@/domain/labels/project-callouts';
 import type { ScenePlace } from '@/domain/scene/scene';
 import { categoryMessages } from '@/i18n/messages/categories';
 import { overlayMessages } from '@/i18n/messages/overlay';
@@ -16,10 +16,10 @@ import { createTranslationStyle, useSignStyles } from './use-sign-frame';
 
 interface PlaceLabelProps {
   signKey: string;
-  frame: DerivedValue<SignFrame>;
+  frame: DerivedValue<CalloutFrame>;
   scenePlace: ScenePlace;
   content: LabelContent;
-  signStyle: SignStyle;
+  signStyle: CalloutStyle;
   isPinned: boolean;
   isOnScreen: boolean;
   onPress: (scenePlace: ScenePlace) => void;

@@ -2,7 +2,7 @@ import type { ComponentProps, PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import type { Size } from '@/domain/labels/rect';
+import type { Size } from '@/domain/projection/viewport';
 
 import { Touchable } from '../touchable';
 

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { type BearingIndex, createBearingIndex } from '@/domain/labels/bearing-index';
-import { carryOverLayout, computeLabelLayout } from '@/domain/labels/compute-label-layout';
+import { findReusableLayout, computeLabelLayout } from '@/domain/labels/compute-label-layout';
 import type { LabelLayout, LayoutOptions } from '@/domain/labels/label-layout';
 import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '@/domain/labels/rest-layout';
 import type { ScenePlace } from '@/domain/scene/scene';
@@ -27,7 +27,7 @@ function updateLayoutState(state: LayoutState, inputs: LayoutInputs): LayoutStat
     return createLayoutState(inputs, null);
   }
   if (inputs.index !== index || inputs.pinnedPlace !== pinnedPlace) {
-    return createLayoutState(inputs, carryOverLayout(state.layout, inputs));
+    return createLayoutState(inputs, findReusableLayout(state.layout, inputs));
   }
   const hasSameControls = JSON.stringify(inputs.reservedRects) === JSON.stringify(reservedRects);
   return inputs.view === view && hasSameControls ? state : createLayoutState(inputs, state.layout);
@@ -47,7 +47,7 @@ export function useLabelLayout(
   if (state !== storedState) {
     setStoredState(state);
   }
-  const frame = useSignFrame(state.layout.signs, { pose, viewport });
+  const frame = useSignFrame(state.layout.callouts, { pose, viewport });
 
   useEffect(() => {
     let previousView = state.layout.view;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { type CameraView, hasViewChanged } from '@/domain/labels/camera-view';
+import { type CameraView, hasViewChanged } from '@/domain/projection/camera-view';
 
 import type { ViewProps } from './overlay-layer';
 

@@ -4,7 +4,7 @@ import { createNameTerm } from '@camera-place-labeler/contracts/search-terms';
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
 import type { Coordinates } from '@/domain/geometry/coordinates';
 import { EARTH_RADIUS_M } from '@/domain/geometry/great-circle';
-import { BASE_POPULATION, POPULATION_PER_SITELINK } from '@/domain/places/fame';
+import { BASE_POPULATION, POPULATION_PER_SITELINK } from '@/domain/places/popularity';
 import {
   NEARBY_DISTANCE_M,
   type SearchCandidate,
@@ -28,7 +28,7 @@ const LAST_CODE_POINT = '\u{10ffff}';
 const MATCHES_PER_RESULT = 4;
 const HALF_TURN_E5 = encodeDegrees(180);
 const NEARBY_DISTANCE_E5 = encodeDegrees((NEARBY_DISTANCE_M / EARTH_RADIUS_M) * DEGREES_PER_RADIAN);
-const FAME_SQL = `(${BASE_POPULATION} + ifnull(population, 0) + ${POPULATION_PER_SITELINK} * sitelink_count)`;
+const POPULARITY_SQL = `(${BASE_POPULATION} + ifnull(population, 0) + ${POPULATION_PER_SITELINK} * sitelink_count)`;
 
 /** Selects the keys that have a term in every range. Each range filters the ones before it. */
 function buildKeysQuery(termRanges: TermRange[]): SqlFragment {
@@ -40,16 +40,19 @@ function buildKeysQuery(termRanges: TermRange[]): SqlFragment {
   return { sql, parameters: termRanges.flat() };
 }
 
-/** Fame over distance: the order of rankSearchCandidates at equal match quality, on a flat map. */
+/**
+ * Popularity over distance: the order of rankSearchCandidates at equal match quality, on a flat
+ * map.
+ */
 function buildRelevance(origin: Coordinates | null): SqlFragment {
   if (!origin) {
-    return { sql: FAME_SQL, parameters: [] };
+    return { sql: POPULARITY_SQL, parameters: [] };
   }
   const northSql = 'abs(latitude_e5 - ?)';
   // The shorter way around, scaled by the cosine of the latitude.
   const eastSql = `(${HALF_TURN_E5} - abs(${HALF_TURN_E5} - abs(longitude_e5 - ?))) * ?`;
   return {
-    sql: `${FAME_SQL} / max(${NEARBY_DISTANCE_E5}.0, ${northSql} + ${eastSql})`,
+    sql: `${POPULARITY_SQL} / max(${NEARBY_DISTANCE_E5}.0, ${northSql} + ${eastSql})`,
     parameters: [
       encodeDegrees(origin.latitude),
       encodeDegrees(origin.longitude),

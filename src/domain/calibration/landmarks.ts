@@ -1,6 +1,6 @@
 import { CATEGORIES } from '@camera-place-labeler/contracts/category';
 
-import { type BearingSector, isBearingInSector } from '../labels/bearing-sector';
+import { type BearingSector, isBearingInSector } from '../geometry/bearing-sector';
 import { listLabelCandidates } from '../labels/label-candidates';
 import type { ScenePlace } from '../scene/scene';
 

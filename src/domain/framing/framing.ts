@@ -1,6 +1,6 @@
 import { clampNumber } from '../geometry/clamp';
 import type { ScreenPoint } from '../projection/projection';
-import { createViewport, type Viewport, type ViewportSize } from '../projection/viewport';
+import { createViewport, type Viewport, type Size } from '../projection/viewport';
 
 export const MIN_ZOOM = 1;
 const MAX_ZOOM = 4;
@@ -16,8 +16,8 @@ export interface Framing {
 
 /** The sizes differ when the phone was rotated after the picture was frozen. */
 export interface PictureLayout {
-  screenSize: ViewportSize;
-  pictureSize: ViewportSize;
+  screenSize: Size;
+  pictureSize: Size;
 }
 
 export function createCenteredFraming(zoom: number): Framing {

@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
-import type { BearingSector } from '../labels/bearing-sector';
+import type { BearingSector } from '../geometry/bearing-sector';
 import {
   type CameraPose,
   computeDirectionAngles,

@@ -1,4 +1,4 @@
-import { type BearingSector, listBinIndexes } from './bearing-sector';
+import { type BearingSector, listBinIndexes } from '../geometry/bearing-sector';
 import { createDirection, type Vector3 } from '../orientation/camera-pose';
 import type { ScenePlace } from '../scene/scene';
 

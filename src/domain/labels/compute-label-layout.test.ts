@@ -1,5 +1,5 @@
 import { createBearingIndex } from './bearing-index';
-import { carryOverLayout, computeLabelLayout } from './compute-label-layout';
+import { findReusableLayout, computeLabelLayout } from './compute-label-layout';
 import type { LabelLayout } from './label-layout';
 import {
   createEnglishMeasurer,
@@ -23,7 +23,7 @@ function createLayoutAfterPan(places: ScenePlace[]): LabelLayout {
 
 function replacePlaces(layout: LabelLayout, places: ScenePlace[]): LabelLayout {
   const index = createBearingIndex(places);
-  const previousLayout = carryOverLayout(layout, { index, pinnedPlace: null });
+  const previousLayout = findReusableLayout(layout, { index, pinnedPlace: null });
   return computeLabelLayout(index, { ...OPTIONS, view: layout.view, previousLayout });
 }
 

@@ -16,7 +16,7 @@ export function computeLabelLayout(index: BearingIndex, options: LayoutOptions):
  * they select the same places in the same order. Otherwise its labels could take the room of a
  * more important new place, or cover its anchor.
  */
-export function carryOverLayout(
+export function findReusableLayout(
   layout: LabelLayout,
   { index, pinnedPlace }: { index: BearingIndex; pinnedPlace: ScenePlace | null },
 ): LabelLayout | null {

@@ -90,7 +90,7 @@ describe.each(PHONE_SCREENS)('in a pan over a crowded $name screen', (phoneScree
     expect(new Set(hasLabel)).toEqual(new Set([true, false]));
   });
 
-  test('the arrow covers no sign', () => {
+  test('the arrow covers no callout', () => {
     // At this pitch the labels pass through the height of the arrow.
     const frames = recordPan(createScenePlace({ id: 999, bearingDeg: 90 }), 14);
 

@@ -1,6 +1,4 @@
-import type { CameraView } from './camera-view';
-import { findOverlap, type Rect } from './rect';
-import { EDGE_GAP_DP } from './sign-area';
+import { EDGE_GAP_DP } from './callout-area';
 import { DEGREES_PER_RADIAN, normalizeSignedAngleDeg } from '../geometry/angles';
 import { clampNumber } from '../geometry/clamp';
 import {
@@ -9,8 +7,10 @@ import {
   createDirection,
   type DirectionAngles,
 } from '../orientation/camera-pose';
+import type { CameraView } from '../projection/camera-view';
 import { projectAnchor } from '../projection/projection';
-import type { ViewportSize } from '../projection/viewport';
+import { findOverlap, type Rect } from '../projection/rect';
+import type { Size } from '../projection/viewport';
 
 export const EDGE_ARROW_SIZE_DP = 56;
 const CLEARANCE_DP = EDGE_ARROW_SIZE_DP / 2 + EDGE_GAP_DP;
@@ -43,7 +43,7 @@ function computeTurnAngleRad(target: DirectionAngles, { pose }: CameraView): num
 }
 
 /** Returns the height from which the arrow moves outward. Banners can reach the usual one. */
-function findOriginY({ width, height }: ViewportSize, reservedRects: readonly Rect[]): number {
+function findOriginY({ width, height }: Size, reservedRects: readonly Rect[]): number {
   'worklet';
   const origin = { x: width / 2, y: height * ORIGIN_HEIGHT_FRACTION, width: 0, height: 0 };
   while (origin.y > CLEARANCE_DP && findOverlap(origin, reservedRects, CLEARANCE_DP)) {

@@ -1,5 +1,5 @@
-import { type BearingSector, isBearingInSector } from './bearing-sector';
 import { normalizeSignedAngleDeg } from '../geometry/angles';
+import { type BearingSector, isBearingInSector } from '../geometry/bearing-sector';
 import type { ScenePlace } from '../scene/scene';
 
 const SIDES = ['ahead', 'right', 'left', 'behind'] as const;

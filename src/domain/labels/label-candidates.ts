@@ -1,9 +1,9 @@
-import { computeFameScore } from '../places/fame';
+import { computePopularityScore } from '../places/popularity';
 import type { Anchor, ScenePlace } from '../scene/scene';
 import type { Settings } from '../settings/settings';
 
-// A summit 100 m above its surroundings gains 0.6, and one 900 m above them gains 2, which is the
-// fame score of a town of 10,000.
+// A summit 100 m above the terrain around it gains 0.6, and one 900 m above gains 2, which is the
+// popularity score of a town of 10,000.
 const RELIEF_UNIT_M = 100;
 const RELIEF_WEIGHT = 2;
 
@@ -28,7 +28,7 @@ function restrictToRange(scenePlace: ScenePlace, settings: LabelSettings): Scene
 
 function computeBestKnownScore({ place, reliefM = 0 }: ScenePlace): number {
   const reliefScore = RELIEF_WEIGHT * Math.log10(1 + Math.max(reliefM, 0) / RELIEF_UNIT_M);
-  return computeFameScore(place) + reliefScore;
+  return computePopularityScore(place) + reliefScore;
 }
 
 /** The sort is stable, so places with equal scores keep their order. */

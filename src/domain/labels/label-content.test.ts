@@ -1,8 +1,13 @@
-import { createSignStyle, measureLabelContent, type SignStyleOptions } from './label-content';
+import { createCalloutStyle, measureLabelContent, type CalloutStyleOptions } from './label-content';
 import { openBundledFont } from '../../../dev/node/bundled-fonts';
 
-function measureName(name: string, options: Partial<SignStyleOptions> = {}) {
-  const style = createSignStyle({ language: 'en', fontScale: 1, viewportWidth: 360, ...options });
+function measureName(name: string, options: Partial<CalloutStyleOptions> = {}) {
+  const style = createCalloutStyle({
+    language: 'en',
+    fontScale: 1,
+    viewportWidth: 360,
+    ...options,
+  });
   const content = measureLabelContent({ name, distanceText: '', detailText: '' }, style);
   return { ...content, style, textWidth: content.width - style.tileWidth - 2 * style.textPadding };
 }

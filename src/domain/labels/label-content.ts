@@ -1,9 +1,9 @@
 import type { Language } from '@camera-place-labeler/contracts/language';
 
-import type { Size } from './rect';
-import { EDGE_GAP_DP } from './sign-area';
+import { EDGE_GAP_DP } from './callout-area';
 import { type FontFamily, measureTextWidth } from './text-width';
 import { clampNumber } from '../geometry/clamp';
+import type { Size } from '../projection/viewport';
 
 export const MAX_FONT_SCALE = 2;
 const MAX_NAME_WIDTH_DP = 140;
@@ -16,8 +16,8 @@ export interface LineStyle {
   lineHeight: number;
 }
 
-/** The dimensions that both measuring and drawing a sign use. */
-export interface SignStyle {
+/** The dimensions that both measuring and drawing a callout use. */
+export interface CalloutStyle {
   name: LineStyle;
   detail: LineStyle;
   tileWidth: number;
@@ -38,17 +38,17 @@ export interface LabelContent extends LabelText, Size {
   nameLines: string[];
 }
 
-export interface SignStyleOptions {
+export interface CalloutStyleOptions {
   language: Language;
   fontScale: number;
   viewportWidth: number;
 }
 
-export function createSignStyle({
+export function createCalloutStyle({
   language,
   fontScale,
   viewportWidth,
-}: SignStyleOptions): SignStyle {
+}: CalloutStyleOptions): CalloutStyle {
   const scale = clampNumber(fontScale, 1, MAX_FONT_SCALE);
   const createLineStyle = (fontFamily: FontFamily, fontSize: number, lineHeight: number) => ({
     fontFamily,
@@ -79,7 +79,7 @@ function measureLineWidth(line: string, lineStyle: LineStyle): number {
 }
 
 /** Breaks `name` after spaces, hyphens and slashes, and inside a word wider than the screen. */
-function wrapName(name: string, style: SignStyle): string[] {
+function wrapName(name: string, style: CalloutStyle): string[] {
   const measureWidth = (text: string) => measureLineWidth(text.trim(), style.name);
   if (measureWidth(name) <= style.maxNameWidth) {
     return [name];
@@ -100,7 +100,7 @@ function wrapName(name: string, style: SignStyle): string[] {
 }
 
 /** Computes the size of a label without rendering it. A long name wraps and is never cut. */
-export function measureLabelContent(text: LabelText, style: SignStyle): LabelContent {
+export function measureLabelContent(text: LabelText, style: CalloutStyle): LabelContent {
   const nameLines = wrapName(text.name, style);
   const textWidth = Math.max(
     measureLineWidth(text.detailText, style.detail),
@@ -114,7 +114,7 @@ export function measureLabelContent(text: LabelText, style: SignStyle): LabelCon
   };
 }
 
-export function measureMarkerSize(text: string, style: SignStyle): Size {
+export function measureMarkerSize(text: string, style: CalloutStyle): Size {
   return {
     width: measureLineWidth(text, style.name) + 2 * style.textPadding + 2,
     height: style.name.lineHeight + style.textPadding,

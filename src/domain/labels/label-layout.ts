@@ -1,13 +1,14 @@
-import type { BearingSector } from './bearing-sector';
-import type { CameraView } from './camera-view';
+import type { Callout } from './callout';
 import type { LabelContent } from './label-content';
-import type { SignLayout } from './project-signs';
-import type { Rect, Size } from './rect';
+import type { CalloutLayout } from './project-callouts';
 import type { ProjectedPlace } from './select-labels';
-import type { Sign } from './sign';
+import type { BearingSector } from '../geometry/bearing-sector';
+import type { CameraView } from '../projection/camera-view';
+import type { Rect } from '../projection/rect';
+import type { Size } from '../projection/viewport';
 import type { Anchor, ScenePlace } from '../scene/scene';
 
-export interface Label extends Sign {
+export interface Label extends Callout {
   scenePlace: ScenePlace;
   anchor: Anchor;
   content: LabelContent;
@@ -17,7 +18,7 @@ export interface Label extends Sign {
 }
 
 /** Stands for the places in `sector` that have no label. */
-export interface OverflowMarker extends Sign {
+export interface OverflowMarker extends Callout {
   sector: BearingSector;
   placeCount: number;
   isOnScreen: boolean;
@@ -31,11 +32,11 @@ export interface LabelLayout {
   /** In priority order. */
   labels: Label[];
   markers: OverflowMarker[];
-  signs: SignLayout;
+  callouts: CalloutLayout;
 }
 
-/** Gives the text and size of each sign in the user's language, unit and font scale. */
-export interface SignMeasurer {
+/** Gives the text and size of each callout in the user's language, unit and font scale. */
+export interface CalloutMeasurer {
   measureLabel: (scenePlace: ScenePlace) => LabelContent;
   measureMarker: (placeCount: number) => Size;
 }
@@ -43,7 +44,7 @@ export interface SignMeasurer {
 export interface LayoutOptions {
   view: CameraView;
   reservedRects: readonly Rect[];
-  measurer: SignMeasurer;
+  measurer: CalloutMeasurer;
   pinnedPlace: ScenePlace | null;
   /** True when an arrow leads to `pinnedPlace` while that is out of view. */
   isGuiding?: boolean;

@@ -1,14 +1,14 @@
+import { MAX_LABEL_COUNT, type Callout } from './callout';
+import { createCalloutArea, isPointInArea, MIN_GAP_DP, type CalloutArea } from './callout-area';
 import { computeEdgeArrow } from './edge-arrow';
 import type { Label, LabelLayout, LayoutOptions } from './label-layout';
 import { createLayoutSpace, type LayoutSpace } from './layout-space';
 import { layoutOverflowMarkers } from './overflow-markers';
-import { findOverlap, isPointInViewport, type Rect } from './rect';
 import { compareNudgeOrder, type PositionedLabel, retainLabels } from './retain-labels';
 import type { ProjectedPlace } from './select-labels';
-import { MAX_LABEL_COUNT, type Sign } from './sign';
-import { createSignArea, isPointInArea, MIN_GAP_DP, type SignArea } from './sign-area';
 import type { DirectionAngles } from '../orientation/camera-pose';
 import type { ScreenPoint } from '../projection/projection';
+import { findOverlap, isPointInViewport, type Rect } from '../projection/rect';
 
 const MAX_OFF_SCREEN_LABEL_COUNT = 24;
 const COLUMN_WIDTH_DP = 50;
@@ -18,7 +18,8 @@ const MAX_COLUMN_FAILURE_COUNTS = { turning: 3, atRest: 8 };
 // In a pan, new labels leave this many slots to the ones about to enter. Otherwise the last label
 // would come and go with each one that crosses an edge.
 const SPARE_LABEL_COUNT = 4;
-// Signs stay clear of the anchors of this many leading places, so they do not hide what they name.
+// Callouts stay clear of the anchors of this many leading places, so they do not hide what they
+// name.
 const PROTECTED_ANCHOR_COUNT = 40;
 
 function getColumnIndex(point: ScreenPoint): number {
@@ -48,7 +49,7 @@ function createLabel(place: ProjectedPlace, rect: Rect, options: LayoutOptions):
 
 function reserveLabelRect(place: ProjectedPlace, space: LayoutSpace, options: LayoutOptions) {
   const { scenePlace, point } = place;
-  if (space.isCoveredBySign(point)) {
+  if (space.isCoveredByCallout(point)) {
     return null;
   }
   const rect = space.findLabelRect(point, options.measurer.measureLabel(scenePlace));
@@ -102,7 +103,7 @@ function reserveFixedLabels(
  */
 function listInLayoutOrder(
   selection: readonly ProjectedPlace[],
-  area: SignArea,
+  area: CalloutArea,
   options: LayoutOptions,
 ) {
   if (isViewTurning(options)) {
@@ -148,7 +149,7 @@ function stackLabels(
 }
 
 /** Drops the place and the text, which would otherwise be copied to the UI thread. */
-function extractSign({ key, direction, offsetX, offsetY, width, height }: Sign): Sign {
+function extractCallout({ key, direction, offsetX, offsetY, width, height }: Callout): Callout {
   return { key, direction, offsetX, offsetY, width, height };
 }
 
@@ -175,7 +176,7 @@ export function layoutLabels(
   options: LayoutOptions,
 ): LabelLayout {
   const { view, reservedRects } = options;
-  const area = createSignArea(view.viewport, listBlockedRects(selection, options));
+  const area = createCalloutArea(view.viewport, listBlockedRects(selection, options));
   const space = createLayoutSpace(view.viewport, area);
   const { positionedLabels, unlabeledPlaces } = stackLabels(selection, space, options);
   const markers = layoutOverflowMarkers(unlabeledPlaces, space, options);
@@ -186,10 +187,10 @@ export function layoutLabels(
     selection,
     labels: positionedLabels.map(({ label }) => label),
     markers,
-    signs: {
-      pinnedLabels: orderedLabels.filter(({ isPinned }) => isPinned).map(extractSign),
-      labels: orderedLabels.filter(({ isPinned }) => !isPinned).map(extractSign),
-      markers: markers.map(extractSign),
+    callouts: {
+      pinnedLabels: orderedLabels.filter(({ isPinned }) => isPinned).map(extractCallout),
+      labels: orderedLabels.filter(({ isPinned }) => !isPinned).map(extractCallout),
+      markers: markers.map(extractCallout),
       reservedRects,
       guideTargets: listGuideTargets(options),
     },

@@ -1,24 +1,24 @@
-import { findOverlap, isPointInViewport, type Rect, type Size } from './rect';
-import { ANCHOR_EXIT_MARGIN_DP, computePoleVector } from './sign';
+import { ANCHOR_EXIT_MARGIN_DP, computeLeaderLineVector } from './callout';
 import {
   computeSwayRect,
   EDGE_GAP_DP,
   isClearOfControls,
   joinHorizontally,
   MIN_GAP_DP,
-  type SignArea,
+  type CalloutArea,
   slideIntoArea,
   SWAY_MARGIN_DP,
-} from './sign-area';
+} from './callout-area';
 import type { ScreenPoint } from '../projection/projection';
-import type { Viewport } from '../projection/viewport';
+import { findOverlap, isPointInViewport, type Rect } from '../projection/rect';
+import type { Viewport, Size } from '../projection/viewport';
 
-const MIN_POLE_LENGTH_DP = 18;
-const SIGN_GAP_DP = 7;
-const POLE_INSET_DP = 11;
+const MIN_LEADER_LINE_LENGTH_DP = 18;
+const CALLOUT_GAP_DP = 7;
+const LEADER_LINE_INSET_DP = 11;
 // The excess over what a frame requires absorbs rounding error.
 const CONTROL_GAP_DP = SWAY_MARGIN_DP + 1;
-const DOWNWARD_POLE_LENGTHS_DP = [MIN_POLE_LENGTH_DP, 30, 45, 60, 80, 100, 120, 140];
+const DOWNWARD_LEADER_LINE_LENGTHS_DP = [MIN_LEADER_LINE_LENGTH_DP, 30, 45, 60, 80, 100, 120, 140];
 
 interface Obstacle extends Rect {
   gap: number;
@@ -50,10 +50,10 @@ function findFreeY(rect: Rect, driftDp: number, obstacles: readonly Obstacle[]):
   return y;
 }
 
-/** Records what a layout has put on the screen so far, and finds room for the next sign. */
-export function createLayoutSpace(viewport: Viewport, area: SignArea) {
-  const signRects: Rect[] = [];
-  const poleRects: Rect[] = [];
+/** Records what a layout has put on the screen so far, and finds room for the next callout. */
+export function createLayoutSpace(viewport: Viewport, area: CalloutArea) {
+  const calloutRects: Rect[] = [];
+  const leaderLineRects: Rect[] = [];
   const obstacles: Obstacle[] = [];
 
   /**
@@ -79,44 +79,50 @@ export function createLayoutSpace(viewport: Viewport, area: SignArea) {
     });
   }
 
-  /** Keeps later signs from covering `anchorPoint`. */
+  /** Keeps later callouts from covering `anchorPoint`. */
   function reserveAnchor(anchorPoint: ScreenPoint): void {
-    addObstacle({ ...anchorPoint, width: 0, height: 0 }, SIGN_GAP_DP, computeDriftDp(anchorPoint));
+    addObstacle(
+      { ...anchorPoint, width: 0, height: 0 },
+      CALLOUT_GAP_DP,
+      computeDriftDp(anchorPoint),
+    );
   }
 
-  /** A sign near a side edge is drawn farther inward, and needs both positions. */
+  /** A callout near a side edge is drawn farther inward, and needs both positions. */
   function computeSweptRect(rect: Rect, anchorPoint: ScreenPoint): Rect {
     return isPointInViewport(anchorPoint, viewport, ANCHOR_EXIT_MARGIN_DP)
       ? joinHorizontally(rect, computeSwayRect(rect, area))
       : rect;
   }
 
-  function reserveSign(rect: Rect, anchorPoint: ScreenPoint): void {
+  function reserveCallout(rect: Rect, anchorPoint: ScreenPoint): void {
     const sweptRect = computeSweptRect(rect, anchorPoint);
-    signRects.push(sweptRect);
-    addObstacle(sweptRect, SIGN_GAP_DP, computeDriftDp(anchorPoint));
+    calloutRects.push(sweptRect);
+    addObstacle(sweptRect, CALLOUT_GAP_DP, computeDriftDp(anchorPoint));
   }
 
   function reserveLabel(rect: Rect, anchorPoint: ScreenPoint): void {
-    reserveSign(rect, anchorPoint);
+    reserveCallout(rect, anchorPoint);
     reserveAnchor(anchorPoint);
-    poleRects.push({ x: anchorPoint.x, y: rect.y, width: 0, height: anchorPoint.y - rect.y });
+    leaderLineRects.push({ x: anchorPoint.x, y: rect.y, width: 0, height: anchorPoint.y - rect.y });
   }
 
-  function isCrossedByPole(rect: Rect): boolean {
-    return findOverlap(rect, poleRects, MIN_GAP_DP) !== null;
+  function isCrossedByLeaderLine(rect: Rect): boolean {
+    return findOverlap(rect, leaderLineRects, MIN_GAP_DP) !== null;
   }
 
-  function isCoveredBySign(point: ScreenPoint): boolean {
-    return findOverlap({ ...point, width: 0, height: 0 }, signRects, MIN_GAP_DP) !== null;
+  function isCoveredByCallout(point: ScreenPoint): boolean {
+    return findOverlap({ ...point, width: 0, height: 0 }, calloutRects, MIN_GAP_DP) !== null;
   }
 
-  /** Returns true when a new sign at `rect` is clear of controls, signs and reserved anchors. */
+  /**
+   * Returns true when a new callout at `rect` is clear of controls, callouts and reserved anchors.
+   */
   function isRectFree(rect: Rect, anchorPoint: ScreenPoint): boolean {
     const sweptRect = computeSweptRect(rect, anchorPoint);
     return (
       isClearOfControls(sweptRect, area, CONTROL_GAP_DP) &&
-      !findOverlap(sweptRect, obstacles, SIGN_GAP_DP)
+      !findOverlap(sweptRect, obstacles, CALLOUT_GAP_DP)
     );
   }
 
@@ -125,7 +131,7 @@ export function createLayoutSpace(viewport: Viewport, area: SignArea) {
   }
 
   function hasHeadroom(rect: Rect): boolean {
-    // On a narrow screen, a short pan would take a sign that stands beside a control behind it.
+    // On a narrow screen, a short pan would take a callout that stands beside a control behind it.
     const isPortrait = viewport.width < viewport.height;
     const testedRect = isPortrait
       ? { ...rect, x: 0, width: viewport.width }
@@ -133,18 +139,18 @@ export function createLayoutSpace(viewport: Viewport, area: SignArea) {
     return rect.y > viewport.height / 2 || isClearOfControls(testedRect, area, SWAY_MARGIN_DP);
   }
 
-  /** Lists the positions at `y` with the pole in the middle, at the left and at the right. */
+  /** Lists the positions at `y` with the leader line in the middle, at the left and at the right. */
   function listAlignedRects(anchorPoint: ScreenPoint, y: number, { width, height }: Size): Rect[] {
-    return [width / 2, POLE_INSET_DP, width - POLE_INSET_DP].map((poleX) => {
-      const alignedRect = { x: anchorPoint.x - poleX, y, width, height };
+    return [width / 2, LEADER_LINE_INSET_DP, width - LEADER_LINE_INSET_DP].map((leaderLineX) => {
+      const alignedRect = { x: anchorPoint.x - leaderLineX, y, width, height };
       const rect = slideIntoArea(alignedRect, area, EDGE_GAP_DP);
-      return computePoleVector({ anchorPoint, rect }).x === 0 ? rect : alignedRect;
+      return computeLeaderLineVector({ anchorPoint, rect }).x === 0 ? rect : alignedRect;
     });
   }
 
   function findRectBelow(anchorPoint: ScreenPoint, size: Size): Rect | null {
-    for (const poleLength of DOWNWARD_POLE_LENGTHS_DP) {
-      const rects = listAlignedRects(anchorPoint, anchorPoint.y + poleLength, size);
+    for (const leaderLineLength of DOWNWARD_LEADER_LINE_LENGTHS_DP) {
+      const rects = listAlignedRects(anchorPoint, anchorPoint.y + leaderLineLength, size);
       const freeRect = rects.find((rect) => isRectFree(rect, anchorPoint));
       if (freeRect) {
         return freeRect;
@@ -159,7 +165,7 @@ export function createLayoutSpace(viewport: Viewport, area: SignArea) {
    */
   function findLabelRect(anchorPoint: ScreenPoint, size: Size): Rect | null {
     const driftDp = computeDriftDp(anchorPoint);
-    const lowestY = anchorPoint.y - MIN_POLE_LENGTH_DP - size.height;
+    const lowestY = anchorPoint.y - MIN_LEADER_LINE_LENGTH_DP - size.height;
     const lowestRects = listAlignedRects(anchorPoint, lowestY, size);
     let bestRect: Rect | null = null;
     for (const lowestRect of lowestRects) {
@@ -185,10 +191,10 @@ export function createLayoutSpace(viewport: Viewport, area: SignArea) {
   return {
     area,
     reserveAnchor,
-    reserveSign,
+    reserveCallout,
     reserveLabel,
-    isCrossedByPole,
-    isCoveredBySign,
+    isCrossedByLeaderLine,
+    isCoveredByCallout,
     findLabelRect,
     isRectFree,
     isRectOccupied,

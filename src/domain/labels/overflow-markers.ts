@@ -1,10 +1,11 @@
-import type { CameraView } from './camera-view';
+import { computeCalloutRect } from './callout';
 import type { LayoutOptions, OverflowMarker } from './label-layout';
 import type { LayoutSpace } from './layout-space';
-import { isPointInViewport, type Rect, type Size } from './rect';
 import type { ProjectedPlace } from './select-labels';
-import { computeSignRect } from './sign';
+import type { CameraView } from '../projection/camera-view';
 import { projectAnchor } from '../projection/projection';
+import { isPointInViewport, type Rect } from '../projection/rect';
+import type { Size } from '../projection/viewport';
 
 const SECTOR_WIDTH_DP = 130;
 // From the anchor to the marker's top. Below its places, a marker competes with no label for room.
@@ -39,11 +40,13 @@ function retainPosition(
 ): MarkerPosition | null {
   const { direction } = marker;
   const point = projectAnchor(direction, view.pose, view.viewport);
-  const rect = point && computeSignRect(marker, point);
+  const rect = point && computeCalloutRect(marker, point);
   return rect && !space.isRectOccupied(rect) ? { direction, point, rect } : null;
 }
 
-/** Prefers a position clear of poles, on which a marker would read as that place's sign. */
+/**
+ * Prefers a position clear of leader lines, on which a marker would read as that place's callout.
+ */
 function findPosition(
   places: readonly ProjectedPlace[],
   size: Size,
@@ -55,7 +58,8 @@ function findPosition(
       y: point.y + offsetY,
       ...size,
     })).filter((rect) => space.isRectFree(rect, point));
-    const rect = freeRects.find((freeRect) => !space.isCrossedByPole(freeRect)) ?? freeRects[0];
+    const rect =
+      freeRects.find((freeRect) => !space.isCrossedByLeaderLine(freeRect)) ?? freeRects[0];
     if (rect) {
       return { direction, point, rect };
     }
@@ -84,7 +88,7 @@ export function layoutOverflowMarkers(
       findPosition(onScreenPlaces.length > 0 ? onScreenPlaces : places, size, space);
     if (position) {
       const { direction, point, rect } = position;
-      space.reserveSign(rect, point);
+      space.reserveCallout(rect, point);
       markers.push({
         key,
         direction,

@@ -1,6 +1,6 @@
-import { isBearingInSector } from './bearing-sector';
 import { createOverlaySimulation } from '../../../test/support/labels/overlay-simulation';
 import { createPlaceCluster } from '../../../test/support/labels/scene-places';
+import { isBearingInSector } from '../geometry/bearing-sector';
 
 const PLACES = createPlaceCluster(300, 360);
 const HEADINGS_DEG = Array.from({ length: 12 }, (_, index) => index * 30);

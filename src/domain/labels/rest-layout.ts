@@ -1,15 +1,15 @@
 import type { BearingIndex } from './bearing-index';
-import type { CameraView } from './camera-view';
+import { computeCalloutRect, type Callout } from './callout';
+import { computeSwayRect, createCalloutArea, isPointInArea, MIN_GAP_DP } from './callout-area';
 import { computeLabelLayout } from './compute-label-layout';
 import type { Label, LabelLayout, LayoutOptions } from './label-layout';
 import { layoutLabels } from './layout-labels';
-import type { SignFrame } from './project-signs';
-import { findOverlap, type Rect } from './rect';
-import { computeSignRect, type Sign } from './sign';
-import { computeSwayRect, createSignArea, isPointInArea, MIN_GAP_DP } from './sign-area';
+import type { CalloutFrame } from './project-callouts';
 import { normalizeSignedAngleDeg } from '../geometry/angles';
 import { computeViewAngles } from '../orientation/camera-pose';
+import type { CameraView } from '../projection/camera-view';
 import { projectAnchor } from '../projection/projection';
+import { findOverlap, type Rect } from '../projection/rect';
 
 export const REST_INTERVAL_MS = 1000;
 const MAX_REST_TURN_DEG = 0.5;
@@ -29,14 +29,14 @@ function listOccupiedRects(label: Label, { view, reservedRects }: LayoutOptions)
   if (!point) {
     return [];
   }
-  const rect = computeSignRect(label, point);
-  const area = createSignArea(view.viewport, reservedRects);
+  const rect = computeCalloutRect(label, point);
+  const area = createCalloutArea(view.viewport, reservedRects);
   return [{ ...point, width: 0, height: 0 }, rect, computeSwayRect(rect, area)];
 }
 
 /** Labels that were on screen first can hold all the room of a leading place that entered later. */
 function addLeadingLabels(index: BearingIndex, layout: LabelLayout, options: LayoutOptions) {
-  const area = createSignArea(layout.view.viewport, options.reservedRects);
+  const area = createCalloutArea(layout.view.viewport, options.reservedRects);
   const leadingPlaces = layout.selection
     .filter(({ point }) => isPointInArea(point, area))
     .slice(0, LEADING_PLACE_COUNT);
@@ -55,20 +55,20 @@ function addLeadingLabels(index: BearingIndex, layout: LabelLayout, options: Lay
 }
 
 /**
- * A turn can leave a sign without room, such as one that a neighbor keeps from sliding in at an
- * edge. Returns a layout that keeps the signs of `frame` and labels or counts each other place; or
- * null when `previousLayout` already does.
+ * A turn can leave a callout without room, such as one that a neighbor keeps from sliding in at an
+ * edge. Returns a layout that keeps the callouts of `frame` and labels or counts each other place;
+ * or null when `previousLayout` already does.
  */
 export function computeRestLayout(
   index: BearingIndex,
   options: LayoutOptions & { previousLayout: LabelLayout },
-  { positions }: SignFrame,
+  { positions }: CalloutFrame,
 ): LabelLayout | null {
   const { labels, markers, isTurning } = options.previousLayout;
   if (!isTurning && !Object.values(positions).includes(null)) {
     return null;
   }
-  const isShown = ({ key }: Sign) => Boolean(positions[key]);
+  const isShown = ({ key }: Callout) => Boolean(positions[key]);
   const previousLayout = {
     ...options.previousLayout,
     view: options.view,

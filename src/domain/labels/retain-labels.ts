@@ -1,14 +1,14 @@
-import type { Label, LayoutOptions } from './label-layout';
-import { isPointInViewport, type Rect } from './rect';
-import { isSameAnchor, type ProjectedPlace } from './select-labels';
 import {
   ANCHOR_EXIT_MARGIN_DP,
-  computePoleVector,
-  computeSignRect,
+  computeLeaderLineVector,
+  computeCalloutRect,
   MAX_NUDGE_DP,
   nudgeRect,
-} from './sign';
-import { isClearOfControls, MIN_GAP_DP, type SignArea, slideIntoArea } from './sign-area';
+} from './callout';
+import { isClearOfControls, MIN_GAP_DP, type CalloutArea, slideIntoArea } from './callout-area';
+import type { Label, LayoutOptions } from './label-layout';
+import { isSameAnchor, type ProjectedPlace } from './select-labels';
+import { isPointInViewport, type Rect } from '../projection/rect';
 
 export interface PositionedLabel {
   label: Label;
@@ -26,7 +26,7 @@ export function compareNudgeOrder(first: PositionedLabel, second: PositionedLabe
  * A label that passes behind a corner control keeps its position and reappears. One that a pan
  * would not uncover gives its position up, and so does the pinned label whenever it is covered.
  */
-function canKeepPosition({ label, rect }: PositionedLabel, area: SignArea): boolean {
+function canKeepPosition({ label, rect }: PositionedLabel, area: CalloutArea): boolean {
   const centeredRect = { ...rect, x: (area.left + area.right - rect.width) / 2 };
   return (
     isClearOfControls(slideIntoArea(rect, area, MIN_GAP_DP), area, MIN_GAP_DP) ||
@@ -35,15 +35,15 @@ function canKeepPosition({ label, rect }: PositionedLabel, area: SignArea): bool
 }
 
 /** Repeated nudges could move a label onto its anchor, or far to one side of it. */
-function hasUprightPole(place: ProjectedPlace, rect: Rect): boolean {
-  const pole = computePoleVector({ anchorPoint: place.point, rect });
-  return Math.abs(pole.x) <= MAX_NUDGE_DP && Math.abs(pole.y) > MIN_GAP_DP;
+function hasUprightLeaderLine(place: ProjectedPlace, rect: Rect): boolean {
+  const leaderLine = computeLeaderLineVector({ anchorPoint: place.point, rect });
+  return Math.abs(leaderLine.x) <= MAX_NUDGE_DP && Math.abs(leaderLine.y) > MIN_GAP_DP;
 }
 
 /** Returns the rectangle of each selected place whose label stays where the viewer last saw it. */
 export function retainLabels(
   selection: readonly ProjectedPlace[],
-  area: SignArea,
+  area: CalloutArea,
   options: LayoutOptions,
 ): Map<ProjectedPlace, Rect> {
   const previousLabels = new Map(
@@ -57,7 +57,7 @@ export function retainLabels(
       isSameAnchor(label.anchor, place.anchor) &&
       isPointInViewport(place.point, options.view.viewport, ANCHOR_EXIT_MARGIN_DP)
     ) {
-      candidates.push({ place, label, rect: computeSignRect(label, place.point) });
+      candidates.push({ place, label, rect: computeCalloutRect(label, place.point) });
     }
   }
 
@@ -66,7 +66,7 @@ export function retainLabels(
     const nudgedRect = nudgeRect(rect, [...retainedRects.values()]);
     if (
       nudgedRect &&
-      hasUprightPole(place, nudgedRect) &&
+      hasUprightLeaderLine(place, nudgedRect) &&
       canKeepPosition({ label, rect: nudgedRect }, area)
     ) {
       retainedRects.set(place, nudgedRect);

@@ -1,8 +1,8 @@
 import type { BearingIndex } from './bearing-index';
-import { type CameraView, computeViewRadiusDp, computeViewSector } from './camera-view';
-import { isPointInViewport } from './rect';
 import { createDirection, type Vector3 } from '../orientation/camera-pose';
+import { type CameraView, computeViewRadiusDp, computeViewSector } from '../projection/camera-view';
 import { projectAnchor, type ScreenPoint } from '../projection/projection';
+import { isPointInViewport } from '../projection/rect';
 import type { Anchor, ScenePlace } from '../scene/scene';
 
 // Places compete for space this far outside the screen, so an important label has its position
@@ -11,7 +11,7 @@ const SELECTION_MARGIN_DP = 220;
 
 export interface ProjectedPlace {
   scenePlace: ScenePlace;
-  /** The point that the label's pole stands on: one of `areaAnchors` for a water area. */
+  /** The point that the label's leader line stands on: one of `areaAnchors` for a water area. */
   anchor: Anchor;
   direction: Vector3;
   point: ScreenPoint;

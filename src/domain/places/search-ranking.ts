@@ -1,7 +1,7 @@
 import { listQueryTerms } from '@camera-place-labeler/contracts/search-terms';
 
-import { computeFameScore } from './fame';
 import type { Place } from './place';
+import { computePopularityScore } from './popularity';
 import type { Coordinates } from '../geometry/coordinates';
 import { computeDistanceM } from '../geometry/great-circle';
 
@@ -21,7 +21,8 @@ export interface SearchCriteria {
 /** Places within this distance count as about equally near. */
 export const NEARBY_DISTANCE_M = 10_000;
 
-// On the scale of the fame score: 1 equals ten times the population, or a tenth of the distance.
+// On the scale of the popularity score: 1 equals ten times the population, or a tenth of the
+// distance.
 const WHOLE_WORD_BONUS = 0.7;
 const NAME_PREFIX_BONUS = 0.5;
 const WHOLE_NAME_BONUS = 2.2;
@@ -54,7 +55,9 @@ function computeDistancePenalty(place: Place, origin: Coordinates | null): numbe
   return Math.log10(Math.hypot(1, distanceM / NEARBY_DISTANCE_M));
 }
 
-/** Orders by match quality, fame and nearness. A place that several packs hold appears once. */
+/**
+ * Orders by match quality, popularity and nearness. A place that several packs hold appears once.
+ */
 export function rankSearchCandidates(
   candidates: SearchCandidate[],
   { terms, origin }: SearchCriteria,
@@ -66,7 +69,7 @@ export function rankSearchCandidates(
       place: candidate.place,
       score:
         computeMatchScore(candidate, query) +
-        computeFameScore(candidate.place) -
+        computePopularityScore(candidate.place) -
         computeDistancePenalty(candidate.place, origin),
     }))
     .sort((first, second) => second.score - first.score || first.place.id - second.place.id)

@@ -7,12 +7,12 @@ const EQUIVALENT_FRAME_LONG_SIDE_MM = 34.61;
 const FRAME_ASPECT_RATIO = 4 / 3;
 
 /** Density-independent pixels. */
-export interface ViewportSize {
+export interface Size {
   width: number;
   height: number;
 }
 
-export interface Viewport extends ViewportSize {
+export interface Viewport extends Size {
   focalLengthDp: number;
   /** Where the camera axis meets the screen: the middle, unless a magnified picture is panned. */
   centerX: number;
@@ -24,16 +24,13 @@ export interface FieldOfView {
   verticalDeg: number;
 }
 
-interface CameraViewportOptions extends ViewportSize {
+interface CameraViewportOptions extends Size {
   /** The real focal length divided by the assumed one. */
   focalCorrection?: number;
   zoom?: number;
 }
 
-export function createCenteredViewport(
-  { width, height }: ViewportSize,
-  focalLengthDp: number,
-): Viewport {
+export function createCenteredViewport({ width, height }: Size, focalLengthDp: number): Viewport {
   'worklet';
   return { width, height, focalLengthDp, centerX: width / 2, centerY: height / 2 };
 }
@@ -48,9 +45,7 @@ export function createViewport(options: CameraViewportOptions): Viewport {
   return createCenteredViewport(options, assumedFocalLengthDp * focalCorrection * zoom);
 }
 
-export function createViewportFromFov(
-  options: ViewportSize & { horizontalFovDeg: number },
-): Viewport {
+export function createViewportFromFov(options: Size & { horizontalFovDeg: number }): Viewport {
   'worklet';
   const { width, horizontalFovDeg } = options;
   if (!(horizontalFovDeg > 0 && horizontalFovDeg < 180)) {

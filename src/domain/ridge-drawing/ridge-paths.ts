@@ -1,9 +1,11 @@
 import { BIN_COUNT, type RidgeMesh, VALUES_PER_VERTEX } from './ridge-mesh';
-import { listBinIndexes } from '../labels/bearing-sector';
-import { type CameraView, computeViewRadiusDp, computeViewSector } from '../labels/camera-view';
+import { listBinIndexes } from '../geometry/bearing-sector';
+import { type CameraView, computeViewRadiusDp, computeViewSector } from '../projection/camera-view';
 import type { ScreenPoint } from '../projection/projection';
 
-/** Path coordinates are integers in this unit: an integer converts to text far faster than a float. */
+/**
+ * Path coordinates are integers in this unit: an integer converts to text far faster than a float.
+ */
 export const PATH_UNITS_PER_DP = 8;
 
 // A direction with this depth is 84° from the camera axis, far outside any viewport.

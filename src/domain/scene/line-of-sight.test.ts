@@ -3,9 +3,9 @@ import fc from 'fast-check';
 
 import {
   computeVisibility,
-  createSurroundings,
-  type SightTarget,
-  type Surroundings,
+  createLineOfSightContext,
+  type LineOfSightTarget,
+  type LineOfSightContext,
 } from './line-of-sight';
 import { renderTile } from '../../../dev/terrain/render-tile';
 import {
@@ -24,7 +24,10 @@ function computeHillsM({ latitude, longitude }: Coordinates): number {
 }
 
 /** Brute force: the least height of the sight line above an exactly located 90 m sample. */
-function computeClearanceM({ terrain, observer }: Surroundings, target: SightTarget): number {
+function computeClearanceM(
+  { terrain, observer }: LineOfSightContext,
+  target: LineOfSightTarget,
+): number {
   const computeDropM = (distanceM: number) => (0.87 * distanceM ** 2) / (2 * 6_371_000);
   const startM = observer.elevationM + 15;
   const endM = target.elevationM - computeDropM(target.distanceM);
@@ -45,7 +48,7 @@ test.each([
   ['on the antimeridian', { latitude: -16.8, longitude: 179.98 }],
   ['at 78° N', { latitude: 78.2, longitude: 15.6 }],
 ])('waypoints, skipped samples and hints give the brute-force result %s', (_, position) => {
-  const surroundings = createSurroundings(
+  const lineOfSightContext = createLineOfSightContext(
     createRenderedTerrain((tile) => renderTile(tile, computeHillsM)),
     { ...position, elevationM: 650, toleranceM: 15 },
   );
@@ -56,11 +59,13 @@ test.each([
   });
   const cases = fc
     .sample(fc.noBias(anyTarget), { seed: 1, numRuns: 300 })
-    .map((target) => ({ target, clearanceM: computeClearanceM(surroundings, target) }))
+    .map((target) => ({ target, clearanceM: computeClearanceM(lineOfSightContext, target) }))
     .filter(({ clearanceM }) => Math.abs(clearanceM) > 2);
   const expected = cases.map(({ clearanceM }) => (clearanceM > 0 ? 'visible' : 'hidden'));
 
-  expect(cases.map(({ target }) => computeVisibility(surroundings, target))).toEqual(expected);
+  expect(cases.map(({ target }) => computeVisibility(lineOfSightContext, target))).toEqual(
+    expected,
+  );
   expect(new Set(expected).size).toBe(2);
 });
 
@@ -71,7 +76,7 @@ test('the edge of a vertical cliff hides a place on the plateau behind it, at an
   const visibilities = cliffDistancesM.map((cliffDistanceM) => {
     const terrain = createLandscapeTerrain(({ eastM }) => (eastM > cliffDistanceM ? 1_000 : 0));
     const target = { bearingDeg: 90, distanceM: cliffDistanceM + 500, elevationM: 1_020 };
-    return computeVisibility(createSurroundings(terrain, SEA_LEVEL_OBSERVER), target);
+    return computeVisibility(createLineOfSightContext(terrain, SEA_LEVEL_OBSERVER), target);
   });
 
   expect(new Set(visibilities)).toEqual(new Set(['hidden']));
@@ -92,7 +97,7 @@ test.each([0, 30, 90, 160, 180, 250, 270, 330])(
     );
     const target = { bearingDeg, distanceM: 105_000, elevationM: 2_000 };
 
-    expect(computeVisibility(createSurroundings(terrain, SEA_LEVEL_OBSERVER), target)).toBe(
+    expect(computeVisibility(createLineOfSightContext(terrain, SEA_LEVEL_OBSERVER), target)).toBe(
       'hidden',
     );
   },

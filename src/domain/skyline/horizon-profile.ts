@@ -1,5 +1,5 @@
 import { DEGREES_PER_RADIAN } from '../geometry/angles';
-import type { Surroundings } from '../scene/line-of-sight';
+import type { LineOfSightContext } from '../scene/line-of-sight';
 import type { RidgePoint } from '../scene/scene';
 import { type Ray, SAMPLE_SPACING_M, sampleSlope } from '../terrain/ray';
 import type { Terrain } from '../terrain/terrain';
@@ -47,9 +47,11 @@ function computeCrestSlope(terrain: Terrain, ray: Ray, sampleDistanceM: number):
   return Math.max(...slopes);
 }
 
-/** As for places, the observer tolerance decides what is visible and the true eye gives the angle. */
+/**
+ * As for places, the observer tolerance decides what is visible and the true eye gives the angle.
+ */
 export function computeHorizonProfile(
-  { terrain, observer, rayFan }: Surroundings,
+  { terrain, observer, rayFan }: LineOfSightContext,
   { bearingDeg, rangeM }: { bearingDeg: number; rangeM: number },
 ): HorizonProfile {
   const eyeElevationM = observer.elevationM + observer.toleranceM;

@@ -2,7 +2,7 @@ import { type HorizonProfile, PROFILE_STEP_DEG } from './horizon-profile';
 import { copyRidgePoint, interpolateAngleDeg, type Summit } from './ridge-points';
 import { DEGREES_PER_RADIAN } from '../geometry/angles';
 import { clampNumber } from '../geometry/clamp';
-import type { Surroundings } from '../scene/line-of-sight';
+import type { LineOfSightContext } from '../scene/line-of-sight';
 import type { Ridgeline, RidgePoint } from '../scene/scene';
 import { sampleSlope } from '../terrain/ray';
 
@@ -23,7 +23,7 @@ export function isOnLine(point: RidgePoint, line: RidgePoint[]): boolean {
  * mountain hides too little ground to be part of a ridgeline.
  */
 export function createSummitLine(
-  { terrain, observer, rayFan }: Surroundings,
+  { terrain, observer, rayFan }: LineOfSightContext,
   closedProfiles: HorizonProfile[],
   summit: Summit,
 ): Ridgeline {

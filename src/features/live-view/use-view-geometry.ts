@@ -18,7 +18,7 @@ import {
   type PictureLayout,
 } from '@/domain/framing/framing';
 import { computeScreenSector } from '@/domain/framing/screen-sector';
-import type { BearingSector } from '@/domain/labels/bearing-sector';
+import type { BearingSector } from '@/domain/geometry/bearing-sector';
 import { type CameraPose, createCameraPose } from '@/domain/orientation/camera-pose';
 import type { Viewport } from '@/domain/projection/viewport';
 import { calibrationAtom, focalCorrectionAtom } from '@/state/calibration';

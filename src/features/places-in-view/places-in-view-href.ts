@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { BearingSector } from '@/domain/labels/bearing-sector';
+import type { BearingSector } from '@/domain/geometry/bearing-sector';
 
 const degreesSchema = v.pipe(v.string(), v.decimal(), v.transform(Number));
 const sectorSchema = v.object({

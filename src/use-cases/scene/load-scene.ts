@@ -1,19 +1,19 @@
 import { queryPlaces } from '@/database/pack/place-queries';
-import { createSurroundings } from '@/domain/scene/line-of-sight';
+import { classifyPlace, type Classification } from '@/domain/scene/classify-place';
+import { createLineOfSightContext } from '@/domain/scene/line-of-sight';
 import { compareDistances, mergeByDistance, type SceneProgress } from '@/domain/scene/merge-scenes';
 import type { Scene, ScenePlace } from '@/domain/scene/scene';
 import { computeMinLabelDistanceM } from '@/domain/scene/scene-request';
-import { computeSighting, type Sighting } from '@/domain/scene/sighting';
 import type { Viewpoint } from '@/domain/scene/viewpoint';
 import {
-  createWaterSurvey,
+  createWaterClassifier,
   excludeWaterAreas,
   type WaterCandidate,
 } from '@/domain/scene/water-areas';
 import { DISTANCE_LIMIT_M } from '@/domain/settings/settings';
 
 import { loadObserver } from './load-observer';
-import { createRingReader, type PackedCandidate } from './ring-reader';
+import { createRingReader, type PackCandidate } from './ring-reader';
 import type { SceneSources } from './scene-sources';
 import { startTerrainJob, type TerrainJob } from './terrain-job';
 
@@ -31,9 +31,9 @@ export interface LoadSceneOptions {
   onProgress?: (progress: SceneProgress) => void;
 }
 
-interface SightedCandidate {
-  candidate: PackedCandidate;
-  sighting: Sighting;
+interface ClassifiedCandidate {
+  candidate: PackCandidate;
+  classification: Classification;
 }
 
 function assertRange(rangeM: number): void {
@@ -42,28 +42,31 @@ function assertRange(rangeM: number): void {
   }
 }
 
-function isHidden({ visibility }: Sighting): boolean {
+function isHidden({ visibility }: Classification): boolean {
   return visibility === 'hidden';
 }
 
 /** Reads the names and the other fields that classification does not need. */
 async function readScenePlaces(
   job: TerrainJob,
-  sighted: SightedCandidate[],
+  classifiedCandidates: ClassifiedCandidate[],
 ): Promise<ScenePlace[]> {
-  const sightingsById = new Map(
-    sighted.map(({ candidate, sighting }) => [candidate.point.id, sighting]),
+  const classificationsById = new Map(
+    classifiedCandidates.map(({ candidate, classification }) => [
+      candidate.point.id,
+      classification,
+    ]),
   );
   const scenePlaces: ScenePlace[] = [];
-  for (const pack of new Set(sighted.map(({ candidate }) => candidate.pack))) {
-    const placeIds = sighted
+  for (const pack of new Set(classifiedCandidates.map(({ candidate }) => candidate.pack))) {
+    const placeIds = classifiedCandidates
       .filter(({ candidate }) => candidate.pack === pack)
       .map(({ candidate }) => candidate.point.id);
     while (placeIds.length > 0) {
       for (const place of await queryPlaces(pack, placeIds.splice(0, PLACES_PER_QUERY))) {
-        const sighting = sightingsById.get(place.id);
-        if (sighting) {
-          scenePlaces.push({ place, ...sighting });
+        const classification = classificationsById.get(place.id);
+        if (classification) {
+          scenePlaces.push({ place, ...classification });
         }
       }
       await job.yieldIfDue();
@@ -84,45 +87,45 @@ export async function loadScene(sources: SceneSources, options: LoadSceneOptions
   const { yieldIfDue } = job;
   const readNextRing = createRingReader({ packs, center: observer, rangeM, yieldIfDue });
   const minLabelDistanceM = computeMinLabelDistanceM(viewpoint);
-  const surroundings = createSurroundings(job.terrain, observer);
-  const waterSurvey = createWaterSurvey();
+  const lineOfSightContext = createLineOfSightContext(job.terrain, observer);
+  const waterClassifier = createWaterClassifier();
   let pointPlaces: ScenePlace[] = [];
   let hiddenPointCount = 0;
 
-  function isListed(sighting: Sighting): boolean {
-    return includesHiddenPlaces || !isHidden(sighting);
+  function isListed(classification: Classification): boolean {
+    return includesHiddenPlaces || !isHidden(classification);
   }
 
-  async function addPlaces(candidates: PackedCandidate[]): Promise<void> {
-    const sighted = await job.mapItems(candidates, (candidate) => ({
+  async function addPlaces(candidates: PackCandidate[]): Promise<void> {
+    const classifiedCandidates = await job.mapItems(candidates, (candidate) => ({
       candidate,
-      sighting: computeSighting(surroundings, candidate),
+      classification: classifyPlace(lineOfSightContext, candidate),
     }));
-    for (const { candidate, sighting } of sighted) {
-      if (isHidden(sighting)) {
+    for (const { candidate, classification } of classifiedCandidates) {
+      if (isHidden(classification)) {
         hiddenPointCount++;
       } else if (candidate.distanceM < minLabelDistanceM) {
-        sighting.visibility = 'hidden';
+        classification.visibility = 'hidden';
       }
     }
-    const listed = sighted.filter(({ sighting }) => isListed(sighting));
+    const listed = classifiedCandidates.filter(({ classification }) => isListed(classification));
     pointPlaces = pointPlaces.concat(await readScenePlaces(job, listed));
   }
 
   async function addWater(candidates: WaterCandidate[]): Promise<void> {
-    const sighted = await job.mapItems(candidates, (candidate) => ({
+    const classifiedCandidates = await job.mapItems(candidates, (candidate) => ({
       place: candidate.place,
-      sighting: waterSurvey.computeWaterSighting(surroundings, candidate),
+      classification: waterClassifier.classifyWaterPoint(lineOfSightContext, candidate),
     }));
-    for (const { place, sighting } of sighted) {
-      if (sighting) {
-        waterSurvey.recordSighting(place, sighting);
+    for (const { place, classification } of classifiedCandidates) {
+      if (classification) {
+        waterClassifier.recordClassification(place, classification);
       }
     }
   }
 
   function assembleScene(isComplete: boolean): Scene {
-    const waterPlaces = waterSurvey.listWaterPlaces();
+    const waterPlaces = waterClassifier.listWaterPlaces();
     const places = mergeByDistance(
       excludeWaterAreas(pointPlaces, waterPlaces),
       waterPlaces.filter(isListed).sort(compareDistances),

@@ -1,4 +1,4 @@
-import { createSurroundings } from '@/domain/scene/line-of-sight';
+import { createLineOfSightContext } from '@/domain/scene/line-of-sight';
 import type { Scene, Skyline } from '@/domain/scene/scene';
 import {
   computeHorizonProfile,
@@ -15,7 +15,9 @@ import { getGroundElevationM } from '@/domain/terrain/terrain';
 import type { SceneSources } from './scene-sources';
 import { startTerrainJob } from './terrain-job';
 
-/** Traces the terrain within `rangeM` of the scene's observer, and fits it to the visible summits. */
+/**
+ * Traces the terrain within `rangeM` of the scene's observer, and fits it to the visible summits.
+ */
 export async function loadSkyline(
   { tileCache }: Pick<SceneSources, 'tileCache'>,
   { observer, rangeM, places }: Pick<Scene, 'observer' | 'rangeM' | 'places'>,
@@ -26,10 +28,10 @@ export async function loadSkyline(
     return { outline: [], ridgelines: [], layers: [] };
   }
 
-  const surroundings = createSurroundings(job.terrain, observer);
+  const lineOfSightContext = createLineOfSightContext(job.terrain, observer);
   const profiles = closeProfiles(
     await job.mapItems(listProfileBearingsDeg(), (bearingDeg) =>
-      computeHorizonProfile(surroundings, { bearingDeg, rangeM }),
+      computeHorizonProfile(lineOfSightContext, { bearingDeg, rangeM }),
     ),
   );
   const horizon = profiles.map((profile) => profile.horizon);
@@ -54,7 +56,7 @@ export async function loadSkyline(
   );
   const summitLines = await job.mapItems(
     detachedSummits.flat().slice(0, SUMMIT_LINE_LIMIT),
-    (summit) => createSummitLine(surroundings, profiles, summit),
+    (summit) => createSummitLine(lineOfSightContext, profiles, summit),
   );
   const ridgelines = [...mainRidgelines, ...summitLines].sort(
     (first, second) => second.distanceM - first.distanceM,

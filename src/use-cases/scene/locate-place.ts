@@ -2,9 +2,9 @@ import { queryWaterAreas } from '@/database/pack/water-queries';
 import { computeBoundingBoxes } from '@/domain/geometry/bounding-box';
 import { computeDistanceM } from '@/domain/geometry/great-circle';
 import type { Place } from '@/domain/places/place';
-import { createSurroundings } from '@/domain/scene/line-of-sight';
+import { classifyPlace, type PlaceCandidate } from '@/domain/scene/classify-place';
+import { createLineOfSightContext } from '@/domain/scene/line-of-sight';
 import type { Observer, ScenePlace } from '@/domain/scene/scene';
-import { computeSighting, type PlaceCandidate } from '@/domain/scene/sighting';
 
 import type { SceneSources } from './scene-sources';
 import { startTerrainJob } from './terrain-job';
@@ -39,8 +39,8 @@ export async function locatePlace(
     place.category === 'water' ? await findNearestWater(sources, observer, place) : undefined;
   const candidate = nearestWater ?? { point: place, distanceM: computeDistanceM(observer, place) };
   const job = await startTerrainJob(sources.tileCache);
-  const sighting = await job.computeValue(() =>
-    computeSighting(createSurroundings(job.terrain, observer), candidate),
+  const classification = await job.computeValue(() =>
+    classifyPlace(createLineOfSightContext(job.terrain, observer), candidate),
   );
-  return { place, ...sighting };
+  return { place, ...classification };
 }

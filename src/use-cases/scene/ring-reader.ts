@@ -4,19 +4,19 @@ import { queryWaterAreas } from '@/database/pack/water-queries';
 import type { BoundingBox } from '@/domain/geometry/bounding-box';
 import type { Coordinates } from '@/domain/geometry/coordinates';
 import { computeDistanceM } from '@/domain/geometry/great-circle';
-import type { PlaceCandidate } from '@/domain/scene/sighting';
+import type { PlaceCandidate } from '@/domain/scene/classify-place';
 import type { WaterCandidate } from '@/domain/scene/water-areas';
 import { computeTileBounds, measureTilesInRange } from '@/domain/terrain/tile-coordinates';
 
 const RING_WIDTH_M = 10_000;
 
-export interface PackedCandidate extends PlaceCandidate {
+export interface PackCandidate extends PlaceCandidate {
   pack: Pack;
 }
 
 /** The candidates between two distances from the center. */
 export interface Ring {
-  places: PackedCandidate[];
+  places: PackCandidate[];
   waterPoints: WaterCandidate[];
   outerRadiusM: number;
 }

@@ -1,13 +1,13 @@
 import { createBearingIndex } from '@/domain/labels/bearing-index';
-import { type CameraView, hasViewChanged } from '@/domain/labels/camera-view';
+import type { Callout } from '@/domain/labels/callout';
 import { computeLabelLayout } from '@/domain/labels/compute-label-layout';
-import { createSignStyle } from '@/domain/labels/label-content';
+import { createCalloutStyle } from '@/domain/labels/label-content';
 import type { LabelLayout } from '@/domain/labels/label-layout';
-import { projectSigns, type SignFrame } from '@/domain/labels/project-signs';
-import type { Rect } from '@/domain/labels/rect';
+import { projectCallouts, type CalloutFrame } from '@/domain/labels/project-callouts';
 import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '@/domain/labels/rest-layout';
-import type { Sign } from '@/domain/labels/sign';
 import { createCameraPose, type ViewAngles } from '@/domain/orientation/camera-pose';
+import { type CameraView, hasViewChanged } from '@/domain/projection/camera-view';
+import type { Rect } from '@/domain/projection/rect';
 import { createCenteredViewport, type Viewport } from '@/domain/projection/viewport';
 import type { ScenePlace } from '@/domain/scene/scene';
 import { createFormatter } from '@/i18n/formatter';
@@ -55,7 +55,7 @@ export function createEnglishMeasurer(viewport: Viewport, fontScale = 1) {
   return createSignMeasurer({
     language: 'en',
     formatter: createFormatter('en', 'km'),
-    style: createSignStyle({ language: 'en', fontScale, viewportWidth: viewport.width }),
+    style: createCalloutStyle({ language: 'en', fontScale, viewportWidth: viewport.width }),
   });
 }
 
@@ -72,10 +72,10 @@ export function createOverlaySimulation(places: ScenePlace[], options: Simulatio
   const index = createBearingIndex(places);
   const measurer = createEnglishMeasurer(viewport, fontScale);
   let layout: LabelLayout | null = null;
-  let frame: SignFrame = { positions: {}, guideArrow: null };
+  let frame: CalloutFrame = { positions: {}, guideArrow: null };
   let recentViews: CameraView[] = [];
 
-  function listShown<Kind extends Sign>(signs: Kind[]) {
+  function listShown<Kind extends Callout>(signs: Kind[]) {
     return signs.flatMap((sign) => {
       const position = frame.positions[sign.key];
       return position ? [{ ...sign, ...position }] : [];
@@ -95,7 +95,7 @@ export function createOverlaySimulation(places: ScenePlace[], options: Simulatio
       recentViews = [];
     }
     recentViews.push(view);
-    frame = projectSigns(layout.signs, view, frame);
+    frame = projectCallouts(layout.callouts, view, frame);
     const labels = listShown(layout.labels);
     const markers = listShown(layout.markers);
     return {

@@ -3,12 +3,12 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { clampNumber } from '@/domain/geometry/clamp';
 import type { ScreenPoint } from '@/domain/projection/projection';
-import type { ViewportSize } from '@/domain/projection/viewport';
+import type { Size } from '@/domain/projection/viewport';
 
 /** Moves the crosshair by a drag anywhere on screen, so that the finger need not cover it. */
 export function createCrosshairGesture(
   point: SharedValue<ScreenPoint>,
-  screenSize: ViewportSize,
+  screenSize: Size,
 ): PanGesture {
   return Gesture.Pan()
     .withTestId('crosshair-drag')

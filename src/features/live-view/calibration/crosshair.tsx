@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { OVERLAY_COLORS } from '@/components/theme/tokens';
 import { useColors } from '@/components/theme/use-colors';
 import type { ScreenPoint } from '@/domain/projection/projection';
-import type { ViewportSize } from '@/domain/projection/viewport';
+import type { Size } from '@/domain/projection/viewport';
 
 const SIZE_DP = 96;
 // A ring and four arms. The middle stays open, so that a distant summit shows through it.
@@ -13,7 +13,7 @@ const SHAPE = 'M-28 0a28 28 0 1 0 56 0a28 28 0 1 0-56 0M-44 0H-7M7 0H44M0-44V-7M
 
 interface CrosshairProps {
   point: SharedValue<ScreenPoint>;
-  screenSize: ViewportSize;
+  screenSize: Size;
 }
 
 export function Crosshair({ point, screenSize }: CrosshairProps) {

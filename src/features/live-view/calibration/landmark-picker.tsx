@@ -6,7 +6,7 @@ import { PlaceRow } from '@/components/place-row';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { listLandmarks } from '@/domain/calibration/landmarks';
-import type { BearingSector } from '@/domain/labels/bearing-sector';
+import type { BearingSector } from '@/domain/geometry/bearing-sector';
 import type { ScenePlace } from '@/domain/scene/scene';
 import { calibrationMessages } from '@/i18n/messages/calibration';
 import { useMessages } from '@/i18n/use-messages';

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import { alignDirection } from '@/domain/calibration/alignment-gestures';
-import type { BearingSector } from '@/domain/labels/bearing-sector';
+import type { BearingSector } from '@/domain/geometry/bearing-sector';
 import { createDirection } from '@/domain/orientation/camera-pose';
 import type { ScreenPoint } from '@/domain/projection/projection';
 import type { ScenePlace } from '@/domain/scene/scene';

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 
 import { LabelOverlay } from '@/components/overlay/label-overlay';
 import { listSparseLandmarks } from '@/domain/calibration/landmarks';
-import type { BearingSector } from '@/domain/labels/bearing-sector';
+import type { BearingSector } from '@/domain/geometry/bearing-sector';
 import type { ScenePlace } from '@/domain/scene/scene';
 import { createPlacesInViewHref } from '@/features/places-in-view/places-in-view-href';
 import { labelCandidatesAtom } from '@/state/labels';

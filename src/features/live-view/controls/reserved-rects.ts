@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Rect } from '@/domain/labels/rect';
+import type { Rect } from '@/domain/projection/rect';
 
 const controlRectsAtom = atom<ReadonlyMap<string, Rect>>(new Map());
 

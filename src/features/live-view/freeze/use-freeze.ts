@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { type CameraPose, computeViewAngles } from '@/domain/orientation/camera-pose';
-import type { ViewportSize } from '@/domain/projection/viewport';
+import type { Size } from '@/domain/projection/viewport';
 import type { CameraHandle, CameraPicture } from '@/services/camera-preview';
 import { runWithTimeout } from '@/services/run-with-timeout';
 
@@ -15,7 +15,7 @@ const PICTURE_TIMEOUT_MS = 10_000;
 export interface StillFrame {
   picture: CameraPicture;
   sensorPose: CameraPose;
-  size: ViewportSize;
+  size: Size;
   onDisplay: () => void;
 }
 

@@ -1,6 +1,6 @@
-import { createSurroundings } from './line-of-sight';
+import { classifyPlace } from './classify-place';
+import { createLineOfSightContext } from './line-of-sight';
 import { locateObserver } from './observer';
-import { computeSighting } from './sighting';
 import {
   createConeLandscape,
   createLandscapeTerrain,
@@ -12,8 +12,11 @@ import {
 import type { PlacePoint } from '../places/place';
 import { NO_DATA } from '../terrain/elevation';
 
-/** Sights a place due east of the viewer: by default a town with no listed elevation. */
-function sightPlace(landscape: Landscape, place: Partial<PlacePoint> & { eastM: number }) {
+/** Classifies a place due east of the viewer: by default a town with no listed elevation. */
+function classifyEasternPlace(
+  landscape: Landscape,
+  place: Partial<PlacePoint> & { eastM: number },
+) {
   const terrain = createLandscapeTerrain(landscape);
   const observer = locateObserver(terrain, VIEWPOINT, []);
   const point: PlacePoint = {
@@ -23,7 +26,10 @@ function sightPlace(landscape: Landscape, place: Partial<PlacePoint> & { eastM: 
     ...offsetOrigin(place),
     ...place,
   };
-  return computeSighting(createSurroundings(terrain, observer), { point, distanceM: place.eastM });
+  return classifyPlace(createLineOfSightContext(terrain, observer), {
+    point,
+    distanceM: place.eastM,
+  });
 }
 
 function removeTerrain(
@@ -42,27 +48,34 @@ describe('the anchor', () => {
     ['a listed elevation far above the ground', 1_020, 327, 327],
     ['the placeholder -9999', -9_999, 327, 327],
   ])('of a town with %s (%s on %d m ground) is at %d m', (_, elevationM, groundM, expectedM) => {
-    expect(sightPlace(() => groundM, { eastM: 3_000, elevationM }).anchor.elevationM).toBe(
-      expectedM,
-    );
+    expect(
+      classifyEasternPlace(() => groundM, { eastM: 3_000, elevationM }).anchor.elevationM,
+    ).toBe(expectedM);
   });
 
   test('of a steep summit keeps a listed elevation 220 m above the tile', () => {
     const cone = createConeLandscape({ eastM: 8_000, northM: 0, heightM: 3_000, slope: 0.9 });
 
-    const { anchor } = sightPlace(cone, { eastM: 8_000, category: 'mountain', elevationM: 3_220 });
+    const { anchor } = classifyEasternPlace(cone, {
+      eastM: 8_000,
+      category: 'mountain',
+      elevationM: 3_220,
+    });
 
     expect(anchor.elevationM).toBe(3_220);
   });
 
   test('of a village 100 m away on flat ground is 1° below the horizontal', () => {
-    expect(sightPlace(() => 0, { eastM: 100 }).anchor.elevationAngleDeg).toBeCloseTo(-1, 1);
+    expect(classifyEasternPlace(() => 0, { eastM: 100 }).anchor.elevationAngleDeg).toBeCloseTo(
+      -1,
+      1,
+    );
   });
 
   test('is at eye level, and marked as assumed, when no elevation is known', () => {
     const landscape = removeTerrain(() => 400, { fromEastM: 2_000, toEastM: 9_000 });
 
-    expect(sightPlace(landscape, { eastM: 5_000, elevationM: -9_999 })).toMatchObject({
+    expect(classifyEasternPlace(landscape, { eastM: 5_000, elevationM: -9_999 })).toMatchObject({
       anchor: { elevationM: 401.7 },
       visibility: 'unknown',
       isElevationAssumed: true,
@@ -75,9 +88,13 @@ describe('occlusion', () => {
     const hill: Landscape = ({ eastM, northM }) =>
       120 + 455 * Math.max(1 - (Math.hypot(eastM - 4_000, northM) / 1_300) ** 2, 0);
 
-    const sighting = sightPlace(hill, { eastM: 4_000, category: 'mountain', elevationM: 575 });
+    const classification = classifyEasternPlace(hill, {
+      eastM: 4_000,
+      category: 'mountain',
+      elevationM: 575,
+    });
 
-    expect(sighting.visibility).toBe('visible');
+    expect(classification.visibility).toBe('visible');
   });
 
   test.each([
@@ -86,55 +103,57 @@ describe('occlusion', () => {
   ])('behind a %d m ridge at 500 m, a place at 1 km is %s', (heightM, expectedVisibility) => {
     const ridge = createRidgeLandscape({ eastM: 500, heightM });
 
-    expect(sightPlace(ridge, { eastM: 1_000 }).visibility).toBe(expectedVisibility);
+    expect(classifyEasternPlace(ridge, { eastM: 1_000 }).visibility).toBe(expectedVisibility);
   });
 
   test('a place that is listed below the ground is not hidden by that ground', () => {
-    expect(sightPlace(() => 300, { eastM: 2_000, elevationM: 240 }).visibility).toBe('visible');
+    expect(classifyEasternPlace(() => 300, { eastM: 2_000, elevationM: 240 }).visibility).toBe(
+      'visible',
+    );
   });
 
   test('the tolerance is not added to an elevation that is listed well above the ground', () => {
     // Halfway, the line from 16.7 m is at 53 m toward 90 m, and would be at 63 m toward 110 m.
     const ridge = createRidgeLandscape({ eastM: 2_000, heightM: 57 });
 
-    expect(sightPlace(ridge, { eastM: 4_000, elevationM: 90 }).visibility).toBe('hidden');
+    expect(classifyEasternPlace(ridge, { eastM: 4_000, elevationM: 90 }).visibility).toBe('hidden');
   });
 
   test('a gap in the terrain on the path makes the place unknown', () => {
     const landscape = removeTerrain(() => 0, { fromEastM: 1_000, toEastM: 2_000 });
 
-    expect(sightPlace(landscape, { eastM: 5_000 }).visibility).toBe('unknown');
+    expect(classifyEasternPlace(landscape, { eastM: 5_000 }).visibility).toBe('unknown');
   });
 
   test.each([500, 4_000])('a known ridge at %d m hides a place despite a gap', (eastM) => {
     const ridge = createRidgeLandscape({ eastM, heightM: 200 });
     const landscape = removeTerrain(ridge, { fromEastM: 1_000, toEastM: 2_000 });
 
-    expect(sightPlace(landscape, { eastM: 5_000 }).visibility).toBe('hidden');
+    expect(classifyEasternPlace(landscape, { eastM: 5_000 }).visibility).toBe('hidden');
   });
 
   test('a plateau does not hide its places from a viewer whose elevation is unknown', () => {
     const landscape = removeTerrain(() => 1_500, { fromEastM: -1_000, toEastM: 1_000 });
 
-    expect(sightPlace(landscape, { eastM: 5_000 }).visibility).toBe('unknown');
+    expect(classifyEasternPlace(landscape, { eastM: 5_000 }).visibility).toBe('unknown');
   });
 
   test('a low ridge does not hide a place whose elevation is unknown', () => {
     const ridge = createRidgeLandscape({ eastM: 1_000, heightM: 100 });
     const landscape = removeTerrain(ridge, { fromEastM: 2_000, toEastM: 12_000 });
 
-    expect(sightPlace(landscape, { eastM: 10_000 }).visibility).toBe('unknown');
+    expect(classifyEasternPlace(landscape, { eastM: 10_000 }).visibility).toBe('unknown');
   });
 });
 
 test('the relief of a lone summit is its height above the plain', () => {
   const cone = createConeLandscape({ eastM: 5_000, northM: 0, heightM: 400, slope: 0.5 });
 
-  const sighting = sightPlace((offset) => 100 + cone(offset), {
+  const classification = classifyEasternPlace((offset) => 100 + cone(offset), {
     eastM: 5_000,
     category: 'mountain',
     elevationM: 500,
   });
 
-  expect(sighting.reliefM).toBe(400);
+  expect(classification.reliefM).toBe(400);
 });

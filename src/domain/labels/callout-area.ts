@@ -1,22 +1,25 @@
-import { findOverlap, type Rect } from './rect';
 import { clampNumber } from '../geometry/clamp';
 import type { ScreenPoint } from '../projection/projection';
-import type { ViewportSize } from '../projection/viewport';
+import { findOverlap, type Rect } from '../projection/rect';
+import type { Size } from '../projection/viewport';
 
-/** The space between a sign and the screen edge, a control or another sign never falls below it. */
+/**
+ * The space between a callout and the screen edge, a control or another callout never falls below
+ * it.
+ */
 export const MIN_GAP_DP = 2;
-/** The space that the layout leaves between a sign and a side edge. */
+/** The space that the layout leaves between a callout and a side edge. */
 export const EDGE_GAP_DP = 8;
 /**
- * How far hand sway of ±1° moves an anchor. A sign needs this much more room to appear than to
+ * How far hand sway of ±1° moves an anchor. A callout needs this much more room to appear than to
  * stay, so sway does not make it blink.
  */
 export const SWAY_MARGIN_DP = 26;
 
 const MIN_SIDE_BAR_ASPECT_RATIO = 2;
 
-/** The part of the screen that signs may use. */
-export interface SignArea {
+/** The part of the screen that callouts may use. */
+export interface CalloutArea {
   left: number;
   right: number;
   height: number;
@@ -25,10 +28,10 @@ export interface SignArea {
 }
 
 /** A tall reserved rectangle, such as the toolbar or a notch in landscape, moves a side edge. */
-export function createSignArea(viewport: ViewportSize, reservedRects: readonly Rect[]): SignArea {
+export function createCalloutArea(viewport: Size, reservedRects: readonly Rect[]): CalloutArea {
   'worklet';
   const { width, height } = viewport;
-  const area: SignArea = { left: 0, right: width, height, controlRects: [] };
+  const area: CalloutArea = { left: 0, right: width, height, controlRects: [] };
   for (const rect of reservedRects) {
     if (rect.height < rect.width * MIN_SIDE_BAR_ASPECT_RATIO) {
       area.controlRects.push(rect);
@@ -41,12 +44,14 @@ export function createSignArea(viewport: ViewportSize, reservedRects: readonly R
   return area;
 }
 
-export function isPointInArea({ x, y }: ScreenPoint, area: SignArea): boolean {
+export function isPointInArea({ x, y }: ScreenPoint, area: CalloutArea): boolean {
   return x >= area.left && x <= area.right && y >= 0 && y <= area.height;
 }
 
-/** Returns true when `rect` is at least `gap` from the top edge, the bottom edge and each control. */
-export function isClearOfControls(rect: Rect, area: SignArea, gap: number): boolean {
+/**
+ * Returns true when `rect` is at least `gap` from the top edge, the bottom edge and each control.
+ */
+export function isClearOfControls(rect: Rect, area: CalloutArea, gap: number): boolean {
   'worklet';
   return (
     rect.y >= gap &&
@@ -56,7 +61,7 @@ export function isClearOfControls(rect: Rect, area: SignArea, gap: number): bool
 }
 
 /** Moves `rect` sideways until it is at least `gap` from the left and the right edge. */
-export function slideIntoArea(rect: Rect, area: SignArea, gap: number): Rect {
+export function slideIntoArea(rect: Rect, area: CalloutArea, gap: number): Rect {
   'worklet';
   const { y, width, height } = rect;
   return { x: clampNumber(rect.x, area.left + gap, area.right - gap - width), y, width, height };
@@ -70,10 +75,10 @@ export function joinHorizontally(first: Rect, second: Rect): Rect {
 }
 
 /**
- * Returns the room that `rect` needs on screen. A side edge stops a sign while its neighbors keep
+ * Returns the room that `rect` needs on screen. A side edge stops a callout while its neighbors keep
  * moving, so near an edge that room extends inward by up to SWAY_MARGIN_DP.
  */
-export function computeSwayRect(rect: Rect, area: SignArea): Rect {
+export function computeSwayRect(rect: Rect, area: CalloutArea): Rect {
   'worklet';
   return joinHorizontally(
     slideIntoArea(rect, area, MIN_GAP_DP),

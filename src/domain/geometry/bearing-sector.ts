@@ -1,4 +1,4 @@
-import { normalizeSignedAngleDeg } from '../geometry/angles';
+import { normalizeSignedAngleDeg } from './angles';
 
 /** The bearings within half of `widthDeg` on either side of `headingDeg`. */
 export interface BearingSector {
@@ -10,7 +10,9 @@ export function isBearingInSector(bearingDeg: number, sector: BearingSector): bo
   return Math.abs(normalizeSignedAngleDeg(bearingDeg - sector.headingDeg)) <= sector.widthDeg / 2;
 }
 
-/** Divides the circle into `binCount` equal bins, and lists those that `sector` touches, clockwise. */
+/**
+ * Divides the circle into `binCount` equal bins, and lists those that `sector` touches, clockwise.
+ */
 export function listBinIndexes(sector: BearingSector, binCount: number): number[] {
   'worklet';
   const binWidthDeg = 360 / binCount;

@@ -1,23 +1,26 @@
-import { findOverlap, type Rect, type Size } from './rect';
-import { MIN_GAP_DP } from './sign-area';
+import { MIN_GAP_DP } from './callout-area';
 import { clampNumber } from '../geometry/clamp';
 import type { Vector3 } from '../orientation/camera-pose';
 import type { ScreenPoint } from '../projection/projection';
+import { findOverlap, type Rect } from '../projection/rect';
+import type { Size } from '../projection/viewport';
 
 export const MAX_LABEL_COUNT = 40;
-/** The farthest that a neighbor pushes a sign from its position in the layout. */
+/** The farthest that a neighbor pushes a callout from its position in the layout. */
 export const MAX_NUDGE_DP = 14;
-/** A shown sign stays until its anchor is this far off the screen, where perspective widens sway. */
+/**
+ * A shown callout stays until its anchor is this far off the screen, where perspective widens sway.
+ */
 export const ANCHOR_EXIT_MARGIN_DP = 40;
 
 const MAX_NUDGE_STEP_COUNT = 3;
-// Without it, rounding error can leave a nudged sign overlapping the neighbor that pushed it.
+// Without it, rounding error can leave a nudged callout overlapping the neighbor that pushed it.
 const NUDGE_EXCESS_DP = 0.01;
-// Keeps the bracket at the end of a pole inside the width of its sign.
-const MIN_POLE_INSET_DP = 6;
+// Keeps the bracket at the end of a leader line inside the width of its callout.
+const MIN_LEADER_LINE_INSET_DP = 6;
 
 /** A rectangle that follows an anchor: a label, or a "+n" marker. */
-export interface Sign extends Size {
+export interface Callout extends Size {
   key: string;
   direction: Vector3;
   /** From the anchor to the top-left corner. */
@@ -25,23 +28,31 @@ export interface Sign extends Size {
   offsetY: number;
 }
 
-export interface SignPosition {
+export interface CalloutPosition {
   anchorPoint: ScreenPoint;
   rect: Rect;
 }
 
-export function computeSignRect(sign: Sign, anchorPoint: ScreenPoint): Rect {
+export function computeCalloutRect(callout: Callout, anchorPoint: ScreenPoint): Rect {
   'worklet';
-  const { offsetX, offsetY, width, height } = sign;
+  const { offsetX, offsetY, width, height } = callout;
   return { x: anchorPoint.x + offsetX, y: anchorPoint.y + offsetY, width, height };
 }
 
-/** Returns the vector from the anchor to the sign. It is vertical unless an edge holds the sign. */
-export function computePoleVector({ anchorPoint, rect }: SignPosition): ScreenPoint {
+/**
+ * Returns the vector from the anchor to the callout. It is vertical unless an edge holds the
+ * callout.
+ */
+export function computeLeaderLineVector({ anchorPoint, rect }: CalloutPosition): ScreenPoint {
   'worklet';
   const { x, y } = anchorPoint;
   return {
-    x: clampNumber(x, rect.x + MIN_POLE_INSET_DP, rect.x + rect.width - MIN_POLE_INSET_DP) - x,
+    x:
+      clampNumber(
+        x,
+        rect.x + MIN_LEADER_LINE_INSET_DP,
+        rect.x + rect.width - MIN_LEADER_LINE_INSET_DP,
+      ) - x,
     y: clampNumber(y, rect.y, rect.y + rect.height) - y,
   };
 }
@@ -61,8 +72,8 @@ function pushOutOfObstacle(rect: Rect, obstacle: Rect): Rect {
 }
 
 /**
- * Pushes `rect` clear of `neighbors`, or returns null when that takes more than MAX_NUDGE_DP.
- * Roll and perspective move anchors relative to each other, so signs that were apart come to touch.
+ * Pushes `rect` clear of `neighbors`, or returns null when that takes more than MAX_NUDGE_DP. Roll
+ * and perspective move anchors relative to each other, so callouts that were apart come to touch.
  */
 export function nudgeRect(rect: Rect, neighbors: readonly Rect[]): Rect | null {
   'worklet';

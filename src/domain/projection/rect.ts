@@ -1,10 +1,5 @@
-import type { ScreenPoint } from '../projection/projection';
-import type { ViewportSize } from '../projection/viewport';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { ScreenPoint } from './projection';
+import type { Size } from './viewport';
 
 /** `x` and `y` are the top-left corner. */
 export interface Rect extends ScreenPoint, Size {}
@@ -32,7 +27,7 @@ export function findOverlap(rect: Rect, obstacles: readonly Rect[], gap: number)
 }
 
 /** A positive `margin` extends the viewport on every side; a negative one shrinks it. */
-export function isPointInViewport(point: ScreenPoint, viewport: ViewportSize, margin = 0): boolean {
+export function isPointInViewport(point: ScreenPoint, viewport: Size, margin = 0): boolean {
   'worklet';
   return (
     point.x >= -margin &&

@@ -1,4 +1,8 @@
-import { computeVisibility, type SightTarget, type Surroundings } from './line-of-sight';
+import {
+  computeVisibility,
+  type LineOfSightTarget,
+  type LineOfSightContext,
+} from './line-of-sight';
 import { type PlaceElevation, resolvePlaceElevation } from './place-elevation';
 import type { Anchor, Observer, ScenePlace } from './scene';
 import type { Coordinates } from '../geometry/coordinates';
@@ -13,7 +17,7 @@ const TARGET_TOLERANCE_M = 20;
 const RELIEF_RADIUS_M = 1_500;
 
 /** A ScenePlace without the names, which are read only for the places that are shown. */
-export type Sighting = Omit<ScenePlace, 'place' | 'areaAnchors'>;
+export type Classification = Omit<ScenePlace, 'place' | 'areaAnchors'>;
 
 export interface PlaceCandidate {
   point: PlacePoint;
@@ -23,7 +27,7 @@ export interface PlaceCandidate {
 export function createAnchor(
   observer: Observer,
   { latitude, longitude }: Coordinates,
-  { bearingDeg, distanceM, elevationM }: SightTarget,
+  { bearingDeg, distanceM, elevationM }: LineOfSightTarget,
 ): Anchor {
   const elevationAngleDeg = computeElevationAngleDeg({
     observerElevationM: observer.elevationM,
@@ -56,11 +60,11 @@ function computeReliefM(terrain: Terrain, summit: Anchor): number {
 }
 
 /** Returns where a place appears from the observer, and whether terrain hides it. */
-export function computeSighting(
-  surroundings: Surroundings,
+export function classifyPlace(
+  lineOfSightContext: LineOfSightContext,
   { point, distanceM }: PlaceCandidate,
-): Sighting {
-  const { terrain, observer } = surroundings;
+): Classification {
+  const { terrain, observer } = lineOfSightContext;
   const bearingDeg = computeBearingDeg(observer, point);
   const placeElevation = resolvePlaceElevation(terrain, point);
   const { elevationM, groundElevationM } = placeElevation;
@@ -70,7 +74,7 @@ export function computeSighting(
     elevationM: elevationM ?? observer.elevationM,
   });
 
-  const visibility = computeVisibility(surroundings, {
+  const visibility = computeVisibility(lineOfSightContext, {
     bearingDeg,
     distanceM,
     elevationM: computeTargetElevationM(observer, placeElevation),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createBearingIndex } from './bearing-index';
 import { computeLabelLayout } from './compute-label-layout';
-import { projectSigns } from './project-signs';
+import { projectCallouts } from './project-callouts';
 import {
   createEnglishMeasurer,
   createOverlaySimulation,
@@ -53,13 +53,13 @@ function listLabelSteps(frames) {
   );
 }
 
-test('no sign collides, however far the view has turned since the layout', () => {
+test('no callout collides, however far the view has turned since the layout', () => {
   const anglesArbitrary = fc.record({
     headingDeg: createAngleArbitrary(15),
     pitchDeg: createAngleArbitrary(10),
     rollDeg: fc.oneof(createAngleArbitrary(10), createAngleArbitrary(180)),
   });
-  let signCount = 0;
+  let calloutCount = 0;
 
   fc.assert(
     fc.property(placesArbitrary, viewportArbitrary, anglesArbitrary, (places, viewport, angles) => {
@@ -67,7 +67,7 @@ test('no sign collides, however far the view has turned since the layout', () =>
         { x: 8, y: 40, width: 104, height: 48 },
         { x: 0, y: viewport.height - 80, width: viewport.width, height: 80 },
       ];
-      const { signs } = computeLabelLayout(createBearingIndex(places), {
+      const { callouts } = computeLabelLayout(createBearingIndex(places), {
         view: createView({}, viewport),
         reservedRects,
         measurer: createEnglishMeasurer(viewport),
@@ -75,15 +75,15 @@ test('no sign collides, however far the view has turned since the layout', () =>
         previousLayout: null,
       });
 
-      const frame = projectSigns(signs, createView(angles, viewport));
+      const frame = projectCallouts(callouts, createView(angles, viewport));
 
       const rects = Object.values(frame.positions).flatMap((position) => position?.rect ?? []);
-      signCount += rects.length;
+      calloutCount += rects.length;
       expect(listCollidingRects(rects, viewport, reservedRects)).toEqual([]);
     }),
     { seed: SEED, numRuns: 300 },
   );
-  expect(signCount).toBeGreaterThan(2000);
+  expect(calloutCount).toBeGreaterThan(2000);
 });
 
 test('in a slow pan, no label jumps', () => {

@@ -1,11 +1,11 @@
-import type { BearingSector } from './bearing-sector';
+import type { Viewport } from './viewport';
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '../geometry/angles';
+import type { BearingSector } from '../geometry/bearing-sector';
 import {
   type CameraPose,
   computeDirectionAngles,
   computeDotProduct,
 } from '../orientation/camera-pose';
-import type { Viewport } from '../projection/viewport';
 
 // A view differs from another after the smaller of this rotation and this movement on screen.
 const CHANGE_ROTATION_RAD = 3 * RADIANS_PER_DEGREE;
