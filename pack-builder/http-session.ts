@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { formatErrorMessage } from '@camera-place-labeler/contracts/error-message';
 import { parseRetryAfterMs } from '@camera-place-labeler/contracts/retry-after';
-
-import { formatErrorMessage } from './error-message';
 
 export interface HttpRequest {
   url: string;

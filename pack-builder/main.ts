@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { CATALOG_FILE_NAME } from '@camera-place-labeler/contracts/catalog';
+import { formatErrorMessage } from '@camera-place-labeler/contracts/error-message';
 
 import { buildPacks } from './build-packs';
 import { type CommandOptions, parseCommandLine } from './command-line';
@@ -8,7 +9,6 @@ import type { Enricher } from './enrichment/enricher';
 import { type LookupCache, openLookupCache } from './enrichment/lookup-cache';
 import { createTranslationEnricher } from './enrichment/translation-enricher';
 import { createWikidataEnricher } from './enrichment/wikidata-enricher';
-import { formatErrorMessage } from './error-message';
 import { createHttpSession, type HttpSession } from './http-session';
 import { version } from './package.json';
 import { downloadSources } from './sources/download-sources';

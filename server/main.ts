@@ -1,3 +1,4 @@
+import { formatErrorMessage } from '@camera-place-labeler/contracts/error-message';
 import closeWithGrace from 'close-with-grace';
 
 import { loadConfiguration } from './configuration';
@@ -25,18 +26,7 @@ async function runServer(): Promise<void> {
   await server.listen({ host: configuration.HOST, port: configuration.PORT });
 }
 
-function describeError(error: unknown): string {
-  if (error instanceof AggregateError) {
-    // Node reports a refused connection to a host with several addresses this way.
-    return error.errors.map(describeError).join('; ');
-  }
-  if (!(error instanceof Error)) {
-    return String(error);
-  }
-  return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
-}
-
 runServer().catch((error: unknown) => {
-  console.error(describeError(error));
+  console.error(formatErrorMessage(error));
   process.exit(1);
 });

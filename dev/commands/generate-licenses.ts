@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { formatErrorMessage } from '@camera-place-labeler/contracts/error-message';
 import { program } from 'commander';
 
 import { groupByLicense } from '../licenses/group-by-license';
@@ -32,5 +33,5 @@ program
 try {
   program.parse();
 } catch (error) {
-  program.error(error instanceof Error ? error.message : String(error));
+  program.error(formatErrorMessage(error));
 }

@@ -1,3 +1,5 @@
+import { formatErrorMessage } from '@camera-place-labeler/contracts/error-message';
+
 import { inspectView } from './inspect-view';
 import { createInspectCommand, type InspectOptions } from './options';
 
@@ -5,6 +7,5 @@ const command = createInspectCommand().parse();
 
 inspectView(command.opts<InspectOptions>()).then(
   (report) => console.log(JSON.stringify(report, null, 2)),
-  (error: unknown) =>
-    command.error(`error: ${error instanceof Error ? error.message : String(error)}`),
+  (error: unknown) => command.error(`error: ${formatErrorMessage(error)}`),
 );

@@ -1,6 +1,7 @@
+import { formatErrorMessage } from '@camera-place-labeler/contracts/error-message';
+
 import { openSourceStream } from './source-stream';
 import { TableRow } from './table-row';
-import { formatErrorMessage } from '../error-message';
 
 export interface TableLayout {
   columnCount: number;
