@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { formatDump } from './test-support/source-files';
-import { createTemporaryDirectory } from './test-support/temporary-directory';
 import { buildCatalog, createCountryFiles } from './test-support/test-packs';
+import { formatDump } from '../dev/source-files/geonames-tables';
+import { createTemporaryDirectory } from '../test/support/temporary-directory';
 
 const TWO_COUNTRIES = {
   'geonames/AT.txt': formatDump([{ id: 1, name: 'Piz Buin' }]),

@@ -5,12 +5,12 @@ import path from 'node:path';
 import { queryPlaceDetails } from '@/database/pack/place-queries';
 
 import { readCatalog } from './output/output-directory';
-import { formatDump } from './test-support/source-files';
 import { startSourceHost } from './test-support/source-host';
-import { createTemporaryDirectory } from './test-support/temporary-directory';
 import { openTestPack } from './test-support/test-packs';
 import { startTranslationService } from './test-support/translation-service';
 import { startWikidataService } from './test-support/wikidata-service';
+import { formatDump } from '../dev/source-files/geonames-tables';
+import { createTemporaryDirectory } from '../test/support/temporary-directory';
 
 const DIRECTORY_OPTIONS = ['--data-directory', 'data', '--output-directory', 'packs'];
 const FILES = { 'data/geonames/CH.txt': formatDump([{ id: 1, name: 'Bern' }]) };

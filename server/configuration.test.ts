@@ -9,10 +9,8 @@ beforeEach(async () => {
   environment = await createTestEnvironment();
 });
 
-afterEach(() => environment.deleteFiles());
-
 test('unset and empty optional variables take their defaults', () => {
-  expect(loadConfiguration({ ...environment.variables, PORT: '' })).toMatchObject({
+  expect(loadConfiguration({ ...environment, PORT: '' })).toMatchObject({
     HOST: '127.0.0.1',
     PORT: 8080,
     LOG_LEVEL: 'info',
@@ -22,13 +20,13 @@ test('unset and empty optional variables take their defaults', () => {
 });
 
 test('TRUSTED_PROXIES takes addresses and ranges', () => {
-  const variables = { ...environment.variables, TRUSTED_PROXIES: '10.0.0.0/8, ::1' };
+  const variables = { ...environment, TRUSTED_PROXIES: '10.0.0.0/8, ::1' };
 
   expect(loadConfiguration(variables).TRUSTED_PROXIES).toEqual(['10.0.0.0/8', '::1']);
 });
 
 test('one error names every missing variable', () => {
-  for (const name of Object.keys(environment.variables)) {
+  for (const name of Object.keys(environment)) {
     expect(() => loadConfiguration({})).toThrow(`${name}: required, but not set`);
   }
 });
@@ -49,12 +47,12 @@ test.each([
   ['APPLE_ROOT_CERTIFICATE_FILES', __filename],
   ['GOOGLE_SERVICE_ACCOUNT_FILE', 'missing.json'],
 ])('an invalid %s is named in the error (case %#)', (name, value) => {
-  expect(() => loadConfiguration({ ...environment.variables, [name]: value })).toThrow(`${name}: `);
+  expect(() => loadConfiguration({ ...environment, [name]: value })).toThrow(`${name}: `);
 });
 
 test('an error quotes neither a password nor a key', async () => {
-  await writeFile(environment.variables.GOOGLE_SERVICE_ACCOUNT_FILE, 'secret');
-  const variables = { ...environment.variables, DATABASE_URL: 'mysql://user:secret@host' };
+  await writeFile(environment.GOOGLE_SERVICE_ACCOUNT_FILE, 'secret');
+  const variables = { ...environment, DATABASE_URL: 'mysql://user:secret@host' };
 
   expect(() => loadConfiguration(variables)).toThrow(
     expect.objectContaining({ message: expect.not.stringContaining('secret') }),

@@ -22,7 +22,6 @@ beforeEach(async () => {
 
 afterEach(async () => {
   serverProcess?.kill('SIGKILL');
-  await environment.deleteFiles();
   await database?.dropDatabase();
 });
 
@@ -49,14 +48,14 @@ test('a missing database ends the process with an error that names DATABASE_URL'
   const url = new URL(database.url);
   url.pathname += '_missing';
 
-  const server = spawnServer({ ...environment.variables, DATABASE_URL: url.href });
+  const server = spawnServer({ ...environment, DATABASE_URL: url.href });
 
   expect(await server.exitCode).toBe(1);
   expect(server.getOutput()).toMatch(/DATABASE_URL: .*_missing/);
 });
 
 test('SIGTERM ends a running server with exit code 0', async () => {
-  const server = spawnServer({ ...environment.variables, DATABASE_URL: database.url });
+  const server = spawnServer({ ...environment, DATABASE_URL: database.url });
   await waitUntil(() => server.getOutput().includes('Server listening'));
 
   server.child.kill('SIGTERM');

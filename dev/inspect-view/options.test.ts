@@ -1,10 +1,7 @@
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { createInspectCommand } from './options';
+import { createTemporaryDirectory } from '../../test/support/temporary-directory';
 
-const dataDirectory = mkdtempSync(path.join(tmpdir(), 'inspect-view-'));
+const dataDirectory = createTemporaryDirectory({ 'geonames/CH.txt': '' });
 const REQUIRED_ARGUMENTS = [
   '--data-directory',
   dataDirectory,
@@ -13,9 +10,6 @@ const REQUIRED_ARGUMENTS = [
   '--longitude',
   '0',
 ];
-
-beforeAll(() => mkdirSync(path.join(dataDirectory, 'geonames')));
-afterAll(() => rmSync(dataDirectory, { recursive: true }));
 
 function parseArguments(commandArguments: string[]) {
   return createInspectCommand()

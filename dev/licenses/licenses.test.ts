@@ -1,34 +1,20 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { groupByLicense } from './group-by-license';
 import { listShippedPackages } from './list-shipped-packages';
 import { readPackageLicense } from './read-package-license';
-
-let directory: string;
-
-beforeEach(() => {
-  directory = mkdtempSync(path.join(tmpdir(), 'licenses-'));
-});
-
-afterEach(() => rmSync(directory, { recursive: true }));
-
-function writeFixture(fileName: string, content: string | object) {
-  const filePath = path.join(directory, fileName);
-  mkdirSync(path.dirname(filePath), { recursive: true });
-  writeFileSync(filePath, typeof content === 'string' ? content : JSON.stringify(content));
-}
+import { createTemporaryDirectory } from '../../test/support/temporary-directory';
 
 test('the shipped packages are the bundled ones and the direct dependencies', () => {
   const dependencies = { 'native-only': '1', '@camera-place-labeler/contracts': '*' };
-  writeFixture('package.json', { dependencies });
-  writeFixture('ios/index.hbc.map', {
-    sources: [
-      '/src/app/index.tsx',
-      '/node_modules/@scope/outer/lib/index.js',
-      '/node_modules/@scope/outer/node_modules/inner/index.js',
-    ],
+  const sources = [
+    '/src/app/index.tsx',
+    '/node_modules/@scope/outer/lib/index.js',
+    '/node_modules/@scope/outer/node_modules/inner/index.js',
+  ];
+  const directory = createTemporaryDirectory({
+    'package.json': JSON.stringify({ dependencies }),
+    'ios/index.hbc.map': JSON.stringify({ sources }),
   });
 
   const packages = listShippedPackages({ projectDirectory: directory, exportDirectory: directory });
@@ -41,18 +27,18 @@ test('the shipped packages are the bundled ones and the direct dependencies', ()
 });
 
 test('an export without source maps is refused', () => {
+  const directory = createTemporaryDirectory();
   const directories = { projectDirectory: directory, exportDirectory: directory };
 
   expect(() => listShippedPackages(directories)).toThrow('--source-maps');
 });
 
 test('copyright lines come from every license file, without the sentences of the license', () => {
-  writeFixture('package.json', { name: 'font', license: '(MIT AND OFL-1.1)' });
-  writeFixture('LICENSE', 'Copyright (c) 2020 Ada\r\n\r\nThe above\r\ncopyright notice stays.');
-  writeFixture(
-    'LICENSE_FONT',
-    'Copyright 2017 Grace\n\nThe name of the\nCopyright Holder(s) stays.',
-  );
+  const directory = createTemporaryDirectory({
+    'package.json': JSON.stringify({ name: 'font', license: '(MIT AND OFL-1.1)' }),
+    LICENSE: 'Copyright (c) 2020 Ada\r\n\r\nThe above\r\ncopyright notice stays.',
+    LICENSE_FONT: 'Copyright 2017 Grace\n\nThe name of the\nCopyright Holder(s) stays.',
+  });
 
   expect(readPackageLicense(directory)).toEqual({
     name: 'font',
@@ -62,7 +48,7 @@ test('copyright lines come from every license file, without the sentences of the
 });
 
 test('a package that declares no license is refused', () => {
-  writeFixture('package.json', { name: 'unlicensed' });
+  const directory = createTemporaryDirectory({ 'package.json': '{ "name": "unlicensed" }' });
 
   expect(() => readPackageLicense(directory)).toThrow(/package\.json.*"license"/);
 });

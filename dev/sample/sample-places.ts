@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import * as v from 'valibot';
 
+import type { SourcePlace } from '../source-files/write-source-files';
+
 // The sample's ids are not GeoNames ids, and lie outside their range.
 const FIRST_PLACE_ID = 99_000_001;
 
@@ -21,10 +23,8 @@ const rowSchema = v.object({
   wikiTitle: v.string(),
 });
 
-export type SamplePlace = v.InferOutput<typeof rowSchema>;
-
 /** Reads places.tsv. Its names, positions and elevations are model-labelled and approximate. */
-export function readSamplePlaces(): SamplePlace[] {
+export function readSamplePlaces(): SourcePlace[] {
   const lines = readFileSync(path.join(__dirname, 'places.tsv'), 'utf8').split(/\r?\n/);
   const [columnNames = [], ...rows] = lines.filter(Boolean).map((line) => line.split('\t'));
   return rows.map((row, rowIndex) => {

@@ -1,7 +1,7 @@
 import { clampNumber } from '@/domain/geometry/clamp';
 import type { Coordinates } from '@/domain/geometry/coordinates';
 
-import type { SamplePlace } from './sample-places';
+import type { SourcePlace } from '../source-files/write-source-files';
 
 // A plane is accurate enough for invented terrain at the latitude of the Galilee.
 const KM_PER_DEGREE_NORTH = 111.2;
@@ -32,7 +32,7 @@ function computeRoughness({ latitude, longitude }: Coordinates): number {
 }
 
 /** Interpolates `groundPlaces` by inverse distance, and roughens the ground between them. */
-function computeGroundElevationM(point: Coordinates, groundPlaces: SamplePlace[]): number {
+function computeGroundElevationM(point: Coordinates, groundPlaces: SourcePlace[]): number {
   let weightSum = 0;
   let weightedElevationSum = 0;
   for (const place of groundPlaces) {
@@ -61,7 +61,7 @@ function applyWater(point: Coordinates, landElevationM: number): number {
 }
 
 /** Returns an invented elevation model that passes close to the elevation of each of `places`. */
-export function createSyntheticTerrain(places: SamplePlace[]): (point: Coordinates) => number {
+export function createSyntheticTerrain(places: SourcePlace[]): (point: Coordinates) => number {
   const groundPlaces = places.filter((place) => place.featureClass !== 'T');
   const summits = places.filter((place) => place.featureClass === 'T');
   // A building on a summit would otherwise raise the plain around its mountain.

@@ -1,5 +1,5 @@
 import { type Lookup, openLookupCache } from './lookup-cache';
-import { createTemporaryDirectory } from '../test-support/temporary-directory';
+import { createTemporaryDirectory } from '../../test/support/temporary-directory';
 import { openTestCache } from '../test-support/test-cache';
 
 function createLookup(fetchBatch: Lookup<number>['fetchBatch']): Lookup<number> {

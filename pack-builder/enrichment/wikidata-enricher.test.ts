@@ -1,6 +1,6 @@
 import { createWikidataEnricher } from './wikidata-enricher';
-import type { AlternateNameRow, DumpRow } from '../test-support/source-files';
-import { createTemporaryDirectory } from '../test-support/temporary-directory';
+import type { AlternateNameRow, DumpRow } from '../../dev/source-files/geonames-tables';
+import { createTemporaryDirectory } from '../../test/support/temporary-directory';
 import { openTestCache } from '../test-support/test-cache';
 import { buildTestPlace, createCountryFiles } from '../test-support/test-packs';
 import { createTestSession } from '../test-support/test-service';

@@ -2,7 +2,7 @@ import {
   type AlternateNameRow,
   type DumpRow,
   formatCountryInfo,
-} from '../test-support/source-files';
+} from '../../dev/source-files/geonames-tables';
 import { buildTestPlace, createCountryFiles } from '../test-support/test-packs';
 
 async function buildNames(row: Partial<DumpRow>, names: AlternateNameRow[], languages = 'de-CH') {

@@ -1,4 +1,4 @@
-import { type DumpRow, formatDump } from '../test-support/source-files';
+import { type DumpRow, formatDump } from '../../dev/source-files/geonames-tables';
 import {
   buildTestPack,
   buildTestPlace,

@@ -4,9 +4,10 @@ import path from 'node:path';
 import { listAvailableRegionIds } from './data-directory';
 import { downloadSources } from './download-sources';
 import { readDump } from './dump';
-import { createArchive, createCorruptArchive, formatDump } from '../test-support/source-files';
+import { formatDump } from '../../dev/source-files/geonames-tables';
+import { createTemporaryDirectory } from '../../test/support/temporary-directory';
+import { createArchive, createCorruptArchive } from '../test-support/source-files';
 import { startSourceHost } from '../test-support/source-host';
-import { createTemporaryDirectory } from '../test-support/temporary-directory';
 import { createTestSession } from '../test-support/test-service';
 
 async function setUpDownload() {

@@ -1,9 +1,5 @@
-import {
-  createArchive,
-  createCorruptArchive,
-  formatAlternateNames,
-  formatDump,
-} from '../test-support/source-files';
+import { formatAlternateNames, formatDump } from '../../dev/source-files/geonames-tables';
+import { createArchive, createCorruptArchive } from '../test-support/source-files';
 import {
   buildCatalog,
   buildTestPack,

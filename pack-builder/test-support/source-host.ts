@@ -1,6 +1,7 @@
-import { createArchive, formatCountryInfo, formatDump, formatOutlines } from './source-files';
-import type { FileContents } from './temporary-directory';
+import { createArchive, formatOutlines } from './source-files';
 import { type Reply, startTestService } from './test-service';
+import { formatCountryInfo, formatDump } from '../../dev/source-files/geonames-tables';
+import type { FileContents } from '../../test/support/temporary-directory';
 
 /** Serves the dumps of CH, its neighbor LI, and FJ, with conditional requests. */
 export async function startSourceHost() {

@@ -1,4 +1,4 @@
-import { createTemporaryDirectory } from './temporary-directory';
+import { createTemporaryDirectory } from '../../test/support/temporary-directory';
 import { type LookupCache, openLookupCache } from '../enrichment/lookup-cache';
 
 const caches: LookupCache[] = [];

@@ -3,14 +3,17 @@ import path from 'node:path';
 import type { Pack } from '@/database/pack/pack';
 import { queryPlaceDetails, queryPlacePoints } from '@/database/pack/place-queries';
 
+import { openNodeSqliteConnection } from '../../dev/node/node-sqlite-connection';
 import {
   type AlternateNameRow,
   type DumpRow,
   formatAlternateNames,
   formatDump,
-} from './source-files';
-import { createTemporaryDirectory, type FileContents } from './temporary-directory';
-import { openNodeSqliteConnection } from '../../dev/node/node-sqlite-connection';
+} from '../../dev/source-files/geonames-tables';
+import {
+  createTemporaryDirectory,
+  type FileContents,
+} from '../../test/support/temporary-directory';
 import { type BuildOptions, buildPacks } from '../build-packs';
 
 export const WORLD_BOX = { west: -180, south: -90, east: 180, north: 90 };

@@ -1,12 +1,11 @@
 import { queryWaterAreas } from '@/database/pack/water-queries';
 
 import {
-  type Box,
   type DumpRow,
   formatCountryInfo,
   formatDump,
-  formatOutlines,
-} from '../test-support/source-files';
+} from '../../dev/source-files/geonames-tables';
+import { type Box, formatOutlines } from '../test-support/source-files';
 import { buildCatalog, buildTestPack, listPointIds, WORLD_BOX } from '../test-support/test-packs';
 
 const LAKES_PATH = 'natural-earth/ne_50m_lakes.geojson';

@@ -1,33 +1,29 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createNodeHttpClient } from '../../dev/node/node-http-client';
+import { createTemporaryDirectory } from '../../test/support/temporary-directory';
 import { createTestBackend, type TestBackend } from '../test-support/test-backend';
 
 const PACK_FILE_NAME = 'IL-0123abcd.sqlite';
 
 let backend: TestBackend;
 let serverUrl: string;
-let temporaryDirectory: string;
 let packDirectory: string;
 
 beforeAll(async () => {
-  temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'pack-routes-'));
-  packDirectory = path.join(temporaryDirectory, '.packs');
-  await mkdir(packDirectory);
-  await writeFile(path.join(packDirectory, PACK_FILE_NAME), '0123456789');
-  await writeFile(path.join(packDirectory, 'catalog.json'), '{"packs":[]}');
-  await writeFile(path.join(packDirectory, 'service-account.json'), 'secret');
-  await writeFile(path.join(temporaryDirectory, 'XX-00.sqlite'), 'secret');
+  const parentDirectory = createTemporaryDirectory({
+    [`.packs/${PACK_FILE_NAME}`]: '0123456789',
+    '.packs/catalog.json': '{"packs":[]}',
+    '.packs/service-account.json': 'secret',
+    'XX-00.sqlite': 'secret',
+  });
+  packDirectory = path.join(parentDirectory, '.packs');
   backend = await createTestBackend();
   serverUrl = (await backend.startInstance({ packDirectory })).url;
 });
 
-afterAll(async () => {
-  await backend?.destroyBackend();
-  await rm(temporaryDirectory, { recursive: true });
-});
+afterAll(() => backend?.destroyBackend());
 
 async function getFile(fileName: string, headers?: Record<string, string>) {
   const url = `${serverUrl}/packs/${fileName}`;

@@ -1,14 +1,14 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { generateCertificateChain } from '../../dev/stores/certificate-chain';
+import { createTemporaryDirectory } from '../../test/support/temporary-directory';
 
 export type TestEnvironment = Awaited<ReturnType<typeof createTestEnvironment>>;
 
 /** Returns valid values for the required variables, with generated credential files. */
 export async function createTestEnvironment() {
-  const directory = await mkdtemp(path.join(tmpdir(), 'server-environment-'));
+  const directory = createTemporaryDirectory();
   const variables = {
     DATABASE_URL: 'postgres://labeler@127.0.0.1/labeler',
     APPLE_BUNDLE_ID: 'com.example.labeler',
@@ -24,5 +24,5 @@ export async function createTestEnvironment() {
   };
   await writeFile(variables.APPLE_ROOT_CERTIFICATE_FILES, rootCertificate);
   await writeFile(variables.GOOGLE_SERVICE_ACCOUNT_FILE, JSON.stringify(serviceAccount));
-  return { variables, deleteFiles: () => rm(directory, { recursive: true }) };
+  return variables;
 }

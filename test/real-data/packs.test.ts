@@ -4,7 +4,6 @@ import path from 'node:path';
 import type { Catalog } from '@camera-place-labeler/contracts/catalog';
 import { readCatalog } from '@camera-place-labeler/pack-builder/output/output-directory';
 import { listAvailableRegionIds } from '@camera-place-labeler/pack-builder/sources/data-directory';
-import { createTemporaryDirectory } from '@camera-place-labeler/pack-builder/test-support/temporary-directory';
 import {
   listPointIds,
   openTestPack,
@@ -18,6 +17,7 @@ import { searchPlaces } from '@/use-cases/search/search-places';
 
 import { resolveDataPath } from './data-directory';
 import { publishCachedPacks } from '../../dev/node/cached-packs';
+import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const BUILD_TIMEOUT_MS = 600_000;
 

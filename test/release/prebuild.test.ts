@@ -1,10 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
+
+import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const IOS_DIRECTORY = 'ios/CameraPlaceLabeler';
@@ -16,7 +17,7 @@ const PURPOSE_KEYS = [
 ];
 const DEBUG_ONLY_KEY = 'NSLocalNetworkUsageDescription';
 
-const projectDirectory = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
+const projectDirectory = createTemporaryDirectory();
 
 function readGeneratedFile(relativePath) {
   return readFileSync(path.join(projectDirectory, relativePath), 'utf8');
@@ -56,8 +57,6 @@ beforeAll(() => {
     },
   });
 });
-
-afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
 test('Android requests only the permissions that the app uses', async () => {
   expect(await listAndroidPermissions({ isRemoved: false })).toEqual([

@@ -1,15 +1,15 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { findInvalidCaptures } from './worklet-captures';
+import { createTemporaryDirectory } from '../support/temporary-directory';
 
 // Jest and the browser run a worklet as a plain function, so no other test sees these errors.
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../src');
 const WORKLET_SOURCE_PATTERN = /'worklet'|react-native-(reanimated|gesture-handler|worklets)/;
 
-const fixtureDirectory = mkdtempSync(path.join(tmpdir(), 'worklets-'));
+const fixtureDirectory = createTemporaryDirectory();
 
 function writeModule(fileName: string, source: string): string {
   const filePath = path.join(fixtureDirectory, fileName);
@@ -24,8 +24,6 @@ function listWorkletModules(): string[] {
       WORKLET_SOURCE_PATTERN.test(readFileSync(path.join(SOURCE_DIRECTORY, modulePath), 'utf8')),
   );
 }
-
-afterAll(() => rmSync(fixtureDirectory, { recursive: true }));
 
 test.each(listWorkletModules())('the UI runtime can use every capture in %s', (modulePath) => {
   expect(findInvalidCaptures(path.join(SOURCE_DIRECTORY, modulePath))).toEqual([]);

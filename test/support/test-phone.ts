@@ -1,9 +1,8 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { Platform } from 'react-native';
 
+import { createTemporaryDirectory } from './temporary-directory';
 import { createDataHost } from '../../dev/data-host/data-host';
 import { createFakeAppLifecycle } from '../../dev/fakes/fake-app-lifecycle';
 import { createFakeCamera } from '../../dev/fakes/fake-camera';
@@ -17,9 +16,9 @@ import { createNodePackStorage } from '../../dev/node/node-pack-storage';
 import { openNodeSqliteConnection } from '../../dev/node/node-sqlite-connection';
 import { SAMPLE_VIEWPOINT } from '../../dev/sample/sample-viewpoint';
 
-const cleanups = [];
+const servers = [];
 
-afterAll(() => cleanups.forEach((cleanUp) => cleanUp()));
+afterAll(() => servers.forEach((server) => server.closeServer()));
 
 /** Serves the sample on loopback. `interceptRequest` returns true to answer a request itself. */
 async function startSampleHost() {
@@ -33,7 +32,7 @@ async function startSampleHost() {
     }
   });
 
-  cleanups.push(server.closeServer);
+  servers.push(server);
   host.url = server.url;
   return host;
 }
@@ -59,8 +58,7 @@ export async function createTestPhone({
   viewAngles = { headingDeg: SAMPLE_VIEWPOINT.headingDeg },
   deviceLanguage = 'en',
 } = {}) {
-  const storageDirectory = mkdtempSync(path.join(tmpdir(), 'test-phone-'));
-  cleanups.push(() => rmSync(storageDirectory, { recursive: true, force: true }));
+  const storageDirectory = createTemporaryDirectory();
   const host = await startSampleHost();
   const camera = createFakeCamera();
   const clock = createAdjustableClock();

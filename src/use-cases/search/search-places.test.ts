@@ -1,8 +1,4 @@
 import {
-  type DumpRow,
-  formatCountryInfo,
-} from '@camera-place-labeler/pack-builder/test-support/source-files';
-import {
   buildTestPack,
   createCountryFiles,
 } from '@camera-place-labeler/pack-builder/test-support/test-packs';
@@ -11,6 +7,7 @@ import type { Pack } from '@/database/pack/pack';
 import type { Coordinates } from '@/domain/geometry/coordinates';
 
 import { searchPlaces } from './search-places';
+import { type DumpRow, formatCountryInfo } from '../../../dev/source-files/geonames-tables';
 
 describe('matching', () => {
   const names = [

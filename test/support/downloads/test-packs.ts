@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -8,7 +8,7 @@ import { buildPacks } from '@camera-place-labeler/pack-builder/build-packs';
 import { queryPlaces } from '@/database/pack/place-queries';
 import type { PackRegistry } from '@/use-cases/packs/pack-registry';
 
-import { formatCountryDump } from '../../../dev/sample/geonames-files';
+import { writeCountryFiles } from '../../../dev/source-files/write-source-files';
 
 export interface TestPack {
   entry: CatalogEntry;
@@ -24,11 +24,7 @@ async function buildTestPack(regionId: string, placeName: string): Promise<TestP
     ...{ id: PLACE_ID, featureClass: 'T', featureCode: 'MT', latitude: 46.85, longitude: -121.76 },
     ...{ elevationM: 4392, population: 0, en: placeName, he: '', ar: '', wikiTitle: '' },
   };
-  await mkdir(path.join(directory, 'geonames'));
-  await writeFile(
-    path.join(directory, `geonames/${regionId}.txt`),
-    formatCountryDump([place], regionId),
-  );
+  await writeCountryFiles(directory, { regionId, places: [place] });
 
   const [entry] = (await buildPacks({ dataDirectory: directory, outputDirectory: directory }))
     .packs;

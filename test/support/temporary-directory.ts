@@ -12,7 +12,7 @@ afterAll(() => {
 
 /** Creates a directory that holds `files` by relative path, and is deleted after the test file. */
 export function createTemporaryDirectory(files: FileContents = {}): string {
-  const directory = mkdtempSync(path.join(tmpdir(), 'pack-builder-'));
+  const directory = mkdtempSync(path.join(tmpdir(), 'labeler-test-'));
   directories.push(directory);
   for (const [relativePath, content] of Object.entries(files)) {
     const filePath = path.join(directory, relativePath);
