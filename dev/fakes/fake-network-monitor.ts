@@ -6,7 +6,6 @@ export const OFFLINE: NetworkStatus = { isOnline: false, isMetered: false };
 
 export interface FakeNetworkMonitor extends NetworkMonitor {
   setStatus: (status: NetworkStatus) => void;
-  getListenerCount: () => number;
 }
 
 export function createFakeNetworkMonitor(initialStatus = WIFI): FakeNetworkMonitor {
@@ -23,6 +22,5 @@ export function createFakeNetworkMonitor(initialStatus = WIFI): FakeNetworkMonit
       currentStatus = status;
       listeners.forEach((listener) => listener(status));
     },
-    getListenerCount: () => listeners.size,
   };
 }

@@ -34,7 +34,6 @@ export interface FakeOrientation {
   watchViewAngles: (listener: (viewAngles: ViewAngles) => void) => Unsubscribe;
   /** Sets the error that the sensor adds to the view angles. */
   setSensorBias: (changes: Partial<SensorBias>) => void;
-  setInterfaceOrientation: (orientationDeg: number) => void;
   /** Emits samples whose timestamps are 1/60 s apart, whatever the clock reads. */
   emitSamples: (sampleCount: number) => void;
   /** Sets the view angles, and emits a sample late enough for the smoothing to have settled. */
@@ -47,7 +46,6 @@ export function createFakeOrientation(options: FakeOrientationOptions): FakeOrie
   const viewAnglesListeners = new Set<(viewAngles: ViewAngles) => void>();
   let viewAngles: ViewAngles = { headingDeg: 0, pitchDeg: 0, rollDeg: 0, ...options.viewAngles };
   let bias: SensorBias = { headingDeg: 0, pitchDeg: 0 };
-  let interfaceOrientationDeg = 0;
   let timestampMs = 0;
 
   function emitSample(elapsedMs: number): void {
@@ -57,10 +55,7 @@ export function createFakeOrientation(options: FakeOrientationOptions): FakeOrie
       pitchDeg: viewAngles.pitchDeg + bias.pitchDeg,
       rollDeg: viewAngles.rollDeg,
     };
-    const payload = encodeRotationPayload(
-      createDeviceOrientation(sensorAngles, interfaceOrientationDeg),
-      platform,
-    );
+    const payload = encodeRotationPayload(createDeviceOrientation(sensorAngles), platform);
     const orientation = decodeRotationPayload(payload, platform);
     if (!orientation) {
       const { headingDeg, pitchDeg, rollDeg } = sensorAngles;
@@ -103,9 +98,6 @@ export function createFakeOrientation(options: FakeOrientationOptions): FakeOrie
     },
     setSensorBias(changes) {
       bias = { ...bias, ...changes };
-    },
-    setInterfaceOrientation(orientationDeg) {
-      interfaceOrientationDeg = orientationDeg;
     },
     emitSamples(sampleCount) {
       for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex += 1) {
