@@ -1,3 +1,5 @@
+const { builtinModules } = require('node:module');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
@@ -16,7 +18,6 @@ const LAYERS = [
 ];
 const ADAPTER_DEPENDENCIES = ['adapters', 'database', 'services', 'domain'];
 
-// Packages that reach hardware, storage or the network.
 const DEVICE_PACKAGES = [
   '@react-native-community/netinfo',
   'expo/fetch',
@@ -37,7 +38,7 @@ const DEVICE_PACKAGES = [
   'react-native-view-shot',
   'node:*',
 ];
-const ADAPTER_ONLY_MESSAGE = 'Only src/adapters may reach hardware, storage or the network.';
+const ADAPTER_ONLY_MESSAGE = 'Device and network access belongs in src/adapters.';
 
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}', '**/test-support/**'];
 const TOOLING_DIRECTORIES = ['./dev', './test', './benchmarks'];
@@ -49,7 +50,7 @@ const importZones = [
     except: LAYERS.slice(layerIndex),
   })),
   { target: './src/adapters', from: './src', except: ADAPTER_DEPENDENCIES },
-  { target: './src/register-app.tsx', from: './src/adapters' },
+  { target: ['./src/app-root.tsx', './src/register-app.tsx'], from: './src/adapters' },
   { target: ['./src', './index.ts'], from: ['./server', './pack-builder', ...TOOLING_DIRECTORIES] },
   { target: './server', from: ['./src', './pack-builder', ...TOOLING_DIRECTORIES] },
   { target: './pack-builder', from: ['./src', './server', ...TOOLING_DIRECTORIES] },
@@ -60,13 +61,18 @@ module.exports = defineConfig([
   globalIgnores(['**/.cache/', '**/.expo/', '**/dist/']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
+    settings: {
+      // A workspace package must resolve to its directory, or no import zone would match it.
+      'import/resolver': { node: { preserveSymlinks: false }, typescript: true },
+      'import/internal-regex': '^@/',
+    },
     rules: {
       curly: 'error',
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@camera-place-labeler/**', group: 'external' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc' },
         },
@@ -95,7 +101,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/**'],
+    files: ['src/**', 'contracts/**'],
     ignores: ['src/adapters/**', ...TEST_FILES],
     rules: {
       'no-restricted-globals': ['error', { name: 'fetch', message: ADAPTER_ONLY_MESSAGE }],
@@ -104,6 +110,7 @@ module.exports = defineConfig([
         {
           patterns: [{ group: DEVICE_PACKAGES, message: ADAPTER_ONLY_MESSAGE }],
           paths: [
+            ...builtinModules.map((name) => ({ name, message: ADAPTER_ONLY_MESSAGE })),
             {
               name: 'react-native',
               importNames: ['AppState', 'Linking', 'Share', 'Vibration'],
