@@ -66,7 +66,7 @@ interface SimulationOptions {
   fontScale?: number;
 }
 
-/** Runs layout and projection at the overlay's rates, and reports the signs that each frame shows. */
+/** Runs layout and projection at the overlay's rates, and reports the callouts that each frame shows. */
 export function createOverlaySimulation(places: ScenePlace[], options: SimulationOptions = {}) {
   const { viewport = PORTRAIT, reservedRects = [], pinnedPlace = null, fontScale = 1 } = options;
   const index = createBearingIndex(places);
@@ -75,10 +75,10 @@ export function createOverlaySimulation(places: ScenePlace[], options: Simulatio
   let frame: CalloutFrame = { positions: {}, guideArrow: null };
   let recentViews: CameraView[] = [];
 
-  function listShown<Kind extends Callout>(signs: Kind[]) {
-    return signs.flatMap((sign) => {
-      const position = frame.positions[sign.key];
-      return position ? [{ ...sign, ...position }] : [];
+  function listShownCallouts<Kind extends Callout>(callouts: Kind[]) {
+    return callouts.flatMap((callout) => {
+      const position = frame.positions[callout.key];
+      return position ? [{ ...callout, ...position }] : [];
     });
   }
 
@@ -96,8 +96,8 @@ export function createOverlaySimulation(places: ScenePlace[], options: Simulatio
     }
     recentViews.push(view);
     frame = projectCallouts(layout.callouts, view, frame);
-    const labels = listShown(layout.labels);
-    const markers = listShown(layout.markers);
+    const labels = listShownCallouts(layout.labels);
+    const markers = listShownCallouts(layout.markers);
     return {
       labels,
       markers,

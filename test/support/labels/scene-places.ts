@@ -55,14 +55,14 @@ export function createSea(id: number): ScenePlace {
 /** `count` places, nearest first, evenly scattered over `widthDeg` around north. */
 export function createPlaceCluster(count: number, widthDeg: number): ScenePlace[] {
   // Multiples of an irrational number fill an interval evenly, in no particular order.
-  const scatter = (index: number, factor: number) => ((index * factor) % 1) - 0.5;
+  const computeOffset = (index: number, factor: number) => ((index * factor) % 1) - 0.5;
   return Array.from({ length: count }, (_, index) =>
     createScenePlace({
       id: index + 1,
       name: `Piz ${'a'.repeat(2 + (index % 9))} ${index + 1}`,
       distanceM: 1000 + 100 * index,
-      bearingDeg: scatter(index, 0.618034) * widthDeg,
-      elevationAngleDeg: scatter(index, Math.SQRT2) * Math.min(widthDeg, 8),
+      bearingDeg: computeOffset(index, 0.618034) * widthDeg,
+      elevationAngleDeg: computeOffset(index, Math.SQRT2) * Math.min(widthDeg, 8),
     }),
   );
 }
