@@ -1,5 +1,7 @@
 import type { SqliteConnection } from '@/services/sqlite-connection';
 
+import { readUserVersion } from './user-version';
+
 /**
  * Applies each pending script in a transaction. `user_version` counts the applied ones. After a
  * failure the caller must close `connection`, which rolls the failed script back.
@@ -8,8 +10,7 @@ export async function applyMigrations(
   connection: SqliteConnection,
   scripts: string[],
 ): Promise<void> {
-  const [versionRow] = await connection.queryRows('PRAGMA user_version', []);
-  const appliedCount = Number(versionRow?.[0]);
+  const appliedCount = await readUserVersion(connection);
   if (appliedCount > scripts.length) {
     throw new Error(
       `Unsupported app database user_version: expected at most ${scripts.length}, ` +

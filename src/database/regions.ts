@@ -12,6 +12,7 @@ import {
 import type { AppDatabase } from './app-database';
 import { regionAreas, regionPacks, regions, regionTiles } from './schema/regions';
 import { readStoredValue, writeStoredValue } from './stored-values';
+import { createValueSubquery } from './value-subquery';
 
 const DISMISSALS_KEY = 'downloads.dismissalTimesMs';
 const dismissalTimesSchema = v.fallback(v.record(v.string(), v.number()), {});
@@ -52,10 +53,9 @@ export function listInstalledPacks(
   return database.select().from(regionPacks);
 }
 
-/** Binds one JSON array, because a long range has more tiles than a statement has parameters. */
 function createTileInsertion(database: AppDatabase, { regionId, tileKeys }: RegionRequest) {
   // Without a WHERE clause, SQLite would parse ON CONFLICT as part of a join.
-  const rows = sql`SELECT ${regionId}, value FROM json_each(${JSON.stringify(tileKeys)}) WHERE 1`;
+  const rows = sql`SELECT ${regionId}, value FROM ${createValueSubquery(tileKeys)} WHERE 1`;
   return database.insert(regionTiles).select(rows).onConflictDoNothing();
 }
 
@@ -76,7 +76,7 @@ export async function deleteTileRequests(
   database: AppDatabase,
   { regionId, tileKeys }: RegionRequest,
 ): Promise<void> {
-  const keyRows = sql`(SELECT value FROM json_each(${JSON.stringify(tileKeys)}))`;
+  const keyRows = createValueSubquery(tileKeys);
   await database
     .delete(regionTiles)
     .where(and(eq(regionTiles.regionId, regionId), inArray(regionTiles.tileKey, keyRows)));

@@ -62,7 +62,9 @@ export function listStoredTiles(database: AppDatabase): Promise<TileCoordinates[
     .where(eq(terrainTiles.z, TERRAIN_ZOOM));
 }
 
-/** Returns the statement without running it, so that it can be part of `database.batch`. */
-export function deleteTerrainTile(database: AppDatabase, tile: TileCoordinates) {
-  return database.delete(terrainTiles).where(createTileCondition(tile));
+export async function deleteTerrainTile(
+  database: AppDatabase,
+  tile: TileCoordinates,
+): Promise<void> {
+  await database.delete(terrainTiles).where(createTileCondition(tile));
 }

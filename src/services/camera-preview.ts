@@ -1,5 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { Size } from '@/domain/projection/viewport';
+
 export interface PictureViewProps {
   /** Called once the picture is drawn. */
   onDisplay: () => void;
@@ -14,7 +16,7 @@ export interface CameraPicture {
 }
 
 export interface PictureRequest {
-  previewSize: { width: number; height: number };
+  previewSize: Size;
   /** Clockwise roll of the interface, which nears ±90° under rotation lock. */
   rollDeg: number;
 }

@@ -4,6 +4,8 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqliteConnection, SqlValue } from '@/services/sqlite-connection';
 
+import { readUserVersion } from '../user-version';
+
 /** An open, read-only pack. */
 export interface Pack {
   regionId: string;
@@ -16,15 +18,9 @@ export function createPackDatabase(pack: Pack): Pick<SqliteRemoteDatabase, 'sele
   }));
 }
 
-/** Returns 0 for an empty file. Rejects when the file is not a SQLite database. */
-export async function readPackFormatVersion(connection: SqliteConnection): Promise<number> {
-  const [versionRow] = await connection.queryRows('PRAGMA user_version', []);
-  return Number(versionRow?.[0]);
-}
-
 /** Rejects unless the file is the pack of `pack.regionId`, in the format that this app reads. */
 export async function verifyPack(pack: Pack): Promise<void> {
-  assertPackFormatVersion(pack.regionId, await readPackFormatVersion(pack.connection));
+  assertPackFormatVersion(pack.regionId, await readUserVersion(pack.connection));
   const [regionRow] = await createPackDatabase(pack).select().from(region);
   if (regionRow?.regionId !== pack.regionId) {
     throw new Error(

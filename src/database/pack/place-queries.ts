@@ -5,12 +5,13 @@ import {
   getCellIndex,
 } from '@camera-place-labeler/contracts/pack-format';
 import { places, placeTexts } from '@camera-place-labeler/contracts/pack-schema';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import type { BoundingBox } from '@/domain/geometry/bounding-box';
 import type { Place, PlaceDetails, PlacePoint, PlaceText } from '@/domain/places/place';
 
 import { createPackDatabase, type Pack } from './pack';
+import { createValueSubquery } from '../value-subquery';
 
 // CROSS JOIN keeps `cells` as the outer loop.
 const PLACE_POINTS_SQL = `
@@ -69,8 +70,7 @@ export async function queryPlaces(pack: Pack, placeIds: number[]): Promise<Place
   const rows = await createPackDatabase(pack)
     .select()
     .from(places)
-    // One JSON parameter is not subject to SQLite's limit on the parameter count.
-    .where(inArray(places.id, sql`(SELECT value FROM json_each(${JSON.stringify(placeIds)}))`));
+    .where(inArray(places.id, createValueSubquery(placeIds)));
   return rows.map((row) => ({
     id: row.id,
     regionId: pack.regionId,

@@ -1,9 +1,9 @@
 import { encodeDegrees } from '@camera-place-labeler/contracts/pack-format';
 import { createNameTerm } from '@camera-place-labeler/contracts/search-terms';
 
-import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
 import type { Coordinates } from '@/domain/geometry/coordinates';
-import { EARTH_RADIUS_M } from '@/domain/geometry/great-circle';
+import { METERS_PER_DEGREE } from '@/domain/geometry/great-circle';
 import { BASE_POPULATION, POPULATION_PER_SITELINK } from '@/domain/places/popularity';
 import {
   NEARBY_DISTANCE_M,
@@ -27,7 +27,7 @@ const LAST_CODE_POINT = '\u{10ffff}';
 // third faster than removing them from all.
 const MATCHES_PER_RESULT = 4;
 const HALF_TURN_E5 = encodeDegrees(180);
-const NEARBY_DISTANCE_E5 = encodeDegrees((NEARBY_DISTANCE_M / EARTH_RADIUS_M) * DEGREES_PER_RADIAN);
+const NEARBY_DISTANCE_E5 = encodeDegrees(NEARBY_DISTANCE_M / METERS_PER_DEGREE);
 const POPULARITY_SQL = `(${BASE_POPULATION} + ifnull(population, 0) + ${POPULATION_PER_SITELINK} * sitelink_count)`;
 
 /** Selects the keys that have a term in every range. Each range filters the ones before it. */

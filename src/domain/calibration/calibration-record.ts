@@ -1,8 +1,9 @@
 import type { Calibration } from './calibration';
 import type { Coordinates } from '../geometry/coordinates';
 import { computeDistanceM } from '../geometry/great-circle';
+import { computeAgeMs, DAY_MS } from '../time/durations';
 
-const MAX_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = DAY_MS;
 const MAX_DISTANCE_M = 2000;
 
 /** A calibration, with the time and position at which the user set it. */
@@ -17,8 +18,7 @@ export function isCalibrationExpired(
   record: CalibrationRecord,
   current: { timeMs: number; position: Coordinates },
 ): boolean {
-  // The absolute value keeps a clock that was set backwards from extending the calibration.
-  const ageMs = Math.abs(current.timeMs - record.createdAtMs);
+  const ageMs = computeAgeMs(record.createdAtMs, current.timeMs);
   return (
     ageMs >= MAX_AGE_MS || computeDistanceM(record.position, current.position) > MAX_DISTANCE_M
   );

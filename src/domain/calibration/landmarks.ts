@@ -1,6 +1,10 @@
 import { CATEGORIES } from '@camera-place-labeler/contracts/category';
 
-import { type BearingSector, isBearingInSector } from '../geometry/bearing-sector';
+import {
+  type BearingSector,
+  getBearingBinIndex,
+  isBearingInSector,
+} from '../geometry/bearing-sector';
 import { listLabelCandidates } from '../labels/label-candidates';
 import type { ScenePlace } from '../scene/scene';
 
@@ -54,7 +58,7 @@ export function listLandmarks(places: readonly ScenePlace[], viewSector: Bearing
 export function listSparseLandmarks(places: readonly ScenePlace[]): ScenePlace[] {
   const landmarkBySector = new Map<number, ScenePlace>();
   for (const place of sortBestKnownFirst(places.filter(isPointPlace))) {
-    const sectorIndex = Math.floor(place.anchor.bearingDeg / SPARSE_SECTOR_WIDTH_DEG);
+    const sectorIndex = getBearingBinIndex(place.anchor.bearingDeg, SPARSE_SECTOR_WIDTH_DEG);
     if (!landmarkBySector.has(sectorIndex)) {
       landmarkBySector.set(sectorIndex, place);
     }

@@ -2,9 +2,10 @@ import { type DownloadState, findRegion } from './download-state';
 import { findCatalogEntry } from './pack-availability';
 import { isWholeTerrainRequested, type RegionRequest } from '../regions/region';
 import { listRegionTileKeys } from '../regions/region-table';
+import { computeAgeMs, HOUR_MS } from '../time/durations';
 
 /** A region that was kept after Cancel resumes fetching the tiles around the viewer this soon. */
-const TILE_PAUSE_MS = 3_600_000;
+const TILE_PAUSE_MS = HOUR_MS;
 
 /** Returns the regions in range that are neither on the device nor dismissed. */
 export function listNewRegionIds(state: DownloadState): string[] {
@@ -24,7 +25,7 @@ export function listAutomaticRequests(state: DownloadState, nowMs: number): Regi
     const dismissalTimeMs = state.dismissalTimesMs[regionId];
     const isDismissed = dismissalTimeMs !== undefined;
     const isEligible = region
-      ? !isDismissed || Math.abs(nowMs - dismissalTimeMs) > TILE_PAUSE_MS
+      ? !isDismissed || computeAgeMs(dismissalTimeMs, nowMs) > TILE_PAUSE_MS
       : !isDismissed && findCatalogEntry(state.catalog, regionId) !== null;
     if (!isEligible) {
       return [];

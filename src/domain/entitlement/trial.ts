@@ -1,4 +1,5 @@
-export const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../time/durations';
+
 const TRIAL_DAY_COUNT = 7;
 
 // A clock corrected by hand lands near the true time, not on it, so this is less than 1.

@@ -6,7 +6,7 @@ import {
   computeViewAngles,
 } from '../orientation/camera-pose';
 import { unprojectPoint } from '../projection/projection';
-import { computeFieldOfView, type Viewport } from '../projection/viewport';
+import { computeFieldOfViewDeg, type Viewport } from '../projection/viewport';
 
 /** Returns the bearings that the screen spans along the horizon. */
 export function computeScreenSector(pose: CameraPose, viewport: Viewport): BearingSector {
@@ -16,6 +16,6 @@ export function computeScreenSector(pose: CameraPose, viewport: Viewport): Beari
   const levelWidthDp = Math.abs(width * Math.cos(rollRad)) + Math.abs(height * Math.sin(rollRad));
   return {
     headingDeg: computeDirectionAngles(middleDirection).bearingDeg,
-    widthDeg: computeFieldOfView({ ...viewport, width: levelWidthDp }).horizontalDeg,
+    widthDeg: computeFieldOfViewDeg(levelWidthDp, viewport.focalLengthDp),
   };
 }

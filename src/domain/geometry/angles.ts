@@ -12,3 +12,8 @@ export function normalizeSignedAngleDeg(angleDeg: number): number {
   'worklet';
   return normalizeBearingDeg(angleDeg + 180) - 180;
 }
+
+/** Shifts `longitude` by whole turns to within 180° of `referenceLongitude`. */
+export function unwrapLongitude(longitude: number, referenceLongitude: number): number {
+  return referenceLongitude + normalizeSignedAngleDeg(longitude - referenceLongitude);
+}

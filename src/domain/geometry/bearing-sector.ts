@@ -10,9 +10,12 @@ export function isBearingInSector(bearingDeg: number, sector: BearingSector): bo
   return Math.abs(normalizeSignedAngleDeg(bearingDeg - sector.headingDeg)) <= sector.widthDeg / 2;
 }
 
-/**
- * Divides the circle into `binCount` equal bins, and lists those that `sector` touches, clockwise.
- */
+/** Bins of `binWidthDeg` are numbered clockwise from north. */
+export function getBearingBinIndex(bearingDeg: number, binWidthDeg: number): number {
+  return Math.floor(bearingDeg / binWidthDeg);
+}
+
+/** Divides the circle into `binCount` bins, and lists those that `sector` touches, clockwise. */
 export function listBinIndexes(sector: BearingSector, binCount: number): number[] {
   'worklet';
   const binWidthDeg = 360 / binCount;

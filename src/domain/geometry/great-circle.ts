@@ -2,11 +2,13 @@ import { bearing } from '@turf/bearing';
 import { destination } from '@turf/destination';
 import { distance } from '@turf/distance';
 
-import { normalizeBearingDeg, normalizeSignedAngleDeg } from './angles';
+import { normalizeBearingDeg, normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from './angles';
 import type { Coordinates } from './coordinates';
 
 // Turf's radius is 6,371,008.8 m, so Turf is called in radians and the result is scaled here.
 export const EARTH_RADIUS_M = 6_371_000;
+/** The length of one degree of a great circle. */
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 function createPosition({ latitude, longitude }: Coordinates): [number, number] {
   return [longitude, latitude];

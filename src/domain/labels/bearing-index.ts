@@ -1,4 +1,4 @@
-import { type BearingSector, listBinIndexes } from '../geometry/bearing-sector';
+import { type BearingSector, getBearingBinIndex, listBinIndexes } from '../geometry/bearing-sector';
 import { createDirection, type Vector3 } from '../orientation/camera-pose';
 import type { ScenePlace } from '../scene/scene';
 
@@ -21,7 +21,7 @@ export function createBearingIndex(places: readonly ScenePlace[]): BearingIndex 
   const ranksByBin = Array.from({ length: BIN_COUNT }, (): number[] => []);
   const areaRanks: number[] = [];
   places.forEach(({ anchor, areaAnchors }, rank) => {
-    const binIndex = Math.floor(anchor.bearingDeg / BIN_WIDTH_DEG) % BIN_COUNT;
+    const binIndex = getBearingBinIndex(anchor.bearingDeg, BIN_WIDTH_DEG) % BIN_COUNT;
     (areaAnchors ? areaRanks : ranksByBin[binIndex])?.push(rank);
   });
 

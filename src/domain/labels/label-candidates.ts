@@ -1,5 +1,7 @@
 import { computePopularityScore } from '../places/popularity';
-import type { Anchor, ScenePlace } from '../scene/scene';
+import { compareDistances } from '../scene/merge-scenes';
+import type { ScenePlace } from '../scene/scene';
+import { isDistanceInRange } from '../settings/distance-range';
 import type { Settings } from '../settings/settings';
 
 // A summit 100 m above the terrain around it gains 0.6, and one 900 m above gains 2, which is the
@@ -12,16 +14,14 @@ export type LabelSettings = Pick<
   'enabledCategories' | 'minDistanceM' | 'maxDistanceM' | 'labelOrder'
 >;
 
-function isInRange({ distanceM }: Anchor, settings: LabelSettings): boolean {
-  return distanceM >= settings.minDistanceM && distanceM <= settings.maxDistanceM;
-}
-
 /** Returns the part of `scenePlace` that lies within the distance settings, or null. */
 function restrictToRange(scenePlace: ScenePlace, settings: LabelSettings): ScenePlace | null {
   if (!scenePlace.areaAnchors) {
-    return isInRange(scenePlace.anchor, settings) ? scenePlace : null;
+    return isDistanceInRange(scenePlace.anchor.distanceM, settings) ? scenePlace : null;
   }
-  const areaAnchors = scenePlace.areaAnchors.filter((anchor) => isInRange(anchor, settings));
+  const areaAnchors = scenePlace.areaAnchors.filter((anchor) =>
+    isDistanceInRange(anchor.distanceM, settings),
+  );
   const [anchor] = [...areaAnchors].sort((first, second) => first.distanceM - second.distanceM);
   return anchor ? { ...scenePlace, anchor, areaAnchors } : null;
 }
@@ -51,6 +51,6 @@ export function listLabelCandidates(
     )
     .map((scenePlace) => restrictToRange(scenePlace, settings))
     .filter((scenePlace) => scenePlace !== null)
-    .sort((first, second) => first.anchor.distanceM - second.anchor.distanceM);
+    .sort(compareDistances);
   return settings.labelOrder === 'bestKnown' ? sortByBestKnown(candidates) : candidates;
 }

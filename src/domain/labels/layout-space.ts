@@ -10,7 +10,7 @@ import {
   SWAY_MARGIN_DP,
 } from './callout-area';
 import type { ScreenPoint } from '../projection/projection';
-import { findOverlap, isPointInViewport, type Rect } from '../projection/rect';
+import { createPointRect, findOverlap, isPointInViewport, type Rect } from '../projection/rect';
 import type { Viewport, Size } from '../projection/viewport';
 
 const MIN_LEADER_LINE_LENGTH_DP = 18;
@@ -81,11 +81,7 @@ export function createLayoutSpace(viewport: Viewport, area: CalloutArea) {
 
   /** Keeps later callouts from covering `anchorPoint`. */
   function reserveAnchor(anchorPoint: ScreenPoint): void {
-    addObstacle(
-      { ...anchorPoint, width: 0, height: 0 },
-      CALLOUT_GAP_DP,
-      computeDriftDp(anchorPoint),
-    );
+    addObstacle(createPointRect(anchorPoint), CALLOUT_GAP_DP, computeDriftDp(anchorPoint));
   }
 
   /** A callout near a side edge is drawn farther inward, and needs both positions. */
@@ -112,7 +108,7 @@ export function createLayoutSpace(viewport: Viewport, area: CalloutArea) {
   }
 
   function isCoveredByCallout(point: ScreenPoint): boolean {
-    return findOverlap({ ...point, width: 0, height: 0 }, calloutRects, MIN_GAP_DP) !== null;
+    return findOverlap(createPointRect(point), calloutRects, MIN_GAP_DP) !== null;
   }
 
   /**

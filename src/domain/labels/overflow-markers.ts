@@ -2,6 +2,7 @@ import { computeCalloutRect } from './callout';
 import type { LayoutOptions, OverflowMarker } from './label-layout';
 import type { LayoutSpace } from './layout-space';
 import type { ProjectedPlace } from './select-labels';
+import { getBearingBinIndex } from '../geometry/bearing-sector';
 import type { CameraView } from '../projection/camera-view';
 import { projectAnchor } from '../projection/projection';
 import { isPointInViewport, type Rect } from '../projection/rect';
@@ -21,7 +22,7 @@ interface MarkerPosition extends Pick<ProjectedPlace, 'direction' | 'point'> {
 function groupBySector(places: readonly ProjectedPlace[], sectorWidthDeg: number) {
   const groups = new Map<number, [ProjectedPlace, ...ProjectedPlace[]]>();
   for (const place of places) {
-    const sectorIndex = Math.floor(place.anchor.bearingDeg / sectorWidthDeg);
+    const sectorIndex = getBearingBinIndex(place.anchor.bearingDeg, sectorWidthDeg);
     const group = groups.get(sectorIndex);
     if (group) {
       group.push(place);

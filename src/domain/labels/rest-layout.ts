@@ -9,7 +9,7 @@ import { normalizeSignedAngleDeg } from '../geometry/angles';
 import { computeViewAngles } from '../orientation/camera-pose';
 import type { CameraView } from '../projection/camera-view';
 import { projectAnchor } from '../projection/projection';
-import { findOverlap, type Rect } from '../projection/rect';
+import { createPointRect, findOverlap, type Rect } from '../projection/rect';
 
 export const REST_INTERVAL_MS = 1000;
 const MAX_REST_TURN_DEG = 0.5;
@@ -31,7 +31,7 @@ function listOccupiedRects(label: Label, { view, reservedRects }: LayoutOptions)
   }
   const rect = computeCalloutRect(label, point);
   const area = createCalloutArea(view.viewport, reservedRects);
-  return [{ ...point, width: 0, height: 0 }, rect, computeSwayRect(rect, area)];
+  return [createPointRect(point), rect, computeSwayRect(rect, area)];
 }
 
 /** Labels that were on screen first can hold all the room of a leading place that entered later. */

@@ -7,6 +7,7 @@ import {
   type Quaternion,
   subtractQuaternions,
 } from './quaternion';
+import { computeSmoothingWeight } from './smoothing-weight';
 import { DEGREES_PER_RADIAN } from '../geometry/angles';
 
 // Divides white noise by six at 60 Hz.
@@ -30,12 +31,6 @@ export interface AttitudeFilterState {
   /** The mean deviation of the residual from `meanResidual`. */
   noiseDeg: number;
   timestampMs: number;
-}
-
-/** Returns the weight of a new value in an exponential moving average. */
-function computeWeight(elapsedMs: number, timeConstantMs: number): number {
-  'worklet';
-  return 1 - Math.exp(-elapsedMs / timeConstantMs);
 }
 
 /** Nearby unit quaternions differ by half the angle between their rotations. */
@@ -63,19 +58,22 @@ export function smoothAttitude(
   // The sensor may emit q or -q, and averaging opposite signs would give a near-zero quaternion.
   const target = alignQuaternionSign(sample.attitude, state.attitude);
   const residual = subtractQuaternions(target, state.attitude);
-  const lagWeight = computeWeight(elapsedMs, LAG_TIME_CONSTANT_MS);
+  const lagWeight = computeSmoothingWeight(elapsedMs, LAG_TIME_CONSTANT_MS);
   const meanResidual = interpolateQuaternions(state.meanResidual, residual, lagWeight);
 
   const motionThresholdDeg = MIN_MOTION_THRESHOLD_DEG + state.noiseDeg * MOTION_THRESHOLD_PER_NOISE;
   const relativeLag = computeDifferenceDeg(meanResidual) / motionThresholdDeg;
-  const weight = computeWeight(elapsedMs, RESTING_TIME_CONSTANT_MS / (1 + relativeLag ** 4));
+  const weight = computeSmoothingWeight(
+    elapsedMs,
+    RESTING_TIME_CONSTANT_MS / (1 + relativeLag ** 4),
+  );
   const attitude = normalizeQuaternion(interpolateQuaternions(state.attitude, target, weight));
 
   const deviationDeg = Math.min(
     computeDifferenceDeg(subtractQuaternions(residual, meanResidual)),
     motionThresholdDeg * MAX_NOISE_PER_MOTION_THRESHOLD,
   );
-  const noiseWeight = computeWeight(elapsedMs, NOISE_TIME_CONSTANT_MS);
+  const noiseWeight = computeSmoothingWeight(elapsedMs, NOISE_TIME_CONSTANT_MS);
   const noiseDeg = state.noiseDeg + (deviationDeg - state.noiseDeg) * noiseWeight;
 
   return { attitude, meanResidual, noiseDeg, timestampMs };

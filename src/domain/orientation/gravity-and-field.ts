@@ -1,4 +1,5 @@
 import { createAxisRotation, multiplyQuaternions, type Quaternion } from './quaternion';
+import { computeSmoothingWeight } from './smoothing-weight';
 import { DEGREES_PER_RADIAN } from '../geometry/angles';
 
 // Removes hand tremor, which the accelerometer cannot tell from a tilt.
@@ -40,7 +41,8 @@ export function smoothGravityAndField(
   if (!previous) {
     return readings;
   }
-  const weight = 1 - Math.exp(-(readings.timestampMs - previous.timestampMs) / TIME_CONSTANT_MS);
+  const elapsedMs = readings.timestampMs - previous.timestampMs;
+  const weight = computeSmoothingWeight(elapsedMs, TIME_CONSTANT_MS);
   return {
     gravityG: interpolateVectors(previous.gravityG, readings.gravityG, weight),
     fieldMicrotesla: interpolateVectors(previous.fieldMicrotesla, readings.fieldMicrotesla, weight),

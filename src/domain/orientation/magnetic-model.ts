@@ -2,9 +2,10 @@ import { calculateMagneticField, MODEL_EPOCH, MODEL_VALID_UNTIL } from 'magvar';
 
 import { clampNumber } from '../geometry/clamp';
 import type { Coordinates } from '../geometry/coordinates';
+import { DAY_MS } from '../time/durations';
 
 const UNIX_EPOCH_YEAR = 1970;
-const MILLISECONDS_PER_YEAR = 365.25 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365.25 * DAY_MS;
 // The field keeps drifting after the model's end date, so its trend is continued for a while.
 // The limit keeps a wrong clock from extrapolating it over decades.
 const MAX_EXTRAPOLATION_YEARS = 5;
@@ -21,7 +22,7 @@ export function computeMagneticField(
   timeMs: number,
 ): MagneticField {
   const decimalYear = clampNumber(
-    UNIX_EPOCH_YEAR + timeMs / MILLISECONDS_PER_YEAR,
+    UNIX_EPOCH_YEAR + timeMs / YEAR_MS,
     MODEL_EPOCH,
     MODEL_VALID_UNTIL + MAX_EXTRAPOLATION_YEARS,
   );

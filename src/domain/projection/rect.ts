@@ -4,6 +4,10 @@ import type { Size } from './viewport';
 /** `x` and `y` are the top-left corner. */
 export interface Rect extends ScreenPoint, Size {}
 
+export function createPointRect({ x, y }: ScreenPoint): Rect {
+  return { x, y, width: 0, height: 0 };
+}
+
 /** Returns the first of `obstacles` that is less than `gap` away from `rect` on both axes. */
 export function findOverlap(rect: Rect, obstacles: readonly Rect[], gap: number): Rect | null {
   'worklet';

@@ -1,4 +1,4 @@
-import { computeFieldOfView, createViewport, createViewportFromFov } from './viewport';
+import { computeFieldOfViewDeg, createViewport, createViewportFromFov } from './viewport';
 
 // A 25 mm lens covers 69.4° × 54.9° of a 4:3 frame.
 test.each([
@@ -9,10 +9,10 @@ test.each([
 ])(
   'the frame cropped to $width × $height spans $horizontalDeg° × $verticalDeg°',
   ({ width, height, horizontalDeg, verticalDeg }) => {
-    expect(computeFieldOfView(createViewport({ width, height }))).toMatchObject({
-      horizontalDeg: expect.closeTo(horizontalDeg, 1),
-      verticalDeg: expect.closeTo(verticalDeg, 1),
-    });
+    const { focalLengthDp } = createViewport({ width, height });
+
+    expect(computeFieldOfViewDeg(width, focalLengthDp)).toBeCloseTo(horizontalDeg, 1);
+    expect(computeFieldOfViewDeg(height, focalLengthDp)).toBeCloseTo(verticalDeg, 1);
   },
 );
 

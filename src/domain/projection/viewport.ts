@@ -19,11 +19,6 @@ export interface Viewport extends Size {
   centerY: number;
 }
 
-export interface FieldOfView {
-  horizontalDeg: number;
-  verticalDeg: number;
-}
-
 interface CameraViewportOptions extends Size {
   /** The real focal length divided by the assumed one. */
   focalCorrection?: number;
@@ -57,16 +52,7 @@ export function createViewportFromFov(options: Size & { horizontalFovDeg: number
   return createCenteredViewport(options, width / 2 / Math.tan(halfFovRad));
 }
 
-function computeSpanDeg(lengthDp: number, focalLengthDp: number): number {
-  'worklet';
+/** Returns the angle that `lengthDp` spans when the camera axis passes through its middle. */
+export function computeFieldOfViewDeg(lengthDp: number, focalLengthDp: number): number {
   return 2 * Math.atan2(lengthDp / 2, focalLengthDp) * DEGREES_PER_RADIAN;
-}
-
-/** Returns the angles that the viewport spans when the camera axis is in its middle. */
-export function computeFieldOfView({ width, height, focalLengthDp }: Viewport): FieldOfView {
-  'worklet';
-  return {
-    horizontalDeg: computeSpanDeg(width, focalLengthDp),
-    verticalDeg: computeSpanDeg(height, focalLengthDp),
-  };
 }

@@ -3,7 +3,7 @@ import { decode } from '@googlemaps/polyline-codec';
 import { computePolygonDistanceM } from './polygon-distance';
 import { type RegionPolygon, RING_PRECISION } from './region-record';
 import { REGION_TABLE } from './region-table';
-import { normalizeSignedAngleDeg } from '../geometry/angles';
+import { unwrapLongitude } from '../geometry/angles';
 import { type BoundingBox, computeBoundingBoxes } from '../geometry/bounding-box';
 import type { Coordinates } from '../geometry/coordinates';
 
@@ -21,7 +21,7 @@ function areBoxesIntersecting(first: BoundingBox, second: BoundingBox): boolean 
 
 function computeBorderDistanceM(center: Coordinates, { box, rings }: RegionPolygon): number {
   const boxLongitude = (box.west + box.east) / 2;
-  const longitude = boxLongitude + normalizeSignedAngleDeg(center.longitude - boxLongitude);
+  const longitude = unwrapLongitude(center.longitude, boxLongitude);
   return computePolygonDistanceM(
     { latitude: center.latitude, longitude },
     rings.map((ring) => decode(ring, RING_PRECISION)),

@@ -1,12 +1,10 @@
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
 import { clampNumber } from '../geometry/clamp';
 import type { Coordinates } from '../geometry/coordinates';
-import { EARTH_RADIUS_M } from '../geometry/great-circle';
+import { METERS_PER_DEGREE } from '../geometry/great-circle';
 
 /** `[latitude, longitude]` vertices; the last one repeats the first. */
 export type Ring = [number, number][];
-
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /**
  * Returns 0 inside the polygon, and otherwise the distance to its nearest edge in an

@@ -1,8 +1,8 @@
-import simplify from 'simplify-js';
-
+import { getBearingBinIndex } from '../geometry/bearing-sector';
 import { clampNumber } from '../geometry/clamp';
 import { createDirection } from '../orientation/camera-pose';
 import type { RidgePoint } from '../scene/scene';
+import { simplifyRidgePoints } from '../skyline/ridge-points';
 
 const BIN_WIDTH_DEG = 5;
 export const BIN_COUNT = 360 / BIN_WIDTH_DEG;
@@ -21,50 +21,62 @@ export interface RidgeMesh {
   binOffsets: Int32Array;
 }
 
-/** `x` is the bearing and `y` the elevation angle, in degrees. */
-interface AnglePoint {
-  x: number;
-  y: number;
+/** Returns the point of the segment from `start` to `end` whose bearing is nearest `bearingDeg`. */
+function interpolateSegment(start: RidgePoint, end: RidgePoint, bearingDeg: number): RidgePoint {
+  const clampedBearingDeg = clampNumber(bearingDeg, start.bearingDeg, end.bearingDeg);
+  const slope =
+    (end.elevationAngleDeg - start.elevationAngleDeg) / (end.bearingDeg - start.bearingDeg);
+  return {
+    bearingDeg: clampedBearingDeg,
+    elevationAngleDeg: start.elevationAngleDeg + slope * (clampedBearingDeg - start.bearingDeg),
+  };
 }
 
-/** Cuts the clockwise `line` at each bin boundary. The pieces on both sides share the cut point. */
-function splitIntoBins(line: readonly RidgePoint[]): Map<number, AnglePoint[]> {
-  const pieces = new Map<number, AnglePoint[]>();
-  const points = line.map((point) => ({ x: point.bearingDeg, y: point.elevationAngleDeg }));
-  points.forEach((end, pointIndex) => {
-    const start = points[pointIndex - 1];
-    if (!start || end.x <= start.x) {
+/** Cuts the clockwise `line` at each bin boundary. The parts on both sides share the cut point. */
+function splitLineIntoBins(line: readonly RidgePoint[]): Map<number, RidgePoint[]> {
+  const pointsByBin = new Map<number, RidgePoint[]>();
+  line.forEach((end, pointIndex) => {
+    const start = line[pointIndex - 1];
+    if (!start || end.bearingDeg <= start.bearingDeg) {
       return;
     }
-    const slope = (end.y - start.y) / (end.x - start.x);
-    const interpolatePoint = (x: number) => ({ x, y: start.y + slope * (x - start.x) });
-    for (let bin = Math.floor(start.x / BIN_WIDTH_DEG); bin * BIN_WIDTH_DEG < end.x; bin++) {
-      const piece = pieces.get(bin) ?? [interpolatePoint(Math.max(start.x, bin * BIN_WIDTH_DEG))];
-      piece.push(interpolatePoint(Math.min(end.x, (bin + 1) * BIN_WIDTH_DEG)));
-      pieces.set(bin, piece);
+    const firstBinIndex = getBearingBinIndex(start.bearingDeg, BIN_WIDTH_DEG);
+    for (let binIndex = firstBinIndex; binIndex * BIN_WIDTH_DEG < end.bearingDeg; binIndex++) {
+      const binStartDeg = binIndex * BIN_WIDTH_DEG;
+      const points = pointsByBin.get(binIndex) ?? [interpolateSegment(start, end, binStartDeg)];
+      points.push(interpolateSegment(start, end, binStartDeg + BIN_WIDTH_DEG));
+      pointsByBin.set(binIndex, points);
     }
   });
-  return pieces;
+  return pointsByBin;
+}
+
+/** Appends VALUES_PER_VERTEX numbers to `vertexValues` for each point of `line`. */
+function appendVertices(vertexValues: number[], line: RidgePoint[]): void {
+  line.forEach(({ bearingDeg, elevationAngleDeg: angleDeg }, pointIndex) => {
+    const { east, north, up } = createDirection({
+      bearingDeg,
+      elevationAngleDeg: clampNumber(angleDeg, -MAX_ELEVATION_ANGLE_DEG, MAX_ELEVATION_ANGLE_DEG),
+    });
+    vertexValues.push(east, north, up, pointIndex === 0 ? 1 : 0);
+  });
 }
 
 /** Each of `lines` runs clockwise; its bearings continue past 360 when it crosses north. */
 export function createRidgeMesh(lines: readonly (readonly RidgePoint[])[]): RidgeMesh {
-  const bins = Array.from({ length: BIN_COUNT }, (): number[] => []);
-  for (const [bin, piece] of lines.flatMap((line) => [...splitIntoBins(line)])) {
-    simplify(piece, SIMPLIFICATION_TOLERANCE_DEG, true).forEach(({ x, y }, pointIndex) => {
-      const { east, north, up } = createDirection({
-        bearingDeg: x,
-        elevationAngleDeg: clampNumber(y, -MAX_ELEVATION_ANGLE_DEG, MAX_ELEVATION_ANGLE_DEG),
-      });
-      bins[bin % BIN_COUNT]?.push(east, north, up, pointIndex === 0 ? 1 : 0);
-    });
+  const valuesByBin = Array.from({ length: BIN_COUNT }, (): number[] => []);
+  for (const [binIndex, points] of lines.flatMap((line) => [...splitLineIntoBins(line)])) {
+    const simplifiedPoints = simplifyRidgePoints(points, SIMPLIFICATION_TOLERANCE_DEG);
+    appendVertices(valuesByBin[binIndex % BIN_COUNT] ?? [], simplifiedPoints);
   }
 
-  let offset = 0;
-  return {
-    vertices: new Float32Array(bins.flat()),
-    binOffsets: new Int32Array([0, ...bins.map((values) => (offset += values.length))]),
-  };
+  const binOffsets = [0];
+  let valueCount = 0;
+  for (const binValues of valuesByBin) {
+    valueCount += binValues.length;
+    binOffsets.push(valueCount);
+  }
+  return { vertices: new Float32Array(valuesByBin.flat()), binOffsets: new Int32Array(binOffsets) };
 }
 
 /** Joins the last point of `silhouette`, which ascends in bearing, to the first one across north. */

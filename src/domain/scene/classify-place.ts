@@ -8,6 +8,7 @@ import type { Anchor, Observer, ScenePlace } from './scene';
 import type { Coordinates } from '../geometry/coordinates';
 import { computeElevationAngleDeg } from '../geometry/elevation-angle';
 import { computeBearingDeg } from '../geometry/great-circle';
+import { computeMean } from '../geometry/mean';
 import type { PlacePoint } from '../places/place';
 import { UNKNOWN_ELEVATION_ALLOWANCE_M } from '../terrain/elevation';
 import { sampleCircleM, type Terrain } from '../terrain/terrain';
@@ -55,8 +56,7 @@ function computeReliefM(terrain: Terrain, summit: Anchor): number {
   if (elevationsM.length === 0) {
     return 0;
   }
-  const meanM = elevationsM.reduce((sumM, elevationM) => sumM + elevationM) / elevationsM.length;
-  return Math.max(summit.elevationM - meanM, 0);
+  return Math.max(summit.elevationM - computeMean(elevationsM), 0);
 }
 
 /** Returns where a place appears from the observer, and whether terrain hides it. */

@@ -1,4 +1,5 @@
 import type { Scene } from './scene';
+import { isDistanceInRange } from '../settings/distance-range';
 import type { Settings } from '../settings/settings';
 
 /**
@@ -11,7 +12,7 @@ type Filters = Pick<Settings, 'enabledCategories' | 'minDistanceM' | 'maxDistanc
 
 /** Returns why no direction has a label, or null when one has or the scene is still loading. */
 export function findEmptyViewReason(scene: Scene, filters: Filters): EmptyViewReason | null {
-  const { enabledCategories, minDistanceM, maxDistanceM } = filters;
+  const { enabledCategories, maxDistanceM } = filters;
   if (!scene.isComplete) {
     return null;
   }
@@ -22,7 +23,7 @@ export function findEmptyViewReason(scene: Scene, filters: Filters): EmptyViewRe
   const hasLabel = placesInRange.some(
     ({ place, anchor, areaAnchors = [anchor] }) =>
       enabledCategories.includes(place.category) &&
-      areaAnchors.some(({ distanceM }) => distanceM >= minDistanceM && distanceM <= maxDistanceM),
+      areaAnchors.some(({ distanceM }) => isDistanceInRange(distanceM, filters)),
   );
   return hasLabel ? null : 'filters';
 }

@@ -1,6 +1,7 @@
 import { createAnchor, type Classification } from './classify-place';
 import { computeVisibility, type LineOfSightContext } from './line-of-sight';
 import type { ScenePlace, Visibility } from './scene';
+import { getBearingBinIndex } from '../geometry/bearing-sector';
 import type { Coordinates } from '../geometry/coordinates';
 import { computeBearingDeg } from '../geometry/great-circle';
 import type { Place } from '../places/place';
@@ -75,7 +76,7 @@ function createWaterPlace(place: Place, classifications: Classification[]): Scen
 }
 
 function getSectorIndex(bearingDeg: number): number {
-  return Math.floor(bearingDeg / SECTOR_WIDTH_DEG);
+  return getBearingBinIndex(bearingDeg, SECTOR_WIDTH_DEG);
 }
 
 /** Collects, for each sea or lake and each bearing sector, the nearest visible water. */

@@ -20,6 +20,11 @@ const STEPS_M: Record<DistanceUnit, number[]> = {
   ],
 };
 
+/** Both bounds of `range` are inclusive. */
+export function isDistanceInRange(distanceM: number, range: DistanceRange): boolean {
+  return distanceM >= range.minDistanceM && distanceM <= range.maxDistanceM;
+}
+
 /** Returns the values that `bound` can take, ascending. Each leaves a step for the other bound. */
 export function listDistanceStepsM(bound: DistanceBound, unit: DistanceUnit): number[] {
   return bound === 'minDistanceM' ? STEPS_M[unit].slice(0, -1) : STEPS_M[unit].slice(1);

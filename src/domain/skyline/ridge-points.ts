@@ -1,8 +1,11 @@
+import simplify from 'simplify-js';
+
 import type { Anchor, RidgePoint } from '../scene/scene';
 
 // 35°, the angle of a typical mountainside.
 const NATURAL_FLANK_SLOPE = 0.7;
-// 70°. Users align the outline with the real horizon, so a summit may alter only a narrow part of it.
+// 70°. Users align the outline with the real horizon, so a summit may alter only a narrow part of
+// it.
 const OUTLINE_FLANK_SLOPE = 2.75;
 // A nearer summit can be many degrees above the tile's ridge, and steep flanks would draw a spike.
 const MIN_STEEP_FLANK_DISTANCE_M = 1_000;
@@ -49,6 +52,15 @@ export function copyRidgePoint({ bearingDeg, elevationAngleDeg }: RidgePoint): R
   return { bearingDeg, elevationAngleDeg };
 }
 
+/** Applies the Douglas-Peucker algorithm to the polyline `points`. */
+export function simplifyRidgePoints(points: RidgePoint[], toleranceDeg: number): RidgePoint[] {
+  const vertices = points.map((point) => ({ x: point.bearingDeg, y: point.elevationAngleDeg }));
+  return simplify(vertices, toleranceDeg, true).map(({ x, y }) => ({
+    bearingDeg: x,
+    elevationAngleDeg: y,
+  }));
+}
+
 function computeFlankAngleDeg(summit: Summit, { bearingDeg }: RidgePoint): number {
   return summit.elevationAngleDeg - summit.flankSlope * Math.abs(bearingDeg - summit.bearingDeg);
 }
@@ -68,7 +80,9 @@ function raiseFlank(
   }
 }
 
-/** Tiles read summits low. Returns `points` with a peak up to each of `summits` that is above them. */
+/**
+ * Tiles read summits low. Returns `points` with a peak up to each of `summits` that is above them.
+ */
 export function raiseToSummits(points: RidgePoint[], summits: Summit[]): RidgePoint[] {
   const summitsByApex = new Map(
     summits

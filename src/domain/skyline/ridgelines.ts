@@ -1,20 +1,20 @@
-import simplify from 'simplify-js';
-
 import { type Crest, PROFILE_STEP_DEG } from './horizon-profile';
 import { isSameRidge } from './link-crests';
-import { raiseToSummits, type Summit } from './ridge-points';
+import { raiseToSummits, simplifyRidgePoints, type Summit } from './ridge-points';
+import { getBearingBinIndex } from '../geometry/bearing-sector';
+import { computeMean } from '../geometry/mean';
 import type { Ridgeline, RidgePoint } from '../scene/scene';
 
 /** Over 360°. The overlay projects the points in view on every frame. */
 export const RIDGELINE_POINT_LIMIT = 900;
 const MIN_CREST_COUNT = 4;
 // Less than 1 dp on an unzoomed phone screen.
-const SIMPLIFY_TOLERANCE_DEG = 0.06;
+const SIMPLIFICATION_TOLERANCE_DEG = 0.06;
 // A labelled summit counts as much as this many crests, so that its anchor has a ridge to sit on.
 const SUMMIT_SCORE = 4;
 
 function getProfileIndex({ bearingDeg }: RidgePoint): number {
-  return Math.floor(bearingDeg / PROFILE_STEP_DEG);
+  return getBearingBinIndex(bearingDeg, PROFILE_STEP_DEG);
 }
 
 /** A ridge stands out when it is long and the terrain behind it is much farther away. */
@@ -25,18 +25,10 @@ function computeContrastScore(crests: Crest[]): number {
   );
 }
 
-function simplifyPoints(points: RidgePoint[]): RidgePoint[] {
-  const vertices = points.map((point) => ({ x: point.bearingDeg, y: point.elevationAngleDeg }));
-  return simplify(vertices, SIMPLIFY_TOLERANCE_DEG, true).map(({ x, y }) => ({
-    bearingDeg: x,
-    elevationAngleDeg: y,
-  }));
-}
-
 function createRidgeline(crests: Crest[], summits: Summit[]): Ridgeline {
   return {
-    distanceM: crests.reduce((sumM, crest) => sumM + crest.distanceM, 0) / crests.length,
-    points: simplifyPoints(raiseToSummits(crests, summits)),
+    distanceM: computeMean(crests.map((crest) => crest.distanceM)),
+    points: simplifyRidgePoints(raiseToSummits(crests, summits), SIMPLIFICATION_TOLERANCE_DEG),
   };
 }
 

@@ -1,5 +1,5 @@
 import { projectToWorldPixel, type WorldPixel } from './tile-coordinates';
-import { normalizeSignedAngleDeg } from '../geometry/angles';
+import { unwrapLongitude } from '../geometry/angles';
 import type { Coordinates } from '../geometry/coordinates';
 import { computeDestination } from '../geometry/great-circle';
 
@@ -28,7 +28,7 @@ function computeWaypoint(origin: Coordinates, bearingDeg: number, distanceM: num
   const { latitude, longitude } = computeDestination(origin, { bearingDeg, distanceM });
   return projectToWorldPixel({
     latitude,
-    longitude: origin.longitude + normalizeSignedAngleDeg(longitude - origin.longitude),
+    longitude: unwrapLongitude(longitude, origin.longitude),
   });
 }
 
@@ -50,7 +50,8 @@ function fitSegment(origin: Coordinates, bearingDeg: number, segmentIndex: numbe
 
 /**
  * Computes waypoints once for each whole degree, and interpolates the bearings between them. The
- * error of that is 4 m in 100 km, and a waypoint costs more than the rest of a typical line of sight.
+ * error of that is 4 m in 100 km, and a waypoint costs more than the rest of a typical line of
+ * sight.
  */
 export function createRayFan(origin: Coordinates): RayFan {
   const segmentsByKey = new Map<number, RaySegment>();

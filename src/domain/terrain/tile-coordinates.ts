@@ -1,8 +1,4 @@
-import {
-  DEGREES_PER_RADIAN,
-  normalizeSignedAngleDeg,
-  RADIANS_PER_DEGREE,
-} from '../geometry/angles';
+import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE, unwrapLongitude } from '../geometry/angles';
 import { type BoundingBox, computeBoundingBoxes } from '../geometry/bounding-box';
 import { clampNumber } from '../geometry/clamp';
 import type { Coordinates } from '../geometry/coordinates';
@@ -94,7 +90,7 @@ export function listTilesInBox(box: BoundingBox): TileCoordinates[] {
 /** Returns the distance to the nearest point of `tile`, which is 0 from inside it. */
 function computeTileDistanceM(center: Coordinates, tile: TileCoordinates): number {
   const { west, south, east, north } = computeTileBounds(tile);
-  const unwrappedLongitude = west + normalizeSignedAngleDeg(center.longitude - west);
+  const unwrappedLongitude = unwrapLongitude(center.longitude, west);
   return computeDistanceM(center, {
     latitude: clampNumber(center.latitude, south, north),
     longitude: clampNumber(unwrappedLongitude, west, east),

@@ -5,12 +5,13 @@ import {
   writeCachedDescription,
 } from '@/database/description-cache';
 import type { WikipediaArticle } from '@/domain/links/wikipedia-urls';
+import { computeAgeMs, DAY_MS } from '@/domain/time/durations';
 import type { Clock } from '@/services/clock';
 
 import type { SummaryResult, WikipediaClient } from './wikipedia-client';
 
 // Wikimedia counts all installs against one rate limit, so a cached text is rarely refreshed.
-const MAX_FRESH_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_FRESH_AGE_MS = 30 * DAY_MS;
 
 export type DescriptionResult =
   { status: 'found'; description: Description } | Exclude<SummaryResult, { status: 'found' }>;
@@ -34,7 +35,7 @@ async function getFreshDescription(
 ): Promise<DescriptionResult> {
   for (const article of articles) {
     const cached = await readCachedDescription(database, article);
-    if (cached && Math.abs(clock.getTimeMs() - cached.fetchedAtMs) < MAX_FRESH_AGE_MS) {
+    if (cached && computeAgeMs(cached.fetchedAtMs, clock.getTimeMs()) < MAX_FRESH_AGE_MS) {
       return { status: 'found', description: cached };
     }
     if (!isOnline) {

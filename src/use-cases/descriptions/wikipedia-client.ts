@@ -2,6 +2,7 @@ import { parseRetryAfterMs } from '@camera-place-labeler/contracts/retry-after';
 
 import { clampNumber } from '@/domain/geometry/clamp';
 import { createSummaryUrl, type WikipediaArticle } from '@/domain/links/wikipedia-urls';
+import { DAY_MS } from '@/domain/time/durations';
 import type { Configuration } from '@/services/configuration';
 import { runWithTimeout } from '@/services/run-with-timeout';
 import type { Services } from '@/services/services';
@@ -12,7 +13,7 @@ const TIMEOUT_MS = 8000;
 const DEFAULT_RETRY_DELAY_MS = 60_000;
 // Place Details retries by itself, so a delay of 0 would become a request loop.
 const MIN_RETRY_DELAY_MS = 5000;
-const MAX_RETRY_DELAY_MS = 24 * 60 * 60 * 1000;
+const MAX_RETRY_DELAY_MS = DAY_MS;
 
 export type SummaryResult =
   ParsedSummary | { status: 'offline' } | { status: 'rateLimited'; retryDelayMs: number };

@@ -1,6 +1,5 @@
 import { PACK_FORMAT_VERSION } from '@camera-place-labeler/contracts/pack-format';
 
-import { readPackFormatVersion } from '@/database/pack/pack';
 import {
   deleteRegionPack,
   listInstalledPacks,
@@ -8,7 +7,9 @@ import {
   readRegions,
 } from '@/database/regions';
 import { listStoredTiles } from '@/database/terrain-tiles';
+import { readUserVersion } from '@/database/user-version';
 import { getTileKey } from '@/domain/terrain/tile-coordinates';
+import { computeAgeMs, DAY_MS } from '@/domain/time/durations';
 import type { PackStorage } from '@/services/pack-storage';
 
 import { readCachedCatalog } from './download-catalog';
@@ -16,7 +17,7 @@ import type { DownloadContext } from './download-context';
 import { tryRemoveUnusedData } from './remove-unused-data';
 
 /** How long a deleted or canceled region is not requested again: longer than a typical trip. */
-const DISMISSAL_DURATION_MS = 30 * 24 * 3_600_000;
+const DISMISSAL_DURATION_MS = 30 * DAY_MS;
 /** SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite reports the cause only in the message. */
 const DAMAGED_FILE_PATTERN = /database disk image is malformed|file is not a database/;
 
@@ -25,7 +26,7 @@ async function isPackUnusable(packStorage: PackStorage, fileName: string): Promi
   try {
     const connection = await packStorage.openConnection(fileName);
     try {
-      return (await readPackFormatVersion(connection)) !== PACK_FORMAT_VERSION;
+      return (await readUserVersion(connection)) !== PACK_FORMAT_VERSION;
     } finally {
       await connection.closeConnection();
     }
@@ -54,7 +55,7 @@ export async function loadDownloadState(context: DownloadContext): Promise<void>
   const { database, clock } = context;
   await uninstallUnusablePacks(context);
   const recentDismissals = Object.entries(await readDismissalTimes(database)).filter(
-    ([, timeMs]) => Math.abs(clock.getTimeMs() - timeMs) <= DISMISSAL_DURATION_MS,
+    ([, timeMs]) => computeAgeMs(timeMs, clock.getTimeMs()) <= DISMISSAL_DURATION_MS,
   );
   context.updateState({
     catalog: await readCachedCatalog(database),

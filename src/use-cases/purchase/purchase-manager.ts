@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { AppDatabase } from '@/database/app-database';
-import { DAY_MS } from '@/domain/entitlement/trial';
+import { computeAgeMs, DAY_MS } from '@/domain/time/durations';
 import type { PurchaseOutcome, PurchaseStatus } from '@/services/purchase-service';
 import type { Services } from '@/services/services';
 
@@ -51,8 +51,9 @@ export function createPurchaseManager(
 
   async function isRefundCheckDue(): Promise<boolean> {
     const record = await storage.readRecord();
-    // The absolute value keeps a clock that was set back from postponing the check.
-    return !record || Math.abs(clock.getTimeMs() - record.checkedAtMs) >= REFUND_CHECK_INTERVAL_MS;
+    return (
+      !record || computeAgeMs(record.checkedAtMs, clock.getTimeMs()) >= REFUND_CHECK_INTERVAL_MS
+    );
   }
 
   async function applyRefund(): Promise<PurchaseStatus> {
