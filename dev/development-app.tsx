@@ -1,5 +1,6 @@
-import { Suspense, use } from 'react';
-import { Platform } from 'react-native';
+import { formatErrorMessage } from '@camera-place-labeler/contracts/error-message';
+import { Suspense } from 'react';
+import { Platform, StyleSheet, Text } from 'react-native';
 
 import { AppRoot } from '@/app-root';
 import type { Services } from '@/services/services';
@@ -14,16 +15,20 @@ async function loadServices(): Promise<Services> {
   return createPhoneServices();
 }
 
-const servicesPromise = loadServices();
+// Uncaught, an error such as an invalid URL parameter would leave a blank page.
+const rootElement = loadServices().then(
+  (services) => <AppRoot services={services} />,
+  (error: unknown) => (
+    <Text role="alert" style={styles.error}>
+      {formatErrorMessage(error)}
+    </Text>
+  ),
+);
 
 export function DevelopmentApp() {
-  return (
-    <Suspense>
-      <LoadedApp />
-    </Suspense>
-  );
+  return <Suspense>{rootElement}</Suspense>;
 }
 
-function LoadedApp() {
-  return <AppRoot services={use(servicesPromise)} />;
-}
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: 24, paddingVertical: 64, backgroundColor: 'white', fontSize: 17 },
+});

@@ -10,6 +10,8 @@ import { createStandInPurchaseService } from './stores/stand-in-purchase-service
 // `npm run dev` sets these. There is a backend port only when it has a DATABASE_URL.
 const DATA_HOST_PORT = process.env.EXPO_PUBLIC_DATA_HOST_PORT;
 const BACKEND_PORT = process.env.EXPO_PUBLIC_BACKEND_PORT;
+/** Names the preview's storage, so that the sample's synthetic tiles never mix with real ones. */
+export const DATA_SET = process.env.EXPO_PUBLIC_DATA_SET ?? 'sample';
 
 /** Points the app at the servers of `npm run dev`, which run on `hostname` beside Metro. */
 export function createLocalConfiguration(hostname: string): Configuration {

@@ -5,8 +5,10 @@ import { deserializeDatabaseAsync } from 'expo-sqlite';
 import { createExpoSqliteConnection } from '@/adapters/expo-sqlite-connection';
 import type { PackStorage } from '@/services/pack-storage';
 
+import { DATA_SET } from '../local-hosts';
+
 function openCache(): Promise<Cache> {
-  return caches.open('packs');
+  return caches.open(`${DATA_SET}-packs`);
 }
 
 async function readFile(fileName: string): Promise<Uint8Array<ArrayBuffer>> {

@@ -5,11 +5,12 @@ import { makeMutable } from 'react-native-reanimated';
 import { createAppStateLifecycle } from '@/adapters/app-state-lifecycle';
 import { createExpoHttpClient } from '@/adapters/expo-http-client';
 import { createExpoLocaleService } from '@/adapters/expo-locale-service';
-import { openExpoAppConnection } from '@/adapters/expo-sqlite-connection';
+import { openExpoSqliteConnection } from '@/adapters/expo-sqlite-connection';
 import { createSystemClock } from '@/adapters/system-clock';
 import { openAppDatabase } from '@/database/app-database';
-import { DAY_MS, startTrial } from '@/domain/entitlement/trial';
+import { startTrial } from '@/domain/entitlement/trial';
 import { type CameraPose, createCameraPose } from '@/domain/orientation/camera-pose';
+import { DAY_MS } from '@/domain/time/durations';
 import type { Services } from '@/services/services';
 import { saveTrial } from '@/use-cases/entitlement/trial-storage';
 
@@ -18,8 +19,9 @@ import { createBrowserPackStorage } from './browser-pack-storage';
 import { createBrowserShareService } from './browser-share-service';
 import { installKeyboardControls } from './keyboard-controls';
 import { parsePreviewParameters } from './preview-parameters';
+import { acquireStorageLock } from './storage-lock';
 import { createFakeDevice } from '../fakes/fake-device';
-import { createLocalConfiguration, createLocalPurchaseService } from '../local-hosts';
+import { createLocalConfiguration, createLocalPurchaseService, DATA_SET } from '../local-hosts';
 
 function createSimulatedPhone(parameters: ReturnType<typeof parsePreviewParameters>) {
   const { latitude, longitude, heading, pitch, roll, accuracy, network } = parameters;
@@ -41,7 +43,7 @@ function createSimulatedPhone(parameters: ReturnType<typeof parsePreviewParamete
 }
 
 async function openBackdatedConnection(trialDaysElapsed: number) {
-  const connection = await openExpoAppConnection();
+  const connection = await openExpoSqliteConnection(`${DATA_SET}.sqlite`);
   if (trialDaysElapsed > 0) {
     const trial = startTrial(Date.now() - trialDaysElapsed * DAY_MS);
     await saveTrial(await openAppDatabase(connection), trial);
@@ -54,8 +56,9 @@ function openBrowserTab(url: string): Promise<void> {
   return Promise.resolve();
 }
 
-export function createBrowserServices(): Services {
+export async function createBrowserServices(): Promise<Services> {
   const parameters = parsePreviewParameters(location.search);
+  await acquireStorageLock();
   const configuration = createLocalConfiguration(location.hostname);
   const { orientation, ...phoneServices } = createSimulatedPhone(parameters);
 

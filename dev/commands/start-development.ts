@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
 
+import { formatErrorMessage } from '@camera-place-labeler/contracts/error-message';
 import { InvalidArgumentError, program } from 'commander';
 
 import { createDataHost } from '../data-host/data-host';
@@ -34,21 +35,37 @@ function parsePort(text: string): number {
   return port;
 }
 
+async function assertPortsFree(host: string, ports: number[]): Promise<void> {
+  for (const port of ports) {
+    const server = createServer().listen(port, host);
+    await once(server, 'listening').catch((error: unknown) => {
+      throw new Error(`Port ${port} is unavailable, so choose another --port`, { cause: error });
+    });
+    await once(server.close(), 'close');
+  }
+}
+
 async function startDevelopment(options: DevelopmentOptions): Promise<void> {
   const { port, localhost } = options;
   const host = localhost ? '127.0.0.1' : '0.0.0.0';
+  const dataHostPort = port + 1;
+  const backendPort = port + 2;
+  const databaseUrl = process.env.DATABASE_URL;
+  // First, because the build would delete the packs that another process on `port` is serving.
+  await assertPortsFree(
+    host,
+    databaseUrl ? [port, dataHostPort, backendPort] : [port, dataHostPort],
+  );
 
   console.log('Building packs...');
   const hostedData = await prepareHostedData({
     dataDirectory: options.dataDirectory,
     outputDirectory: path.join(CACHE_DIRECTORY, String(port)),
   });
-  const dataHostPort = port + 1;
   await once(createServer(createDataHost(hostedData)).listen(dataHostPort, host), 'listening');
 
-  const databaseUrl = process.env.DATABASE_URL;
   const backend = databaseUrl
-    ? await startDevelopmentServer({ ...hostedData, databaseUrl, host, port: port + 2 })
+    ? await startDevelopmentServer({ ...hostedData, databaseUrl, host, port: backendPort })
     : null;
 
   console.log(`
@@ -69,6 +86,7 @@ Purchases  ${backend ? `Backend on port ${backend.port}, with stand-in stores` :
         ...EXPO_ENVIRONMENT,
         ...process.env,
         EXPO_PUBLIC_DATA_HOST_PORT: String(dataHostPort),
+        EXPO_PUBLIC_DATA_SET: options.dataDirectory === undefined ? 'sample' : 'real',
         EXPO_PUBLIC_BACKEND_PORT: backend ? String(backend.port) : '',
       },
     },
@@ -90,4 +108,4 @@ program
   .option('--localhost', 'do not serve other devices on the network')
   .action(startDevelopment)
   .parseAsync()
-  .catch((error: unknown) => program.error(String(error)));
+  .catch((error: unknown) => program.error(`error: ${formatErrorMessage(error)}`));

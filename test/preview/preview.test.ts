@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
@@ -9,6 +9,8 @@ import which from 'which';
 const PORT = 18_081;
 const PREVIEW_URL = `http://localhost:${PORT}`;
 const BUNDLING_TIMEOUT_MS = 600_000;
+const SCRIPT_PATH = 'dev/commands/start-development.ts';
+const NODE_ARGUMENTS = ['--import', 'tsx', SCRIPT_PATH, '--localhost', '--port', `${PORT}`];
 
 let developmentProcess;
 let browser;
@@ -27,13 +29,7 @@ function findChromium() {
 
 /** Runs the script behind `npm run dev`, and resolves once Metro listens. */
 function startDevelopment() {
-  const commandArguments = [
-    'dev/commands/start-development.ts',
-    '--localhost',
-    '--port',
-    `${PORT}`,
-  ];
-  developmentProcess = spawn(process.execPath, ['--import', 'tsx', ...commandArguments], {
+  developmentProcess = spawn(process.execPath, NODE_ARGUMENTS, {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
@@ -57,8 +53,9 @@ function startDevelopment() {
 }
 
 async function openLiveView(query) {
-  const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en' });
-  page.setDefaultTimeout(90_000);
+  const context = await browser.newContext({ viewport: { width: 390, height: 844 }, locale: 'en' });
+  context.setDefaultTimeout(90_000);
+  const page = await context.newPage();
   await page.goto(`${PREVIEW_URL}/?${query}`, { timeout: BUNDLING_TIMEOUT_MS });
   await page.getByRole('button', { name: 'I understand' }).click({ timeout: BUNDLING_TIMEOUT_MS });
   await page.getByTestId('language-screen').getByRole('button', { name: 'Continue' }).click();
@@ -110,4 +107,29 @@ test('the arrow keys turn the simulated phone', async () => {
   }
 
   expect(await readLabelText(page, 'Mount Tabor')).toContain('8.3 km');
+});
+
+test('an invalid URL parameter is named on the page', async () => {
+  const page = await browser.newPage();
+  page.setDefaultTimeout(BUNDLING_TIMEOUT_MS);
+
+  await page.goto(`${PREVIEW_URL}/?latitude=north`);
+
+  expect(await page.getByRole('alert').innerText()).toMatch(/"north".*latitude/s);
+});
+
+test('a second tab reports that the preview is already open', async () => {
+  const firstPage = await openLiveView('');
+  const secondPage = await firstPage.context().newPage();
+
+  await secondPage.goto(PREVIEW_URL);
+
+  expect(await secondPage.getByRole('alert').innerText()).toContain('open in another tab');
+});
+
+test('a second process on the same port exits with an error that names the port', () => {
+  const { status, stderr } = spawnSync(process.execPath, NODE_ARGUMENTS, { encoding: 'utf8' });
+
+  expect(status).toBe(1);
+  expect(stderr).toContain(`Port ${PORT} is unavailable`);
 });

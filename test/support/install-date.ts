@@ -1,4 +1,5 @@
-import { DAY_MS, startTrial } from '@/domain/entitlement/trial';
+import { startTrial } from '@/domain/entitlement/trial';
+import { DAY_MS } from '@/domain/time/durations';
 import type { Services } from '@/services/services';
 import { saveTrial } from '@/use-cases/entitlement/trial-storage';
 
