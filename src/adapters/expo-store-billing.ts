@@ -49,7 +49,7 @@ function convertPurchase(purchase: Iap.Purchase): StoreTransaction {
 }
 
 /** Bounds a call that shows no prompt. One that never settled would block every later recovery. */
-function runSilentCall<Result>(operation: () => Promise<Result>): Promise<Result> {
+function runNonInteractiveCall<Result>(operation: () => Promise<Result>): Promise<Result> {
   return runWithTimeout(operation, { timeoutMs: STORE_TIMEOUT_MS });
 }
 
@@ -107,25 +107,26 @@ async function syncTransactions(): Promise<'synced' | 'cancelled'> {
 }
 
 export function createExpoStoreBilling(): StoreBilling {
-  let connection: Promise<boolean> | null = null;
+  let connectionPromise: Promise<boolean> | null = null;
 
-  async function runConnected<Result>(operation: () => Promise<Result>): Promise<Result> {
+  async function runConnectedCall<Result>(operation: () => Promise<Result>): Promise<Result> {
     try {
-      connection ??= runSilentCall(() => Iap.initConnection());
-      await connection;
+      connectionPromise ??= runNonInteractiveCall(() => Iap.initConnection());
+      await connectionPromise;
       return await operation();
     } catch (error) {
       // Play drops its connection, for example when it updates itself. The next call reconnects.
-      connection = null;
+      connectionPromise = null;
       throw error;
     }
   }
 
   return {
-    getPrice: () => runConnected(() => runSilentCall(getPrice)),
-    requestPayment: () => runConnected(requestPayment),
-    listOwnedTransactions: () => runConnected(() => runSilentCall(listOwnedTransactions)),
-    syncTransactions: () => runConnected(syncTransactions),
+    getPrice: () => runConnectedCall(() => runNonInteractiveCall(getPrice)),
+    requestPayment: () => runConnectedCall(requestPayment),
+    listOwnedTransactions: () =>
+      runConnectedCall(() => runNonInteractiveCall(listOwnedTransactions)),
+    syncTransactions: () => runConnectedCall(syncTransactions),
     watchTransactions(listener) {
       const subscription = Iap.purchaseUpdatedListener((purchase) => {
         if (isUnlockPurchase(purchase)) {
@@ -133,7 +134,7 @@ export function createExpoStoreBilling(): StoreBilling {
         }
       });
       // The store delivers nothing until it is connected. After a failure, any later call connects.
-      runConnected(() => Promise.resolve()).catch(() => undefined);
+      runConnectedCall(() => Promise.resolve()).catch(() => undefined);
       return () => subscription.remove();
     },
   };

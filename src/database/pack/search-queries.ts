@@ -40,10 +40,7 @@ function buildKeysQuery(termRanges: TermRange[]): SqlFragment {
   return { sql, parameters: termRanges.flat() };
 }
 
-/**
- * Popularity over distance: the order of rankSearchCandidates at equal match quality, on a flat
- * map.
- */
+/** Popularity over flat-map distance, which approximates rankSearchCandidates for equal matches. */
 function buildRelevance(origin: Coordinates | null): SqlFragment {
   if (!origin) {
     return { sql: POPULARITY_SQL, parameters: [] };

@@ -19,7 +19,7 @@ export interface Landmarks {
   outsideView: ScenePlace[];
 }
 
-function sortBestKnownFirst(places: readonly ScenePlace[]): ScenePlace[] {
+function sortPlacesBestKnownFirst(places: readonly ScenePlace[]): ScenePlace[] {
   return listLabelCandidates(places, {
     enabledCategories: [...CATEGORIES],
     minDistanceM: 0,
@@ -36,7 +36,7 @@ function isPointPlace({ areaAnchors }: ScenePlace): boolean {
 /** Keeps the best known and the nearest, which are the places that a user can recognize. */
 function selectLandmarks(nearestFirstPlaces: readonly ScenePlace[]): ScenePlace[] {
   const nearestPlaces = new Set(nearestFirstPlaces.slice(0, NEAREST_COUNT));
-  return sortBestKnownFirst(nearestFirstPlaces).filter(
+  return sortPlacesBestKnownFirst(nearestFirstPlaces).filter(
     (place, rank) => rank < BEST_KNOWN_COUNT || nearestPlaces.has(place),
   );
 }
@@ -57,7 +57,7 @@ export function listLandmarks(places: readonly ScenePlace[], viewSector: Bearing
 /** Returns the best known place of every 20° of bearing: few enough to leave the horizon clear. */
 export function listSparseLandmarks(places: readonly ScenePlace[]): ScenePlace[] {
   const landmarkBySector = new Map<number, ScenePlace>();
-  for (const place of sortBestKnownFirst(places.filter(isPointPlace))) {
+  for (const place of sortPlacesBestKnownFirst(places.filter(isPointPlace))) {
     const sectorIndex = getBearingBinIndex(place.anchor.bearingDeg, SPARSE_SECTOR_WIDTH_DEG);
     if (!landmarkBySector.has(sectorIndex)) {
       landmarkBySector.set(sectorIndex, place);

@@ -10,6 +10,8 @@ const GOOGLE_CENTER_PATTERN = /\/@(-?[\d.]+),(-?[\d.]+)/;
 const OSM_CENTER_PATTERN = /^#map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/;
 const GEO_PATH_PATTERN = /^(-?[\d.]+),(-?[\d.]+)(?:,-?[\d.]+)?(?:;|$)/;
 
+// Captures the searched text, which is a position or a name.
+const GOOGLE_PATH_QUERY_PATTERN = /\/(?:place|search)\/([^/]+)/;
 // A search for a name such as "7 11" has neither a separator nor a fraction nor a degree sign.
 const POSITION_MARK_PATTERN = /[;.°]/;
 
@@ -48,7 +50,7 @@ function listWebLinkCandidates(url: URL) {
     ...pinParameters,
     findNamedPosition(url),
     matchPosition(GOOGLE_PIN_PATTERN, path),
-    /\/(?:place|search)\/([^/]+)/.exec(path)?.[1],
+    GOOGLE_PATH_QUERY_PATTERN.exec(path)?.[1],
     matchPosition(GOOGLE_CENTER_PATTERN, path),
     matchPosition(OSM_CENTER_PATTERN, url.hash),
     ...CENTER_PARAMETERS.map((name) => url.searchParams.get(name)),

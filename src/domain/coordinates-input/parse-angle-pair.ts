@@ -27,15 +27,17 @@ const DECIMAL_COMMA_NUMBER_PATTERN = /^[+-]?\d+,\d+$/;
 const CAPTION_PATTERN = /^(?!.*(?:LAT|LON|LNG))(?:GPS|COORD|POSITION|LOCATION)[A-Z ]*: ?/;
 // Text copied from Wikipedia repeats the position in other notations, after slashes.
 const REPEATED_POSITION_PATTERN = /^(\S+[NS] \S+[EW]) \/ .*/;
+const QUOTED_TEXT_PATTERN = /^"([^"]*)"$/;
+const OUTER_PUNCTUATION_PATTERN = /^[({ ]+|[)}.,; ]+$/g;
 
 function normalizePairText(input: string): string {
   const text = normalizeNumericText(input)
     .toUpperCase()
     .replace(CAPTION_PATTERN, '')
     .replace(REPEATED_POSITION_PATTERN, '$1')
-    .replace(/^"([^"]*)"$/, '$1')
+    .replace(QUOTED_TEXT_PATTERN, '$1')
     .replace(/ ?DEG(?:REES)?/g, '°')
-    .replace(/^[({ ]+|[)}.,; ]+$/g, '')
+    .replace(OUTER_PUNCTUATION_PATTERN, '')
     .replace(LATITUDE_FIRST_PATTERN, '$1;$2')
     .replace(LONGITUDE_FIRST_PATTERN, '$2;$1');
   return Object.entries(HEMISPHERE_WORDS).reduce(
@@ -64,7 +66,9 @@ function listAnglePairs(text: string): AnglePair[] {
     const [first, second] = [
       text.slice(0, separator.index),
       text.slice(separator.index + separator[0].length),
-    ].map((half) => parseWrittenAngle(allowsDecimalComma ? half.replace(',', '.') : half));
+    ].map((angleText) =>
+      parseWrittenAngle(allowsDecimalComma ? angleText.replace(',', '.') : angleText),
+    );
     if (first && second && hasSameNotation(first, second)) {
       pairs.push([first, second]);
     }

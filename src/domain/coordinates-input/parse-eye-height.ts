@@ -2,7 +2,7 @@ import { normalizeNumericText } from './normalize-input';
 import type { DistanceUnit } from '../settings/settings';
 import { METERS_PER_FOOT } from '../settings/units';
 
-/** Accepted heights, in meters beside kilometers and in feet beside miles. */
+/** Accepted heights by distance unit: in meters for `km`, and in feet for `mi`. */
 export const EYE_HEIGHT_SCALES = {
   km: { minimum: 1, maximum: 1000, metersPerUnit: 1 },
   mi: { minimum: 3, maximum: 3300, metersPerUnit: METERS_PER_FOOT },

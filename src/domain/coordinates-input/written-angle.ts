@@ -8,11 +8,13 @@ export interface WrittenAngle {
   hemisphere: string | null;
 }
 
-const NUMBER = '(\\d+(?:\\.\\d+)?)';
-const SECONDS = `(?:(?: ?' ?|[ :])${NUMBER}(?: ?")?| ?')?`;
-const MINUTES_AND_SECONDS = `(?:(?: ?° ?|[ :])${NUMBER}${SECONDS}| ?°)?`;
+// Matches forms such as -32.687, 32°41'13"N, N 32 41 13 and 32:41:13. A component is separated
+// from the next by its unit mark, a space or a colon.
+const NUMBER_SOURCE = '(\\d+(?:\\.\\d+)?)';
+const SECONDS_SOURCE = `(?:(?: ?' ?|[ :])${NUMBER_SOURCE}(?: ?")?| ?')?`;
+const MINUTES_AND_SECONDS_SOURCE = `(?:(?: ?° ?|[ :])${NUMBER_SOURCE}${SECONDS_SOURCE}| ?°)?`;
 const ANGLE_PATTERN = new RegExp(
-  `^(?:([NSEW]) ?)?([+-])?${NUMBER}${MINUTES_AND_SECONDS}(?: ?([NSEW]))?$`,
+  `^(?:([NSEW]) ?)?([+-])?${NUMBER_SOURCE}${MINUTES_AND_SECONDS_SOURCE}(?: ?([NSEW]))?$`,
 );
 
 /** Reads normalized, upper-case `text`. Returns null unless all of it is exactly one angle. */

@@ -1,5 +1,5 @@
 import { computeProgressPercent } from './download-sizes';
-import { type DownloadState, findRegion } from './download-state';
+import { type DownloadState, findRegion, isRegionDismissed } from './download-state';
 import { findCatalogEntry } from './pack-availability';
 import {
   findConsentStatus,
@@ -13,7 +13,7 @@ import { createEmptyRegion } from '../regions/region';
 export type AreaStatus =
   RegionStatus | { kind: 'unknown' | 'openSea' | 'notDownloaded' | 'incomplete' };
 
-/** A missing tile farther away is not reported: the dashed labels behind it show that. */
+/** Checks only the viewer's own tile, because dashed labels show where another one is missing. */
 function getOfflineStatus(state: DownloadState, { regionIds, tileKeys }: ViewArea): AreaStatus {
   const missingRegionIds = regionIds.filter((regionId) => !findRegion(state, regionId)?.pack);
   if (missingRegionIds.length === regionIds.length) {
@@ -27,10 +27,23 @@ function getOfflineStatus(state: DownloadState, { regionIds, tileKeys }: ViewAre
 
 function getCurrentRegionStatus(state: DownloadState, regionId: string): AreaStatus {
   const region = findRegion(state, regionId);
-  if (!region && regionId in state.dismissalTimesMs) {
+  if (!region && isRegionDismissed(state, regionId)) {
     return { kind: 'notDownloaded' };
   }
   return getRegionStatus(state, region ?? createEmptyRegion(regionId));
+}
+
+/** Ready regions count too, so that progressPercent does not fall when one region finishes. */
+function findDownloadingStatus(state: DownloadState, regionIds: string[]): AreaStatus | null {
+  const activeRegions = state.regions
+    .filter((region) => regionIds.includes(region.id))
+    .map((region) => ({ region, status: getRegionStatus(state, region) }))
+    .filter(({ status }) => status.kind === 'ready' || status.kind === 'downloading');
+  if (!activeRegions.some(({ status }) => status.kind === 'downloading')) {
+    return null;
+  }
+  const regions = activeRegions.map(({ region }) => region);
+  return { kind: 'downloading', progressPercent: computeProgressPercent(state, regions) };
 }
 
 /** Summarizes the regions in range. Only the current region's failures are reported. */
@@ -57,15 +70,6 @@ export function getAreaStatus(state: DownloadState): AreaStatus {
   if (currentStatus.kind === 'needsConsent') {
     return findConsentStatus(state, regionIds) ?? currentStatus;
   }
-
-  const activeRegions = state.regions
-    .filter((region) => regionIds.includes(region.id))
-    .map((region) => ({ region, status: getRegionStatus(state, region) }))
-    .filter(({ status }) => status.kind === 'ready' || status.kind === 'downloading');
-  if (activeRegions.some(({ status }) => status.kind === 'downloading')) {
-    const regions = activeRegions.map(({ region }) => region);
-    return { kind: 'downloading', progressPercent: computeProgressPercent(state, regions) };
-  }
   const consentStatus = currentStatus.kind === 'ready' ? findConsentStatus(state, regionIds) : null;
-  return consentStatus ?? currentStatus;
+  return findDownloadingStatus(state, regionIds) ?? consentStatus ?? currentStatus;
 }

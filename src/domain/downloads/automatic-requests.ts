@@ -1,4 +1,4 @@
-import { type DownloadState, findRegion } from './download-state';
+import { type DownloadState, findRegion, isRegionDismissed } from './download-state';
 import { findCatalogEntry } from './pack-availability';
 import { isWholeTerrainRequested, type RegionRequest } from '../regions/region';
 import { listRegionTileKeys } from '../regions/region-table';
@@ -10,8 +10,17 @@ const TILE_PAUSE_MS = HOUR_MS;
 /** Returns the regions in range that are neither on the device nor dismissed. */
 export function listNewRegionIds(state: DownloadState): string[] {
   return (state.viewArea?.regionIds ?? []).filter(
-    (regionId) => !findRegion(state, regionId) && !(regionId in state.dismissalTimesMs),
+    (regionId) => !findRegion(state, regionId) && !isRegionDismissed(state, regionId),
   );
+}
+
+/** A dismissal blocks a region that is not on the device, and only pauses one that is. */
+function canRequestRegion(state: DownloadState, regionId: string, nowMs: number): boolean {
+  const dismissalTimeMs = state.dismissalTimesMs[regionId];
+  if (!findRegion(state, regionId)) {
+    return dismissalTimeMs === undefined && findCatalogEntry(state.catalog, regionId) !== null;
+  }
+  return dismissalTimeMs === undefined || computeAgeMs(dismissalTimeMs, nowMs) > TILE_PAUSE_MS;
 }
 
 /**
@@ -20,23 +29,18 @@ export function listNewRegionIds(state: DownloadState): string[] {
  */
 export function listAutomaticRequests(state: DownloadState, nowMs: number): RegionRequest[] {
   const { regionIds = [], tileKeys: viewTileKeys = [] } = state.viewArea ?? {};
-  return regionIds.flatMap((regionId, index) => {
-    const region = findRegion(state, regionId);
-    const dismissalTimeMs = state.dismissalTimesMs[regionId];
-    const isDismissed = dismissalTimeMs !== undefined;
-    const isEligible = region
-      ? !isDismissed || computeAgeMs(dismissalTimeMs, nowMs) > TILE_PAUSE_MS
-      : !isDismissed && findCatalogEntry(state.catalog, regionId) !== null;
-    if (!isEligible) {
-      return [];
-    }
-
-    const wholeTileKeys = index === 0 && !isDismissed ? (listRegionTileKeys(regionId) ?? []) : [];
-    const tileKeys = viewTileKeys
-      .concat(wholeTileKeys)
-      .filter((tileKey) => !region?.requestedTileKeys.has(tileKey));
-    return region && tileKeys.length === 0 ? [] : { regionId, tileKeys };
-  });
+  const [currentRegionId] = regionIds;
+  return regionIds
+    .filter((regionId) => canRequestRegion(state, regionId, nowMs))
+    .flatMap((regionId) => {
+      const region = findRegion(state, regionId);
+      const needsWholeTerrain = regionId === currentRegionId && !isRegionDismissed(state, regionId);
+      const wholeTileKeys = needsWholeTerrain ? (listRegionTileKeys(regionId) ?? []) : [];
+      const tileKeys = viewTileKeys
+        .concat(wholeTileKeys)
+        .filter((tileKey) => !region?.requestedTileKeys.has(tileKey));
+      return region && tileKeys.length === 0 ? [] : { regionId, tileKeys };
+    });
 }
 
 /**

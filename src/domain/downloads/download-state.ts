@@ -66,6 +66,10 @@ export function findRegion(state: DownloadState, regionId: string): Region | und
   return state.regions.find((region) => region.id === regionId);
 }
 
+export function isRegionDismissed(state: DownloadState, regionId: string): boolean {
+  return regionId in state.dismissalTimesMs;
+}
+
 export function isOnline({ connection }: DownloadState): boolean {
   return connection === 'metered' || connection === 'unmetered';
 }

@@ -1,7 +1,7 @@
 import type { DownloadState, TransferKey } from './download-state';
 import { listTransferBatches, sumBatchBytes, type TransferBatch } from './transfer-batches';
 
-const METERED_ALLOWANCE_BYTES = 25_000_000;
+const METERED_QUOTA_BYTES = 25_000_000;
 
 interface PendingBatches {
   allowedBatches: TransferBatch[];
@@ -26,14 +26,14 @@ function omitTransfers(batch: TransferBatch, keys: ReadonlySet<TransferKey>): Tr
 }
 
 /**
- * Spends one allowance on the batches in download order. A large neighbor therefore never holds
- * back the current region, and many small downloads cannot add up to more than the allowance.
+ * Spends one quota on the batches in download order. A large neighbor therefore never holds
+ * back the current region, and many small downloads cannot add up to more than the quota.
  */
-function partitionByAllowance(state: DownloadState, batches: TransferBatch[]): PendingBatches {
+function partitionBatchesByQuota(state: DownloadState, batches: TransferBatch[]): PendingBatches {
   const allowedBatches: TransferBatch[] = [];
   const heldBatches: TransferBatch[] = [];
   const allowedKeys = new Set(state.approvedTransferKeys);
-  let remainingBytes = Math.max(METERED_ALLOWANCE_BYTES - state.unapprovedMeteredBytes, 0);
+  let remainingBytes = Math.max(METERED_QUOTA_BYTES - state.unapprovedMeteredBytes, 0);
   for (const batch of batches) {
     const unapprovedBatch = omitTransfers(batch, allowedKeys);
     const sizeBytes = sumBatchBytes([unapprovedBatch]);
@@ -55,7 +55,7 @@ export function getPendingBatches(state: DownloadState): PendingBatches {
     const batches = listTransferBatches(state);
     pendingBatches =
       state.connection === 'metered'
-        ? partitionByAllowance(state, batches)
+        ? partitionBatchesByQuota(state, batches)
         : { allowedBatches: batches, heldBatches: [] };
     batchesByState.set(state, pendingBatches);
   }

@@ -2,7 +2,7 @@ import { computeProgressPercent } from './download-sizes';
 import type { DownloadState, Failure, FailureScope } from './download-state';
 import { getPendingBatches, listHeldBatches } from './metered-consent';
 import { findCatalogEntry, isAppUpdateRequired } from './pack-availability';
-import { sumBatchBytes } from './transfer-batches';
+import { sumBatchBytes, type TransferBatch } from './transfer-batches';
 import type { Region } from '../regions/region';
 
 /** Earlier failures are retried within seconds, so showing them would only flicker. */
@@ -36,6 +36,27 @@ function getCompletedStatus(state: DownloadState, { tileKeys }: Region): RegionS
   return isEveryTileRefused ? { kind: 'failed', reason: 'terrainRefused' } : { kind: 'ready' };
 }
 
+/** Returns the failure or the progress of a region whose `batches` are allowed to run. */
+function getTransferStatus(
+  state: DownloadState,
+  region: Region,
+  batches: TransferBatch[],
+): RegionStatus {
+  const needsPack = !region.pack || batches.some((batch) => batch.packEntry);
+  const scopes: FailureScope[] = needsPack ? [`pack:${region.id}`, 'catalog'] : [];
+  if (batches.some((batch) => batch.tileKeys.length > 0)) {
+    scopes.push('terrain');
+  }
+  const failedStatus = findFailedStatus(state, scopes);
+  if (failedStatus) {
+    return failedStatus;
+  }
+  return {
+    kind: needsPack && region.pack ? 'updating' : 'downloading',
+    progressPercent: computeProgressPercent(state, [region]),
+  };
+}
+
 export function getRegionStatus(state: DownloadState, region: Region): RegionStatus {
   const { allowedBatches } = getPendingBatches(state);
   const batches = allowedBatches.filter((batch) => batch.regionId === region.id);
@@ -55,14 +76,5 @@ export function getRegionStatus(state: DownloadState, region: Region): RegionSta
   if (consentStatus) {
     return consentStatus;
   }
-
-  const needsPack = !region.pack || batches.some((batch) => batch.packEntry);
-  const needsTerrain = batches.some((batch) => batch.tileKeys.length > 0);
-  const scopes: FailureScope[] = needsPack ? [`pack:${region.id}`, 'catalog'] : [];
-  return (
-    findFailedStatus(state, needsTerrain ? [...scopes, 'terrain'] : scopes) ?? {
-      kind: needsPack && region.pack ? 'updating' : 'downloading',
-      progressPercent: computeProgressPercent(state, [region]),
-    }
-  );
+  return getTransferStatus(state, region, batches);
 }

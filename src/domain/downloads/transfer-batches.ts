@@ -4,7 +4,9 @@ import { type DownloadState, findRegion, listMissingTileKeys } from './download-
 import { findPendingEntry } from './pack-availability';
 import type { Region } from '../regions/region';
 
-/** The terrain host publishes no sizes. Tiles range from about 30 kB at sea to 140 kB in the Alps. */
+/**
+ * The terrain host publishes no sizes. Tiles range from about 30 kB at sea to 140 kB in the Alps.
+ */
 export const ESTIMATED_TILE_BYTES = 100_000;
 
 /** Transfers of one region that are allowed, or held back for consent, as a whole. */

@@ -79,9 +79,9 @@ test('time that both clocks report counts once', () => {
 });
 
 test('no clock reading increases the days left', () => {
-  const anyClockDay = fc.double({ min: -20, max: 8, noNaN: true });
+  const clockDayArbitrary = fc.double({ min: -20, max: 8, noNaN: true });
   fc.assert(
-    fc.property(fc.array(anyClockDay), anyClockDay, (clockDays, nextClockDay) => {
+    fc.property(fc.array(clockDayArbitrary), clockDayArbitrary, (clockDays, nextClockDay) => {
       expect(countDaysLeftAfterLaunches([...clockDays, nextClockDay])).toBeLessThanOrEqual(
         countDaysLeftAfterLaunches(clockDays),
       );

@@ -31,8 +31,10 @@ export function advanceTrial(trial: Trial, reading: ClockReading): Trial {
   const { clockTimeMs, monotonicElapsedMs } = reading;
   const clockLagMs = trial.maxTimeMs - trial.lastClockTimeMs;
   const clockStepMs = clockTimeMs - trial.lastClockTimeMs;
-  const hasCaughtUp = clockStepMs >= clockLagMs * MIN_CORRECTED_FRACTION;
-  const elapsedMs = hasCaughtUp ? monotonicElapsedMs : Math.max(clockStepMs, monotonicElapsedMs);
+  const isClockCorrection = clockStepMs >= clockLagMs * MIN_CORRECTED_FRACTION;
+  const elapsedMs = isClockCorrection
+    ? monotonicElapsedMs
+    : Math.max(clockStepMs, monotonicElapsedMs);
   return {
     installStartedAtMs: trial.installStartedAtMs,
     maxTimeMs: Math.max(clockTimeMs, trial.maxTimeMs + elapsedMs),

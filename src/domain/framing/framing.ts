@@ -1,10 +1,10 @@
 import { clampNumber } from '../geometry/clamp';
 import type { ScreenPoint } from '../projection/projection';
-import { createViewport, type Viewport, type Size } from '../projection/viewport';
+import { createViewport, type Size, type Viewport } from '../projection/viewport';
 
 export const MIN_ZOOM = 1;
 const MAX_ZOOM = 4;
-const MIDDLE_ZOOM = 2;
+const INTERMEDIATE_ZOOM = 2;
 
 /** The part of the camera picture that the screen shows. */
 export interface Framing {
@@ -56,12 +56,12 @@ export function zoomFraming(
 ): Framing {
   'worklet';
   const zoom = clampNumber(request.zoom, MIN_ZOOM, MAX_ZOOM);
-  const growth = zoom / framing.zoom - 1;
+  const relativeZoomChange = zoom / framing.zoom - 1;
   const pictureCenterX = layout.screenSize.width / 2 + framing.offsetXDp;
   const pictureCenterY = layout.screenSize.height / 2 + framing.offsetYDp;
   const change = {
-    x: (pictureCenterX - request.fixedPoint.x) * growth,
-    y: (pictureCenterY - request.fixedPoint.y) * growth,
+    x: (pictureCenterX - request.fixedPoint.x) * relativeZoomChange,
+    y: (pictureCenterY - request.fixedPoint.y) * relativeZoomChange,
   };
   return panFraming({ ...framing, zoom }, change, layout);
 }
@@ -69,8 +69,8 @@ export function zoomFraming(
 /** Cycles through 2×, 4× and 1×. */
 export function getNextZoomStep(zoom: number): number {
   'worklet';
-  if (zoom < MIDDLE_ZOOM) {
-    return MIDDLE_ZOOM;
+  if (zoom < INTERMEDIATE_ZOOM) {
+    return INTERMEDIATE_ZOOM;
   }
   return zoom < MAX_ZOOM ? MAX_ZOOM : MIN_ZOOM;
 }

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { normalizeBearingDeg, normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from './angles';
 
-const anyAngleDeg = fc.double({ min: -10_000, max: 10_000, noNaN: true });
+const angleArbitrary = fc.double({ min: -10_000, max: 10_000, noNaN: true });
 
 test.each([
   { normalizeAngle: normalizeBearingDeg, minimumDeg: 0 },
   { normalizeAngle: normalizeSignedAngleDeg, minimumDeg: -180 },
 ])('an angle wraps into the turn from $minimumDeg° and keeps its direction', (testCase) => {
-  const property = fc.property(anyAngleDeg, (angleDeg) => {
+  const property = fc.property(angleArbitrary, (angleDeg) => {
     const normalizedDeg = testCase.normalizeAngle(angleDeg);
 
     expect(normalizedDeg).toBeGreaterThanOrEqual(testCase.minimumDeg);

@@ -18,15 +18,15 @@ test('a path across the antimeridian takes the short way', () => {
 });
 
 test('a destination lies at the given distance and bearing', () => {
-  const anyOrigin = fc.record({
+  const originArbitrary = fc.record({
     latitude: fc.integer({ min: -85, max: 85 }),
     longitude: fc.integer({ min: -180, max: 180 }),
   });
-  const anyLeg = fc.record({
+  const legArbitrary = fc.record({
     bearingDeg: fc.integer({ min: 0, max: 359 }),
     distanceM: fc.integer({ min: 10, max: 300_000 }),
   });
-  const property = fc.property(anyOrigin, anyLeg, (origin, leg) => {
+  const property = fc.property(originArbitrary, legArbitrary, (origin, leg) => {
     const target = computeDestination(origin, leg);
 
     expect(computeDistanceM(origin, target)).toBeCloseTo(leg.distanceM);

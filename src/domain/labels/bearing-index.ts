@@ -19,10 +19,14 @@ export interface BearingIndex {
 /** `places` must be in priority order. */
 export function createBearingIndex(places: readonly ScenePlace[]): BearingIndex {
   const ranksByBin = Array.from({ length: BIN_COUNT }, (): number[] => []);
-  const areaRanks: number[] = [];
+  const waterAreaRanks: number[] = [];
   places.forEach(({ anchor, areaAnchors }, rank) => {
-    const binIndex = getBearingBinIndex(anchor.bearingDeg, BIN_WIDTH_DEG) % BIN_COUNT;
-    (areaAnchors ? areaRanks : ranksByBin[binIndex])?.push(rank);
+    if (areaAnchors) {
+      waterAreaRanks.push(rank);
+    } else {
+      const binIndex = getBearingBinIndex(anchor.bearingDeg, BIN_WIDTH_DEG) % BIN_COUNT;
+      ranksByBin[binIndex]?.push(rank);
+    }
   });
 
   // Entries are created on first use, so a filter change pays only for the direction in view.
@@ -36,7 +40,7 @@ export function createBearingIndex(places: readonly ScenePlace[]): BearingIndex 
     queryEntries(sector) {
       const bins = listBinIndexes(sector, BIN_COUNT).map((binIndex) => ranksByBin[binIndex] ?? []);
       // A typed array sorts numerically in native code, with no comparator calls.
-      return Array.from(new Uint32Array(areaRanks.concat(...bins)).sort(), getEntry);
+      return Array.from(new Uint32Array(waterAreaRanks.concat(...bins)).sort(), getEntry);
     },
   };
 }

@@ -3,15 +3,12 @@ import type { ScreenPoint } from '../projection/projection';
 import { findOverlap, type Rect } from '../projection/rect';
 import type { Size } from '../projection/viewport';
 
-/**
- * The space between a callout and the screen edge, a control or another callout never falls below
- * it.
- */
+/** The least space between a callout and the screen edge, a control or another callout. */
 export const MIN_GAP_DP = 2;
 /** The space that the layout leaves between a callout and a side edge. */
 export const EDGE_GAP_DP = 8;
 /**
- * How far hand sway of ±1° moves an anchor. A callout needs this much more room to appear than to
+ * How far hand sway of ±1° moves an anchor. A callout needs this much more space to appear than to
  * stay, so sway does not make it blink.
  */
 export const SWAY_MARGIN_DP = 26;
@@ -48,9 +45,7 @@ export function isPointInArea({ x, y }: ScreenPoint, area: CalloutArea): boolean
   return x >= area.left && x <= area.right && y >= 0 && y <= area.height;
 }
 
-/**
- * Returns true when `rect` is at least `gap` from the top edge, the bottom edge and each control.
- */
+/** Returns true when `rect` is at least `gap` from the top, the bottom and each control. */
 export function isClearOfControls(rect: Rect, area: CalloutArea, gap: number): boolean {
   'worklet';
   return (
@@ -61,13 +56,13 @@ export function isClearOfControls(rect: Rect, area: CalloutArea, gap: number): b
 }
 
 /** Moves `rect` sideways until it is at least `gap` from the left and the right edge. */
-export function slideIntoArea(rect: Rect, area: CalloutArea, gap: number): Rect {
+export function clampRectToArea(rect: Rect, area: CalloutArea, gap: number): Rect {
   'worklet';
   const { y, width, height } = rect;
   return { x: clampNumber(rect.x, area.left + gap, area.right - gap - width), y, width, height };
 }
 
-export function joinHorizontally(first: Rect, second: Rect): Rect {
+export function computeHorizontalUnion(first: Rect, second: Rect): Rect {
   'worklet';
   const x = Math.min(first.x, second.x);
   const right = Math.max(first.x + first.width, second.x + second.width);
@@ -75,13 +70,13 @@ export function joinHorizontally(first: Rect, second: Rect): Rect {
 }
 
 /**
- * Returns the room that `rect` needs on screen. A side edge stops a callout while its neighbors keep
- * moving, so near an edge that room extends inward by up to SWAY_MARGIN_DP.
+ * Returns the space that `rect` needs on screen. A side edge stops a callout while its neighbors
+ * keep moving, so near an edge that space extends inward by up to SWAY_MARGIN_DP.
  */
 export function computeSwayRect(rect: Rect, area: CalloutArea): Rect {
   'worklet';
-  return joinHorizontally(
-    slideIntoArea(rect, area, MIN_GAP_DP),
-    slideIntoArea(rect, area, SWAY_MARGIN_DP),
+  return computeHorizontalUnion(
+    clampRectToArea(rect, area, MIN_GAP_DP),
+    clampRectToArea(rect, area, SWAY_MARGIN_DP),
   );
 }

@@ -7,15 +7,13 @@ import type { Size } from '../projection/viewport';
 
 export const MAX_LABEL_COUNT = 40;
 /** The farthest that a neighbor pushes a callout from its position in the layout. */
-export const MAX_NUDGE_DP = 14;
-/**
- * A shown callout stays until its anchor is this far off the screen, where perspective widens sway.
- */
+export const MAX_DISPLACEMENT_DP = 14;
+/** A shown callout stays until its anchor is this far off screen, where perspective widens sway. */
 export const ANCHOR_EXIT_MARGIN_DP = 40;
 
-const MAX_NUDGE_STEP_COUNT = 3;
-// Without it, rounding error can leave a nudged callout overlapping the neighbor that pushed it.
-const NUDGE_EXCESS_DP = 0.01;
+const MAX_DISPLACEMENT_STEP_COUNT = 3;
+// Without it, rounding error can leave a displaced callout overlapping its neighbor.
+const GAP_EPSILON_DP = 0.01;
 // Keeps the bracket at the end of a leader line inside the width of its callout.
 const MIN_LEADER_LINE_INSET_DP = 6;
 
@@ -39,29 +37,29 @@ export function computeCalloutRect(callout: Callout, anchorPoint: ScreenPoint): 
   return { x: anchorPoint.x + offsetX, y: anchorPoint.y + offsetY, width, height };
 }
 
-/**
- * Returns the vector from the anchor to the callout. It is vertical unless an edge holds the
- * callout.
- */
+/** The inverse of `computeCalloutRect`. */
+export function computeCalloutGeometry({ anchorPoint, rect }: CalloutPosition) {
+  const { width, height } = rect;
+  return { offsetX: rect.x - anchorPoint.x, offsetY: rect.y - anchorPoint.y, width, height };
+}
+
+/** Returns the vector from `anchorPoint` to `rect`. It is vertical unless `rect` was moved aside. */
 export function computeLeaderLineVector({ anchorPoint, rect }: CalloutPosition): ScreenPoint {
   'worklet';
   const { x, y } = anchorPoint;
+  const minEndX = rect.x + MIN_LEADER_LINE_INSET_DP;
+  const maxEndX = rect.x + rect.width - MIN_LEADER_LINE_INSET_DP;
   return {
-    x:
-      clampNumber(
-        x,
-        rect.x + MIN_LEADER_LINE_INSET_DP,
-        rect.x + rect.width - MIN_LEADER_LINE_INSET_DP,
-      ) - x,
+    x: clampNumber(x, minEndX, maxEndX) - x,
     y: clampNumber(y, rect.y, rect.y + rect.height) - y,
   };
 }
 
-/** Returns the shortest move along one axis that leaves the minimum gap to `obstacle`. */
-function pushOutOfObstacle(rect: Rect, obstacle: Rect): Rect {
+/** Moves `rect` along one axis, by the least distance that leaves MIN_GAP_DP to `obstacle`. */
+function separateRectFromObstacle(rect: Rect, obstacle: Rect): Rect {
   'worklet';
   const { x, y, width, height } = rect;
-  const gap = MIN_GAP_DP + NUDGE_EXCESS_DP;
+  const gap = MIN_GAP_DP + GAP_EPSILON_DP;
   const isLeft = x + width / 2 < obstacle.x + obstacle.width / 2;
   const isAbove = y + height / 2 < obstacle.y + obstacle.height / 2;
   const freeX = isLeft ? obstacle.x - gap - width : obstacle.x + obstacle.width + gap;
@@ -72,19 +70,20 @@ function pushOutOfObstacle(rect: Rect, obstacle: Rect): Rect {
 }
 
 /**
- * Pushes `rect` clear of `neighbors`, or returns null when that takes more than MAX_NUDGE_DP. Roll
- * and perspective move anchors relative to each other, so callouts that were apart come to touch.
+ * Pushes `rect` clear of `neighbors`, or returns null when that takes more than
+ * MAX_DISPLACEMENT_DP. Roll and perspective move anchors relative to each other, so callouts that
+ * were apart come to touch.
  */
-export function nudgeRect(rect: Rect, neighbors: readonly Rect[]): Rect | null {
+export function resolveOverlaps(rect: Rect, neighbors: readonly Rect[]): Rect | null {
   'worklet';
-  let nudgedRect = rect;
-  for (let stepIndex = 0; stepIndex <= MAX_NUDGE_STEP_COUNT; stepIndex++) {
-    const neighbor = findOverlap(nudgedRect, neighbors, MIN_GAP_DP);
+  let displacedRect = rect;
+  for (let stepIndex = 0; stepIndex <= MAX_DISPLACEMENT_STEP_COUNT; stepIndex++) {
+    const neighbor = findOverlap(displacedRect, neighbors, MIN_GAP_DP);
     if (!neighbor) {
-      return nudgedRect;
+      return displacedRect;
     }
-    nudgedRect = pushOutOfObstacle(nudgedRect, neighbor);
-    if (Math.hypot(nudgedRect.x - rect.x, nudgedRect.y - rect.y) > MAX_NUDGE_DP) {
+    displacedRect = separateRectFromObstacle(displacedRect, neighbor);
+    if (Math.hypot(displacedRect.x - rect.x, displacedRect.y - rect.y) > MAX_DISPLACEMENT_DP) {
       return null;
     }
   }

@@ -1,5 +1,5 @@
 import { createBearingIndex } from './bearing-index';
-import { findReusableLayout, computeLabelLayout } from './compute-label-layout';
+import { computeLabelLayout, findReusableLayout } from './compute-label-layout';
 import type { LabelLayout } from './label-layout';
 import {
   createEnglishMeasurer,

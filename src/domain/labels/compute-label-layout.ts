@@ -13,7 +13,7 @@ export function computeLabelLayout(index: BearingIndex, options: LayoutOptions):
 
 /**
  * Returns `layout` when it can be the previous layout of a new `index` or `pinnedPlace`, because
- * they select the same places in the same order. Otherwise its labels could take the room of a
+ * they select the same places in the same order. Otherwise its labels could take the space of a
  * more important new place, or cover its anchor.
  */
 export function findReusableLayout(

@@ -79,13 +79,13 @@ function findNearestTarget(
   { pose }: CameraView,
 ): DirectionAngles | null {
   'worklet';
-  const facing = computeDirectionAngles(pose.forward);
+  const forwardAngles = computeDirectionAngles(pose.forward);
   let nearestTarget: DirectionAngles | null = null;
   let smallestTurnDeg = Infinity;
   for (const target of targets) {
     const turnDeg =
-      Math.abs(normalizeSignedAngleDeg(target.bearingDeg - facing.bearingDeg)) +
-      Math.abs(target.elevationAngleDeg - facing.elevationAngleDeg);
+      Math.abs(normalizeSignedAngleDeg(target.bearingDeg - forwardAngles.bearingDeg)) +
+      Math.abs(target.elevationAngleDeg - forwardAngles.elevationAngleDeg);
     if (turnDeg < smallestTurnDeg) {
       nearestTarget = target;
       smallestTurnDeg = turnDeg;

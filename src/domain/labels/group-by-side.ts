@@ -13,23 +13,28 @@ export interface SideGroup {
   places: readonly ScenePlace[];
 }
 
-function findSide({ anchor, areaAnchors = [anchor] }: ScenePlace, facing: BearingSector): Side {
-  if (areaAnchors.some(({ bearingDeg }) => isBearingInSector(bearingDeg, facing))) {
+function findSide(
+  { anchor, areaAnchors = [anchor] }: ScenePlace,
+  facingSector: BearingSector,
+): Side {
+  if (areaAnchors.some(({ bearingDeg }) => isBearingInSector(bearingDeg, facingSector))) {
     return 'ahead';
   }
-  const turnDeg = normalizeSignedAngleDeg(anchor.bearingDeg - facing.headingDeg);
+  const turnDeg = normalizeSignedAngleDeg(anchor.bearingDeg - facingSector.headingDeg);
   if (Math.abs(turnDeg) > BEHIND_TURN_DEG) {
     return 'behind';
   }
   return turnDeg > 0 ? 'right' : 'left';
 }
 
-/** Returns the nonempty groups, the `facing` sector first. Each keeps the order of `places`. */
+/** Returns the nonempty groups, `facingSector` first. Each keeps the order of `places`. */
 export function groupPlacesBySide(
   places: readonly ScenePlace[],
-  facing: BearingSector | null,
+  facingSector: BearingSector | null,
 ): SideGroup[] {
-  const sides = places.map((scenePlace) => (facing ? findSide(scenePlace, facing) : 'around'));
+  const sides = places.map((scenePlace) =>
+    facingSector ? findSide(scenePlace, facingSector) : 'around',
+  );
   return [...SIDES, 'around' as const]
     .map((side) => ({ side, places: places.filter((_, index) => sides[index] === side) }))
     .filter((group) => group.places.length > 0);

@@ -15,7 +15,7 @@ export type LabelSettings = Pick<
 >;
 
 /** Returns the part of `scenePlace` that lies within the distance settings, or null. */
-function restrictToRange(scenePlace: ScenePlace, settings: LabelSettings): ScenePlace | null {
+function restrictPlaceToRange(scenePlace: ScenePlace, settings: LabelSettings): ScenePlace | null {
   if (!scenePlace.areaAnchors) {
     return isDistanceInRange(scenePlace.anchor.distanceM, settings) ? scenePlace : null;
   }
@@ -32,7 +32,7 @@ function computeBestKnownScore({ place, reliefM = 0 }: ScenePlace): number {
 }
 
 /** The sort is stable, so places with equal scores keep their order. */
-function sortByBestKnown(scenePlaces: readonly ScenePlace[]): ScenePlace[] {
+function sortPlacesByBestKnownScore(scenePlaces: readonly ScenePlace[]): ScenePlace[] {
   return scenePlaces
     .map((scenePlace) => ({ scenePlace, score: computeBestKnownScore(scenePlace) }))
     .sort((first, second) => second.score - first.score)
@@ -49,8 +49,8 @@ export function listLabelCandidates(
     .filter(
       ({ place, visibility }) => visibility !== 'hidden' && enabledCategories.has(place.category),
     )
-    .map((scenePlace) => restrictToRange(scenePlace, settings))
+    .map((scenePlace) => restrictPlaceToRange(scenePlace, settings))
     .filter((scenePlace) => scenePlace !== null)
     .sort(compareDistances);
-  return settings.labelOrder === 'bestKnown' ? sortByBestKnown(candidates) : candidates;
+  return settings.labelOrder === 'bestKnown' ? sortPlacesByBestKnownScore(candidates) : candidates;
 }

@@ -1,4 +1,4 @@
-import { createCalloutStyle, measureLabelContent, type CalloutStyleOptions } from './label-content';
+import { type CalloutStyleOptions, createCalloutStyle, measureLabelContent } from './label-content';
 import { openBundledFont } from '../../../dev/node/bundled-fonts';
 
 function measureName(name: string, options: Partial<CalloutStyleOptions> = {}) {

@@ -8,7 +8,15 @@ import type { Size } from '../projection/viewport';
 export const MAX_FONT_SCALE = 2;
 const MAX_NAME_WIDTH_DP = 140;
 // Kerning, and the rounding of glyph positions, can make a line wider than its advances.
-const WIDTH_TOLERANCE = 1.01;
+const WIDTH_MARGIN_FACTOR = 1.01;
+const TEXT_PADDING_DP = 5;
+const LABEL_VERTICAL_PADDING_DP = 1;
+const MARKER_HORIZONTAL_PADDING_DP = 6;
+// Only half of the category tile grows with the font scale, which leaves more width for the text.
+const TILE_FIXED_WIDTH_DP = 10;
+const TILE_SCALED_WIDTH_DP = 10;
+// A word with the spaces, hyphens and slashes that follow it, or such characters alone.
+const WORD_PATTERN = /[^ /-]+[ /-]*|[ /-]+/g;
 
 export interface LineStyle {
   fontFamily: FontFamily;
@@ -57,9 +65,8 @@ export function createCalloutStyle({
   });
   // Rubik is wider than Barlow at the same size, and Arabic letters descend farther than Latin.
   const isLatin = language === 'en';
-  const tileWidth = Math.round(10 + 10 * scale);
-  const textPadding = 5;
-  const availableWidth = viewportWidth - 2 * EDGE_GAP_DP - tileWidth - 2 * textPadding;
+  const tileWidth = Math.round(TILE_FIXED_WIDTH_DP + TILE_SCALED_WIDTH_DP * scale);
+  const availableWidth = viewportWidth - 2 * EDGE_GAP_DP - tileWidth - 2 * TEXT_PADDING_DP;
   return {
     name: isLatin
       ? createLineStyle('Barlow_700Bold', 14, 17)
@@ -68,14 +75,14 @@ export function createCalloutStyle({
       ? createLineStyle('Barlow_500Medium', 12, 15)
       : createLineStyle('Rubik_400Regular', 11, 15),
     tileWidth,
-    textPadding,
+    textPadding: TEXT_PADDING_DP,
     maxNameWidth: Math.min(MAX_NAME_WIDTH_DP * scale, availableWidth),
     maxWordWidth: availableWidth,
   };
 }
 
 function measureLineWidth(line: string, lineStyle: LineStyle): number {
-  return Math.ceil(measureTextWidth(line, lineStyle) * WIDTH_TOLERANCE);
+  return Math.ceil(measureTextWidth(line, lineStyle) * WIDTH_MARGIN_FACTOR);
 }
 
 /** Breaks `name` after spaces, hyphens and slashes, and inside a word wider than the screen. */
@@ -84,7 +91,7 @@ function wrapName(name: string, style: CalloutStyle): string[] {
   if (measureWidth(name) <= style.maxNameWidth) {
     return [name];
   }
-  const parts = (name.match(/[^ /-]+[ /-]*|[ /-]+/g) ?? []).flatMap((word) =>
+  const parts = (name.match(WORD_PATTERN) ?? []).flatMap((word) =>
     measureWidth(word) <= style.maxWordWidth ? word : Array.from(word),
   );
   const lines: string[] = [];
@@ -106,17 +113,18 @@ export function measureLabelContent(text: LabelText, style: CalloutStyle): Label
     measureLineWidth(text.detailText, style.detail),
     ...nameLines.map((line) => measureLineWidth(line, style.name)),
   );
+  const textHeight = nameLines.length * style.name.lineHeight + style.detail.lineHeight;
   return {
     ...text,
     nameLines,
     width: style.tileWidth + textWidth + 2 * style.textPadding,
-    height: nameLines.length * style.name.lineHeight + style.detail.lineHeight + 2,
+    height: textHeight + 2 * LABEL_VERTICAL_PADDING_DP,
   };
 }
 
 export function measureMarkerSize(text: string, style: CalloutStyle): Size {
   return {
-    width: measureLineWidth(text, style.name) + 2 * style.textPadding + 2,
+    width: measureLineWidth(text, style.name) + 2 * MARKER_HORIZONTAL_PADDING_DP,
     height: style.name.lineHeight + style.textPadding,
   };
 }

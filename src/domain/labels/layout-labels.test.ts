@@ -50,11 +50,12 @@ describe('placement', () => {
   test('labels of one direction stack upward, with the nearest lowest', () => {
     const places = [1, 2, 3].map((id) => createScenePlace({ id, distanceM: id * 1000 }));
 
-    const [nearest, middle, farthest] = createOverlaySimulation(places).showFrame().rects;
+    const [nearestRect, middleRect, farthestRect] =
+      createOverlaySimulation(places).showFrame().rects;
 
-    expect(nearest.y + nearest.height).toBeLessThan(422);
-    expect(middle.y + middle.height).toBeLessThan(nearest.y);
-    expect(farthest.y + farthest.height).toBeLessThan(middle.y);
+    expect(nearestRect.y + nearestRect.height).toBeLessThan(422);
+    expect(middleRect.y + middleRect.height).toBeLessThan(nearestRect.y);
+    expect(farthestRect.y + farthestRect.height).toBeLessThan(middleRect.y);
   });
 
   test("a village's label does not cover the summit behind it", () => {
@@ -118,7 +119,7 @@ describe('crowding', () => {
     expect(markers.reduce((sum, { placeCount }) => sum + placeCount, labels.length)).toBe(15);
   });
 
-  test('a screen with room for more labels shows the first 40', () => {
+  test('a screen with space for more labels shows the first 40', () => {
     const viewport = createCenteredViewport({ width: 4000, height: 3000 }, 3000);
     const expectedIds = Array.from({ length: 40 }, (_, index) => index + 1);
 
@@ -141,12 +142,14 @@ describe('crowding', () => {
   test('a font scale of 200% gives larger and fewer labels, all on screen', () => {
     const places = createPlaceCluster(60, 30);
 
-    const normal = createOverlaySimulation(places).showFrame();
-    const large = createOverlaySimulation(places, { fontScale: 2 }).showFrame();
+    const defaultScaleFrame = createOverlaySimulation(places).showFrame();
+    const doubleScaleFrame = createOverlaySimulation(places, { fontScale: 2 }).showFrame();
 
-    expect(large.rects[0].height).toBeGreaterThan(1.9 * normal.rects[0].height);
-    expect(large.labels.length).toBeLessThan(normal.labels.length);
-    expect(listCollidingRects(large.rects, PORTRAIT)).toEqual([]);
+    expect(doubleScaleFrame.rects[0].height).toBeGreaterThan(
+      1.9 * defaultScaleFrame.rects[0].height,
+    );
+    expect(doubleScaleFrame.labels.length).toBeLessThan(defaultScaleFrame.labels.length);
+    expect(listCollidingRects(doubleScaleFrame.rects, PORTRAIT)).toEqual([]);
   });
 });
 

@@ -1,10 +1,10 @@
-import { MAX_LABEL_COUNT, type Callout } from './callout';
-import { createCalloutArea, isPointInArea, MIN_GAP_DP, type CalloutArea } from './callout-area';
+import { type Callout, computeCalloutGeometry, MAX_LABEL_COUNT } from './callout';
+import { type CalloutArea, createCalloutArea, isPointInArea, MIN_GAP_DP } from './callout-area';
 import { computeEdgeArrow } from './edge-arrow';
 import type { Label, LabelLayout, LayoutOptions } from './label-layout';
 import { createLayoutSpace, type LayoutSpace } from './layout-space';
 import { layoutOverflowMarkers } from './overflow-markers';
-import { compareNudgeOrder, type PositionedLabel, retainLabels } from './retain-labels';
+import { compareCollisionPriority, type PositionedLabel, retainLabels } from './retain-labels';
 import type { ProjectedPlace } from './select-labels';
 import type { DirectionAngles } from '../orientation/camera-pose';
 import type { ScreenPoint } from '../projection/projection';
@@ -12,14 +12,13 @@ import { findOverlap, isPointInViewport, type Rect } from '../projection/rect';
 
 const MAX_OFF_SCREEN_LABEL_COUNT = 24;
 const COLUMN_WIDTH_DP = 50;
-// A column of the screen counts as full once this many of its places have found no room. That
-// bounds the work, whatever the number of places. A turn runs many layouts, so its limit is lower.
+// A column of the screen counts as full once this many of its places have found no free position.
+// That bounds the work for any place count. A turn runs many layouts, so its limit is lower.
 const MAX_COLUMN_FAILURE_COUNTS = { turning: 3, atRest: 8 };
-// In a pan, new labels leave this many slots to the ones about to enter. Otherwise the last label
-// would come and go with each one that crosses an edge.
-const SPARE_LABEL_COUNT = 4;
-// Callouts stay clear of the anchors of this many leading places, so they do not hide what they
-// name.
+// In a turn, new labels leave this many slots to the ones about to enter. Otherwise the last label
+// would be added and removed with each one that crosses an edge.
+const RESERVED_SLOT_COUNT = 4;
+// No callout may cover the anchor of one of this many highest-priority places.
 const PROTECTED_ANCHOR_COUNT = 40;
 
 function getColumnIndex(point: ScreenPoint): number {
@@ -35,10 +34,7 @@ function createLabel(place: ProjectedPlace, rect: Rect, options: LayoutOptions):
   return {
     key: `label-${scenePlace.place.id}`,
     direction,
-    offsetX: rect.x - point.x,
-    offsetY: rect.y - point.y,
-    width: rect.width,
-    height: rect.height,
+    ...computeCalloutGeometry({ anchorPoint: point, rect }),
     scenePlace,
     anchor,
     content: options.measurer.measureLabel(scenePlace),
@@ -59,7 +55,7 @@ function reserveLabelRect(place: ProjectedPlace, space: LayoutSpace, options: La
   return rect;
 }
 
-/** Lists the leading anchors, and the highest in each column, which together trace the horizon. */
+/** Lists the top-priority anchors, and the highest of each column, which trace the horizon. */
 function listProtectedPoints(selection: readonly ProjectedPlace[]): ScreenPoint[] {
   const highestPoints = new Map<number, ScreenPoint>();
   for (const { point } of selection) {
@@ -68,8 +64,8 @@ function listProtectedPoints(selection: readonly ProjectedPlace[]): ScreenPoint[
       highestPoints.set(columnIndex, point);
     }
   }
-  const leadingPoints = selection.slice(0, PROTECTED_ANCHOR_COUNT).map(({ point }) => point);
-  return [...new Set([...leadingPoints, ...highestPoints.values()])];
+  const topPriorityPoints = selection.slice(0, PROTECTED_ANCHOR_COUNT).map(({ point }) => point);
+  return [...new Set([...topPriorityPoints, ...highestPoints.values()])];
 }
 
 /** Reserves the pinned label, and then each label on screen that it does not displace. */
@@ -98,10 +94,10 @@ function reserveFixedLabels(
 }
 
 /**
- * In a turn, places compete for room before they enter. At rest, a label off the screen must not
- * hold room that a place on the screen could use.
+ * In a turn, places compete for space before they enter. At rest, a label off the screen must not
+ * hold space that a place on the screen could use.
  */
-function listInLayoutOrder(
+function listPlacesInLayoutOrder(
   selection: readonly ProjectedPlace[],
   area: CalloutArea,
   options: LayoutOptions,
@@ -113,6 +109,7 @@ function listInLayoutOrder(
   return [...selection.filter(isOnScreen), ...selection.filter((place) => !isOnScreen(place))];
 }
 
+/** Keeps the fixed labels, and positions the others while a slot and their column are free. */
 function stackLabels(
   selection: readonly ProjectedPlace[],
   space: LayoutSpace,
@@ -124,23 +121,27 @@ function stackLabels(
   }
 
   const freeSlotCounts = { onScreen: MAX_LABEL_COUNT, offScreen: MAX_OFF_SCREEN_LABEL_COUNT };
-  const failureCounts = new Map<number, number>();
-  const spareCount = isViewTurning(options) ? SPARE_LABEL_COUNT : 0;
-  const maxFailureCount = MAX_COLUMN_FAILURE_COUNTS[isViewTurning(options) ? 'turning' : 'atRest'];
+  const failureCountsByColumn = new Map<number, number>();
+  const isTurning = isViewTurning(options);
+  const reservedSlotCount = isTurning ? RESERVED_SLOT_COUNT : 0;
+  const maxFailureCount = MAX_COLUMN_FAILURE_COUNTS[isTurning ? 'turning' : 'atRest'];
   const positionedLabels: PositionedLabel[] = [];
   const unlabeledPlaces: ProjectedPlace[] = [];
-  for (const place of listInLayoutOrder(selection, space.area, options)) {
-    const area = isPointInViewport(place.point, options.view.viewport) ? 'onScreen' : 'offScreen';
+  for (const place of listPlacesInLayoutOrder(selection, space.area, options)) {
+    const isOnScreen = isPointInViewport(place.point, options.view.viewport);
+    const slotKind = isOnScreen ? 'onScreen' : 'offScreen';
     const columnIndex = getColumnIndex(place.point);
-    const failureCount = failureCounts.get(columnIndex) ?? 0;
+    const failureCount = failureCountsByColumn.get(columnIndex) ?? 0;
+    const canAddLabel =
+      freeSlotCounts[slotKind] > reservedSlotCount && failureCount < maxFailureCount;
     let rect = fixedRects.get(place) ?? null;
-    if (!rect && freeSlotCounts[area] > spareCount && failureCount < maxFailureCount) {
+    if (!rect && canAddLabel) {
       rect = reserveLabelRect(place, space, options);
-      failureCounts.set(columnIndex, rect ? failureCount : failureCount + 1);
+      failureCountsByColumn.set(columnIndex, rect ? failureCount : failureCount + 1);
     }
-    if (rect && freeSlotCounts[area] > 0) {
+    if (rect && freeSlotCounts[slotKind] > 0) {
       positionedLabels.push({ label: createLabel(place, rect, options), rect });
-      freeSlotCounts[area] -= 1;
+      freeSlotCounts[slotKind] -= 1;
     } else {
       unlabeledPlaces.push(place);
     }
@@ -180,7 +181,9 @@ export function layoutLabels(
   const space = createLayoutSpace(view.viewport, area);
   const { positionedLabels, unlabeledPlaces } = stackLabels(selection, space, options);
   const markers = layoutOverflowMarkers(unlabeledPlaces, space, options);
-  const orderedLabels = [...positionedLabels].sort(compareNudgeOrder).map(({ label }) => label);
+  const orderedLabels = [...positionedLabels]
+    .sort(compareCollisionPriority)
+    .map(({ label }) => label);
   return {
     view,
     isTurning: isViewTurning(options),

@@ -1,17 +1,17 @@
 import { ANCHOR_EXIT_MARGIN_DP, computeLeaderLineVector } from './callout';
 import {
+  type CalloutArea,
+  clampRectToArea,
+  computeHorizontalUnion,
   computeSwayRect,
   EDGE_GAP_DP,
   isClearOfControls,
-  joinHorizontally,
   MIN_GAP_DP,
-  type CalloutArea,
-  slideIntoArea,
   SWAY_MARGIN_DP,
 } from './callout-area';
 import type { ScreenPoint } from '../projection/projection';
 import { createPointRect, findOverlap, isPointInViewport, type Rect } from '../projection/rect';
-import type { Viewport, Size } from '../projection/viewport';
+import type { Size, Viewport } from '../projection/viewport';
 
 const MIN_LEADER_LINE_LENGTH_DP = 18;
 const CALLOUT_GAP_DP = 7;
@@ -50,7 +50,7 @@ function findFreeY(rect: Rect, driftDp: number, obstacles: readonly Obstacle[]):
   return y;
 }
 
-/** Records what a layout has put on the screen so far, and finds room for the next callout. */
+/** Records what a layout has put on the screen so far, and finds space for the next callout. */
 export function createLayoutSpace(viewport: Viewport, area: CalloutArea) {
   const calloutRects: Rect[] = [];
   const leaderLineRects: Rect[] = [];
@@ -65,18 +65,14 @@ export function createLayoutSpace(viewport: Viewport, area: CalloutArea) {
     return focalLengthDp * Math.atan((x - centerX) / focalLengthDp) - (x - centerX);
   }
 
+  /** Keeps `obstacles` sorted lowest first, as `findFreeY` requires. */
   function addObstacle({ x, y, width, height }: Rect, gap: number, driftDp: number | null): void {
-    const index = obstacles.findIndex(
-      (other) => other.y + other.height + other.gap < y + height + gap,
+    const bottomY = y + height + gap;
+    const higherIndex = obstacles.findIndex(
+      (obstacle) => obstacle.y + obstacle.height + obstacle.gap < bottomY,
     );
-    obstacles.splice(index < 0 ? obstacles.length : index, 0, {
-      x,
-      y,
-      width,
-      height,
-      gap,
-      driftDp,
-    });
+    const insertionIndex = higherIndex === -1 ? obstacles.length : higherIndex;
+    obstacles.splice(insertionIndex, 0, { x, y, width, height, gap, driftDp });
   }
 
   /** Keeps later callouts from covering `anchorPoint`. */
@@ -87,7 +83,7 @@ export function createLayoutSpace(viewport: Viewport, area: CalloutArea) {
   /** A callout near a side edge is drawn farther inward, and needs both positions. */
   function computeSweptRect(rect: Rect, anchorPoint: ScreenPoint): Rect {
     return isPointInViewport(anchorPoint, viewport, ANCHOR_EXIT_MARGIN_DP)
-      ? joinHorizontally(rect, computeSwayRect(rect, area))
+      ? computeHorizontalUnion(rect, computeSwayRect(rect, area))
       : rect;
   }
 
@@ -111,9 +107,7 @@ export function createLayoutSpace(viewport: Viewport, area: CalloutArea) {
     return findOverlap(createPointRect(point), calloutRects, MIN_GAP_DP) !== null;
   }
 
-  /**
-   * Returns true when a new callout at `rect` is clear of controls, callouts and reserved anchors.
-   */
+  /** Returns true when `rect` is clear of controls, callouts and reserved anchors. */
   function isRectFree(rect: Rect, anchorPoint: ScreenPoint): boolean {
     const sweptRect = computeSweptRect(rect, anchorPoint);
     return (
@@ -126,12 +120,12 @@ export function createLayoutSpace(viewport: Viewport, area: CalloutArea) {
     return findOverlap(rect, obstacles, 0) !== null;
   }
 
-  function hasHeadroom(rect: Rect): boolean {
+  function hasTopClearance(rect: Rect): boolean {
     // On a narrow screen, a short pan would take a callout that stands beside a control behind it.
     const isPortrait = viewport.width < viewport.height;
     const testedRect = isPortrait
       ? { ...rect, x: 0, width: viewport.width }
-      : slideIntoArea(rect, area, MIN_GAP_DP);
+      : clampRectToArea(rect, area, MIN_GAP_DP);
     return rect.y > viewport.height / 2 || isClearOfControls(testedRect, area, SWAY_MARGIN_DP);
   }
 
@@ -139,7 +133,7 @@ export function createLayoutSpace(viewport: Viewport, area: CalloutArea) {
   function listAlignedRects(anchorPoint: ScreenPoint, y: number, { width, height }: Size): Rect[] {
     return [width / 2, LEADER_LINE_INSET_DP, width - LEADER_LINE_INSET_DP].map((leaderLineX) => {
       const alignedRect = { x: anchorPoint.x - leaderLineX, y, width, height };
-      const rect = slideIntoArea(alignedRect, area, EDGE_GAP_DP);
+      const rect = clampRectToArea(alignedRect, area, EDGE_GAP_DP);
       return computeLeaderLineVector({ anchorPoint, rect }).x === 0 ? rect : alignedRect;
     });
   }
@@ -155,27 +149,33 @@ export function createLayoutSpace(viewport: Viewport, area: CalloutArea) {
     return null;
   }
 
-  /**
-   * Returns the lowest free position above `anchorPoint`, or null when the column is full. Where
-   * the top edge or a control leaves no room above the anchor, the position is below it.
-   */
-  function findLabelRect(anchorPoint: ScreenPoint, size: Size): Rect | null {
+  /** Raises each of `initialRects` above the obstacles, and returns the lowest valid result. */
+  function findRectAbove(anchorPoint: ScreenPoint, initialRects: Rect[]): Rect | null {
     const driftDp = computeDriftDp(anchorPoint);
-    const lowestY = anchorPoint.y - MIN_LEADER_LINE_LENGTH_DP - size.height;
-    const lowestRects = listAlignedRects(anchorPoint, lowestY, size);
-    let bestRect: Rect | null = null;
-    for (const lowestRect of lowestRects) {
-      const y = findFreeY(computeSweptRect(lowestRect, anchorPoint), driftDp, obstacles);
-      const rect = { ...lowestRect, y };
-      const isLowest = !bestRect || y > bestRect.y;
-      if (isLowest && y >= CONTROL_GAP_DP && (y === lowestY || hasHeadroom(rect))) {
-        bestRect = rect;
+    let lowestRect: Rect | null = null;
+    for (const initialRect of initialRects) {
+      const y = findFreeY(computeSweptRect(initialRect, anchorPoint), driftDp, obstacles);
+      const raisedRect = { ...initialRect, y };
+      const isLowest = !lowestRect || y > lowestRect.y;
+      if (isLowest && y >= CONTROL_GAP_DP && (y === initialRect.y || hasTopClearance(raisedRect))) {
+        lowestRect = raisedRect;
       }
     }
-    if (bestRect || !isPointInViewport(anchorPoint, viewport)) {
-      return bestRect;
+    return lowestRect;
+  }
+
+  /**
+   * Returns the lowest free position above `anchorPoint`, or null when the column is full. Where
+   * the top edge or a control blocks the space above the anchor, the position is below it.
+   */
+  function findLabelRect(anchorPoint: ScreenPoint, size: Size): Rect | null {
+    const initialY = anchorPoint.y - MIN_LEADER_LINE_LENGTH_DP - size.height;
+    const initialRects = listAlignedRects(anchorPoint, initialY, size);
+    const rectAbove = findRectAbove(anchorPoint, initialRects);
+    if (rectAbove || !isPointInViewport(anchorPoint, viewport)) {
+      return rectAbove;
     }
-    const isBlocked = lowestRects.some(
+    const isBlocked = initialRects.some(
       (rect) => !isClearOfControls(computeSweptRect(rect, anchorPoint), area, CONTROL_GAP_DP),
     );
     return isBlocked ? findRectBelow(anchorPoint, size) : null;

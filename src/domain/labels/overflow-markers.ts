@@ -1,4 +1,4 @@
-import { computeCalloutRect } from './callout';
+import { computeCalloutGeometry, computeCalloutRect } from './callout';
 import type { LayoutOptions, OverflowMarker } from './label-layout';
 import type { LayoutSpace } from './layout-space';
 import type { ProjectedPlace } from './select-labels';
@@ -9,9 +9,9 @@ import { isPointInViewport, type Rect } from '../projection/rect';
 import type { Size } from '../projection/viewport';
 
 const SECTOR_WIDTH_DP = 130;
-// From the anchor to the marker's top. Below its places, a marker competes with no label for room.
+// From the anchor to the marker's top. Below its places, a marker competes with no label for space.
 const VERTICAL_OFFSETS_DP = [14, 30, 46, 62, 78, 94, 110, 126, 142, -40, -60, -80, -100];
-// A marker stands near the first of this many places of its sector that has room.
+// A marker stands near the first of this many places of its sector that has space.
 const MAX_TRIED_PLACE_COUNT = 6;
 
 interface MarkerPosition extends Pick<ProjectedPlace, 'direction' | 'point'> {
@@ -19,22 +19,22 @@ interface MarkerPosition extends Pick<ProjectedPlace, 'direction' | 'point'> {
 }
 
 /** Sectors are fixed to the compass, so a pan moves no place from one marker to another. */
-function groupBySector(places: readonly ProjectedPlace[], sectorWidthDeg: number) {
-  const groups = new Map<number, [ProjectedPlace, ...ProjectedPlace[]]>();
+function groupPlacesBySector(places: readonly ProjectedPlace[], sectorWidthDeg: number) {
+  const placesBySector = new Map<number, [ProjectedPlace, ...ProjectedPlace[]]>();
   for (const place of places) {
     const sectorIndex = getBearingBinIndex(place.anchor.bearingDeg, sectorWidthDeg);
-    const group = groups.get(sectorIndex);
-    if (group) {
-      group.push(place);
+    const sectorPlaces = placesBySector.get(sectorIndex);
+    if (sectorPlaces) {
+      sectorPlaces.push(place);
     } else {
-      groups.set(sectorIndex, [place]);
+      placesBySector.set(sectorIndex, [place]);
     }
   }
-  return groups;
+  return placesBySector;
 }
 
 /** Returns where `marker` is in `view`, or null when that position is taken. */
-function retainPosition(
+function retainMarkerPosition(
   marker: OverflowMarker,
   space: LayoutSpace,
   view: CameraView,
@@ -45,10 +45,8 @@ function retainPosition(
   return rect && !space.isRectOccupied(rect) ? { direction, point, rect } : null;
 }
 
-/**
- * Prefers a position clear of leader lines, on which a marker would read as that place's callout.
- */
-function findPosition(
+/** Avoids leader lines where it can, because a marker on one would look like its label. */
+function findMarkerPosition(
   places: readonly ProjectedPlace[],
   size: Size,
   space: LayoutSpace,
@@ -79,23 +77,21 @@ export function layoutOverflowMarkers(
   const widthDeg = 360 / sectorCount;
 
   const markers: OverflowMarker[] = [];
-  for (const [sectorIndex, places] of groupBySector(unlabeledPlaces, widthDeg)) {
+  for (const [sectorIndex, places] of groupPlacesBySector(unlabeledPlaces, widthDeg)) {
     const key = `marker-${sectorIndex}-of-${sectorCount}`;
     const size = measurer.measureMarker(places.length);
     const previousMarker = previousLayout?.markers.find((marker) => marker.key === key);
     const onScreenPlaces = places.filter(({ point }) => isPointInViewport(point, viewport));
     const position =
-      (previousMarker && retainPosition({ ...previousMarker, ...size }, space, view)) ??
-      findPosition(onScreenPlaces.length > 0 ? onScreenPlaces : places, size, space);
+      (previousMarker && retainMarkerPosition({ ...previousMarker, ...size }, space, view)) ??
+      findMarkerPosition(onScreenPlaces.length > 0 ? onScreenPlaces : places, size, space);
     if (position) {
       const { direction, point, rect } = position;
       space.reserveCallout(rect, point);
       markers.push({
         key,
         direction,
-        offsetX: rect.x - point.x,
-        offsetY: rect.y - point.y,
-        ...size,
+        ...computeCalloutGeometry({ anchorPoint: point, rect }),
         sector: { headingDeg: (sectorIndex + 0.5) * widthDeg, widthDeg },
         placeCount: places.length,
         isOnScreen: isPointInViewport(point, viewport),

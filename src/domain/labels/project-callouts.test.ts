@@ -104,12 +104,12 @@ test('in a slow pan, no label jumps', () => {
 test('in a slow pan, a label disappears only at a side of the screen', () => {
   fc.assert(
     fc.property(placesArbitrary, viewportArbitrary, (places, viewport) => {
-      const vanishedRects = listLabelSteps(recordSlowPan(places, viewport))
+      const removedRects = listLabelSteps(recordSlowPan(places, viewport))
         .filter(({ nextLabel }) => !nextLabel)
         .map(({ label }) => label.rect);
 
       expect(
-        vanishedRects.filter(({ x, width }) => x > 20 && x + width < viewport.width - 20),
+        removedRects.filter(({ x, width }) => x > 20 && x + width < viewport.width - 20),
       ).toEqual([]);
     }),
     { seed: SEED, numRuns: 30 },

@@ -1,18 +1,18 @@
 import {
   ANCHOR_EXIT_MARGIN_DP,
-  computeCalloutRect,
-  MAX_LABEL_COUNT,
-  nudgeRect,
   type Callout,
   type CalloutPosition,
+  computeCalloutRect,
+  MAX_LABEL_COUNT,
+  resolveOverlaps,
 } from './callout';
 import {
+  type CalloutArea,
+  clampRectToArea,
   computeSwayRect,
   createCalloutArea,
   isClearOfControls,
   MIN_GAP_DP,
-  type CalloutArea,
-  slideIntoArea,
   SWAY_MARGIN_DP,
 } from './callout-area';
 import { computeEdgeArrow, type EdgeArrow } from './edge-arrow';
@@ -33,7 +33,7 @@ export interface CalloutLayout {
 }
 
 export interface CalloutFrame {
-  /** By callout key. Null for a callout that has no room although its anchor is on screen. */
+  /** By callout key. Null for a callout that has no space although its anchor is on screen. */
   positions: Partial<Record<string, CalloutPosition | null>>;
   /** Replaces the pinned label whenever that is not shown. */
   guideArrow: EdgeArrow | null;
@@ -56,11 +56,11 @@ function isBetweenSideEdges(rect: Rect, area: CalloutArea): boolean {
   return rect.x >= area.left + MIN_GAP_DP && rect.x <= area.right - MIN_GAP_DP - rect.width;
 }
 
-/** A shown callout slides inward at a side edge and yields to its neighbors, while it has room. */
-function keepCallout({ key, anchorPoint, rect }: CalloutCandidate, context: FrameContext): void {
+/** A shown callout slides inward at a side edge and yields to its neighbors, while it has space. */
+function retainCallout({ key, anchorPoint, rect }: CalloutCandidate, context: FrameContext): void {
   'worklet';
   const { area, occupiedRects, positions } = context;
-  const freeRect = nudgeRect(slideIntoArea(rect, area, MIN_GAP_DP), occupiedRects);
+  const freeRect = resolveOverlaps(clampRectToArea(rect, area, MIN_GAP_DP), occupiedRects);
   if (
     freeRect &&
     isBetweenSideEdges(freeRect, area) &&
@@ -75,13 +75,13 @@ function keepCallout({ key, anchorPoint, rect }: CalloutCandidate, context: Fram
 function revealCallout({ key, anchorPoint, rect }: CalloutCandidate, context: FrameContext): void {
   'worklet';
   const { area, occupiedRects, positions } = context;
-  const slidRect = slideIntoArea(rect, area, MIN_GAP_DP);
+  const clampedRect = clampRectToArea(rect, area, MIN_GAP_DP);
   if (
-    isClearOfControls(slidRect, area, SWAY_MARGIN_DP) &&
+    isClearOfControls(clampedRect, area, SWAY_MARGIN_DP) &&
     !findOverlap(computeSwayRect(rect, area), occupiedRects, MIN_GAP_DP)
   ) {
-    positions[key] = { anchorPoint, rect: slidRect };
-    occupiedRects.push(slidRect);
+    positions[key] = { anchorPoint, rect: clampedRect };
+    occupiedRects.push(clampedRect);
   }
 }
 
@@ -108,13 +108,13 @@ function showCallouts(
     if (!wasShown) {
       hiddenCallouts.push(candidate);
     } else if (isBetweenSideEdges(candidate.rect, context.area)) {
-      keepCallout(candidate, context);
+      retainCallout(candidate, context);
     } else {
       edgeCallouts.push(candidate);
     }
   }
   for (const candidate of edgeCallouts) {
-    keepCallout(candidate, context);
+    retainCallout(candidate, context);
   }
   for (const candidate of hiddenCallouts) {
     if (context.occupiedRects.length < maxCalloutCount) {

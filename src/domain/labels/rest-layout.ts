@@ -1,5 +1,5 @@
 import type { BearingIndex } from './bearing-index';
-import { computeCalloutRect, type Callout } from './callout';
+import { type Callout, computeCalloutRect } from './callout';
 import { computeSwayRect, createCalloutArea, isPointInArea, MIN_GAP_DP } from './callout-area';
 import { computeLabelLayout } from './compute-label-layout';
 import type { Label, LabelLayout, LayoutOptions } from './label-layout';
@@ -14,7 +14,7 @@ import { createPointRect, findOverlap, type Rect } from '../projection/rect';
 export const REST_INTERVAL_MS = 1000;
 const MAX_REST_TURN_DEG = 0.5;
 // This many places on screen get a label even when that displaces others.
-const LEADING_PLACE_COUNT = 3;
+const TOP_PRIORITY_PLACE_COUNT = 3;
 
 /** `previousView` is the view REST_INTERVAL_MS earlier. Even a slow pan does not count as rest. */
 export function isViewAtRest(view: CameraView, previousView: CameraView): boolean {
@@ -34,15 +34,15 @@ function listOccupiedRects(label: Label, { view, reservedRects }: LayoutOptions)
   return [createPointRect(point), rect, computeSwayRect(rect, area)];
 }
 
-/** Labels that were on screen first can hold all the room of a leading place that entered later. */
-function addLeadingLabels(index: BearingIndex, layout: LabelLayout, options: LayoutOptions) {
+/** Earlier labels can occupy every position of a top-priority place that entered later. */
+function addTopPriorityLabels(index: BearingIndex, layout: LabelLayout, options: LayoutOptions) {
   const area = createCalloutArea(layout.view.viewport, options.reservedRects);
-  const leadingPlaces = layout.selection
+  const topPriorityPlaces = layout.selection
     .filter(({ point }) => isPointInArea(point, area))
-    .slice(0, LEADING_PLACE_COUNT);
-  const leadingLayout = layoutLabels(leadingPlaces, { ...options, previousLayout: layout });
+    .slice(0, TOP_PRIORITY_PLACE_COUNT);
+  const topPriorityLayout = layoutLabels(topPriorityPlaces, { ...options, previousLayout: layout });
   const existingKeys = new Set(layout.labels.map(({ key }) => key));
-  const newLabels = leadingLayout.labels.filter(({ key }) => !existingKeys.has(key));
+  const newLabels = topPriorityLayout.labels.filter(({ key }) => !existingKeys.has(key));
   if (newLabels.length === 0) {
     return layout;
   }
@@ -55,7 +55,7 @@ function addLeadingLabels(index: BearingIndex, layout: LabelLayout, options: Lay
 }
 
 /**
- * A turn can leave a callout without room, such as one that a neighbor keeps from sliding in at an
+ * A turn can leave a callout without space, such as one that a neighbor keeps from sliding in at an
  * edge. Returns a layout that keeps the callouts of `frame` and labels or counts each other place;
  * or null when `previousLayout` already does.
  */
@@ -76,5 +76,5 @@ export function computeRestLayout(
     markers: markers.filter(isShown),
   };
   const layout = computeLabelLayout(index, { ...options, previousLayout });
-  return addLeadingLabels(index, layout, options);
+  return addTopPriorityLabels(index, layout, options);
 }

@@ -1,11 +1,11 @@
 import {
   ANCHOR_EXIT_MARGIN_DP,
-  computeLeaderLineVector,
   computeCalloutRect,
-  MAX_NUDGE_DP,
-  nudgeRect,
+  computeLeaderLineVector,
+  MAX_DISPLACEMENT_DP,
+  resolveOverlaps,
 } from './callout';
-import { isClearOfControls, MIN_GAP_DP, type CalloutArea, slideIntoArea } from './callout-area';
+import { type CalloutArea, clampRectToArea, isClearOfControls, MIN_GAP_DP } from './callout-area';
 import type { Label, LayoutOptions } from './label-layout';
 import { isSameAnchor, type ProjectedPlace } from './select-labels';
 import { isPointInViewport, type Rect } from '../projection/rect';
@@ -16,7 +16,7 @@ export interface PositionedLabel {
 }
 
 /** Puts the pinned label first and the rest from the bottom up, so that a stack yields upward. */
-export function compareNudgeOrder(first: PositionedLabel, second: PositionedLabel): number {
+export function compareCollisionPriority(first: PositionedLabel, second: PositionedLabel): number {
   return (
     Number(second.label.isPinned) - Number(first.label.isPinned) || second.rect.y - first.rect.y
   );
@@ -29,15 +29,15 @@ export function compareNudgeOrder(first: PositionedLabel, second: PositionedLabe
 function canKeepPosition({ label, rect }: PositionedLabel, area: CalloutArea): boolean {
   const centeredRect = { ...rect, x: (area.left + area.right - rect.width) / 2 };
   return (
-    isClearOfControls(slideIntoArea(rect, area, MIN_GAP_DP), area, MIN_GAP_DP) ||
+    isClearOfControls(clampRectToArea(rect, area, MIN_GAP_DP), area, MIN_GAP_DP) ||
     (!label.isPinned && isClearOfControls(centeredRect, area, MIN_GAP_DP))
   );
 }
 
-/** Repeated nudges could move a label onto its anchor, or far to one side of it. */
-function hasUprightLeaderLine(place: ProjectedPlace, rect: Rect): boolean {
+/** Repeated displacements could move a label onto its anchor, or far to one side of it. */
+function hasValidLeaderLine(place: ProjectedPlace, rect: Rect): boolean {
   const leaderLine = computeLeaderLineVector({ anchorPoint: place.point, rect });
-  return Math.abs(leaderLine.x) <= MAX_NUDGE_DP && Math.abs(leaderLine.y) > MIN_GAP_DP;
+  return Math.abs(leaderLine.x) <= MAX_DISPLACEMENT_DP && Math.abs(leaderLine.y) > MIN_GAP_DP;
 }
 
 /** Returns the rectangle of each selected place whose label stays where the viewer last saw it. */
@@ -62,14 +62,14 @@ export function retainLabels(
   }
 
   const retainedRects = new Map<ProjectedPlace, Rect>();
-  for (const { place, label, rect } of candidates.sort(compareNudgeOrder)) {
-    const nudgedRect = nudgeRect(rect, [...retainedRects.values()]);
+  for (const { place, label, rect } of candidates.sort(compareCollisionPriority)) {
+    const displacedRect = resolveOverlaps(rect, [...retainedRects.values()]);
     if (
-      nudgedRect &&
-      hasUprightLeaderLine(place, nudgedRect) &&
-      canKeepPosition({ label, rect: nudgedRect }, area)
+      displacedRect &&
+      hasValidLeaderLine(place, displacedRect) &&
+      canKeepPosition({ label, rect: displacedRect }, area)
     ) {
-      retainedRects.set(place, nudgedRect);
+      retainedRects.set(place, displacedRect);
     }
   }
   return retainedRects;

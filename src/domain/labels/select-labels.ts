@@ -11,7 +11,7 @@ const SELECTION_MARGIN_DP = 220;
 
 export interface ProjectedPlace {
   scenePlace: ScenePlace;
-  /** The point that the label's leader line stands on: one of `areaAnchors` for a water area. */
+  /** The point at which the label's leader line starts: one of `areaAnchors` for a water area. */
   anchor: Anchor;
   direction: Vector3;
   point: ScreenPoint;
@@ -51,6 +51,7 @@ function projectWaterArea(
     if (isOnScreen && isSameAnchor(anchor, previousAnchor)) {
       return { scenePlace, anchor, direction, point };
     }
+    // offScreenCost exceeds any distance on the screen, so an anchor on the screen always wins.
     const offScreenCost = isOnScreen ? 0 : viewport.width + viewport.height;
     const cost =
       offScreenCost + Math.hypot(point.x - viewport.width / 2, point.y - viewport.height / 2);

@@ -13,7 +13,10 @@ const ZERO_WIDTH_PATTERN =
 // letter has the first two; one that joins on both sides has all four.
 const FORM_INDEXES = { isolated: 0, final: 1, initial: 2, medial: 3 };
 
-function canJoin(earlierWidths: number[] | undefined, laterWidths: number[] | undefined): boolean {
+function canJoinGlyphs(
+  earlierWidths: number[] | undefined,
+  laterWidths: number[] | undefined,
+): boolean {
   return (
     earlierWidths?.[FORM_INDEXES.initial] !== undefined &&
     laterWidths?.[FORM_INDEXES.final] !== undefined
@@ -39,8 +42,8 @@ export function measureTextWidth(
   );
   let widthUnits = 0;
   glyphs.forEach((widths, index) => {
-    const joinsPrevious = canJoin(glyphs[index - 1], widths);
-    const joinsNext = canJoin(widths, glyphs[index + 1]);
+    const joinsPrevious = canJoinGlyphs(glyphs[index - 1], widths);
+    const joinsNext = canJoinGlyphs(widths, glyphs[index + 1]);
     widthUnits += widths[selectFormIndex(joinsPrevious, joinsNext)] ?? UNITS_PER_EM;
   });
   return (widthUnits / UNITS_PER_EM) * fontSize;

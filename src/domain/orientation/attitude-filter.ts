@@ -22,6 +22,8 @@ const MIN_MOTION_THRESHOLD_DEG = 0.25;
 const MOTION_THRESHOLD_PER_NOISE = 0.7;
 // Without this limit, one jump of the compass would count as noise and slow the filter for seconds.
 const MAX_NOISE_PER_MOTION_THRESHOLD = 4;
+// The time constant is nearly unchanged below the motion threshold, and falls steeply above it.
+const LAG_EXPONENT = 4;
 
 export interface AttitudeFilterState {
   /** The filter's output. */
@@ -55,7 +57,7 @@ export function smoothAttitude(
   }
   const elapsedMs = timestampMs - state.timestampMs;
 
-  // The sensor may emit q or -q, and averaging opposite signs would give a near-zero quaternion.
+  // Without this, a sign flip of sample.attitude would give a residual of norm 2 for no rotation.
   const target = alignQuaternionSign(sample.attitude, state.attitude);
   const residual = subtractQuaternions(target, state.attitude);
   const lagWeight = computeSmoothingWeight(elapsedMs, LAG_TIME_CONSTANT_MS);
@@ -63,10 +65,8 @@ export function smoothAttitude(
 
   const motionThresholdDeg = MIN_MOTION_THRESHOLD_DEG + state.noiseDeg * MOTION_THRESHOLD_PER_NOISE;
   const relativeLag = computeDifferenceDeg(meanResidual) / motionThresholdDeg;
-  const weight = computeSmoothingWeight(
-    elapsedMs,
-    RESTING_TIME_CONSTANT_MS / (1 + relativeLag ** 4),
-  );
+  const timeConstantMs = RESTING_TIME_CONSTANT_MS / (1 + relativeLag ** LAG_EXPONENT);
+  const weight = computeSmoothingWeight(elapsedMs, timeConstantMs);
   const attitude = normalizeQuaternion(interpolateQuaternions(state.attitude, target, weight));
 
   const deviationDeg = Math.min(

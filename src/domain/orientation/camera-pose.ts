@@ -56,7 +56,7 @@ export function computeDirectionAngles({ east, north, up }: Vector3): DirectionA
 }
 
 /** Turns the unit vector `start` by `angleRad` toward the perpendicular unit vector `target`. */
-function rotateToward(start: Vector3, target: Vector3, angleRad: number): Vector3 {
+function rotateVectorToward(start: Vector3, target: Vector3, angleRad: number): Vector3 {
   'worklet';
   const cosine = Math.cos(angleRad);
   const sine = Math.sin(angleRad);
@@ -74,8 +74,8 @@ export function createCameraPose({ headingDeg, pitchDeg, rollDeg }: ViewAngles):
   const rollRad = rollDeg * RADIANS_PER_DEGREE;
   return {
     forward: createDirection({ bearingDeg: headingDeg, elevationAngleDeg: pitchDeg }),
-    right: rotateToward(unrolledRight, unrolledUp, -rollRad),
-    up: rotateToward(unrolledUp, unrolledRight, rollRad),
+    right: rotateVectorToward(unrolledRight, unrolledUp, -rollRad),
+    up: rotateVectorToward(unrolledUp, unrolledRight, rollRad),
   };
 }
 

@@ -66,10 +66,13 @@ test('a vertical field gives no attitude', () => {
   expect(computeAttitude(readings)).toBeNull();
 });
 
-test('smoothing removes 90% of a jolt that lasts one sample', () => {
-  const jolt = { ...createReadings(EAST_FACING_POSE, 8), gravityG: { x: 0.5, y: 1, z: 0 } };
+test('smoothing removes 90% of a spike that lasts one sample', () => {
+  const spikeReadings = {
+    ...createReadings(EAST_FACING_POSE, 8),
+    gravityG: { x: 0.5, y: 1, z: 0 },
+  };
 
-  const smoothedReadings = smoothGravityAndField(createReadings(EAST_FACING_POSE), jolt);
+  const smoothedReadings = smoothGravityAndField(createReadings(EAST_FACING_POSE), spikeReadings);
 
   expect(smoothedReadings.gravityG.x).toBeLessThan(0.05);
 });

@@ -67,17 +67,17 @@ export function computeAttitude(readings: GravityAndField): Quaternion | null {
   const levelFieldX = field.x * Math.cos(yAngleRad) + field.z * Math.sin(yAngleRad);
   const levelFieldY = field.y * Math.cos(xAngleRad) - rotatedFieldZ * Math.sin(xAngleRad);
 
-  const isDefined =
+  const isAttitudeDefined =
     Math.hypot(gravity.x, gravity.y, gravity.z) > MIN_GRAVITY_G &&
     Math.hypot(levelFieldX, levelFieldY) > MIN_HORIZONTAL_FIELD_MICROTESLA;
-  if (!isDefined) {
+  if (!isAttitudeDefined) {
     return null;
   }
 
-  const leveling = multiplyQuaternions(
+  const tiltRotation = multiplyQuaternions(
     createAxisRotation('x', xAngleRad * DEGREES_PER_RADIAN),
     createAxisRotation('y', yAngleRad * DEGREES_PER_RADIAN),
   );
   const northAngleDeg = Math.atan2(levelFieldX, levelFieldY) * DEGREES_PER_RADIAN;
-  return multiplyQuaternions(createAxisRotation('z', northAngleDeg), leveling);
+  return multiplyQuaternions(createAxisRotation('z', northAngleDeg), tiltRotation);
 }

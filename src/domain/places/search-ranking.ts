@@ -32,14 +32,16 @@ const WHOLE_UNDISPLAYED_NAME_BONUS = 1.9;
 const MIN_WHOLE_WORD_QUERY_LENGTH = 3;
 
 // "Hermon" is the whole name of Mount Hermon.
-const GENERIC_FIRST_WORD = /^(mt|mont|monte|piz|har|jabal|lake|lac|lago|הר|אגמ|جبل|بحيره) /;
+const GENERIC_FIRST_WORD_PATTERN = /^(mt|mont|monte|piz|har|jabal|lake|lac|lago|הר|אגמ|جبل|بحيره) /;
 
 function computeMatchScore(candidate: SearchCandidate, query: string): number {
   const { place, isWholeNameMatch, isWholeWordMatch } = candidate;
   const names = Object.values(place.names)
     .filter((name) => name !== null)
     .map((name) => listQueryTerms(name).join(' '));
-  if (names.some((name) => name === query || name.replace(GENERIC_FIRST_WORD, '') === query)) {
+  if (
+    names.some((name) => name === query || name.replace(GENERIC_FIRST_WORD_PATTERN, '') === query)
+  ) {
     return WHOLE_NAME_BONUS;
   }
   if (isWholeNameMatch) {
@@ -55,9 +57,7 @@ function computeDistancePenalty(place: Place, origin: Coordinates | null): numbe
   return Math.log10(Math.hypot(1, distanceM / NEARBY_DISTANCE_M));
 }
 
-/**
- * Orders by match quality, popularity and nearness. A place that several packs hold appears once.
- */
+/** Orders by match quality, popularity and distance. A place in several packs appears once. */
 export function rankSearchCandidates(
   candidates: SearchCandidate[],
   { terms, origin }: SearchCriteria,

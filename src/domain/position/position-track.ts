@@ -25,7 +25,7 @@ function computeFixDistanceM(first: PositionFix, second: PositionFix): number {
   return computeDistanceM(first.position, second.position);
 }
 
-function isReachable(origin: PositionFix, destination: PositionFix): boolean {
+function isFixReachable(origin: PositionFix, destination: PositionFix): boolean {
   const elapsedS = Math.max(destination.timestampMs - origin.timestampMs, 0) / 1000;
   const mayHaveFlown =
     elapsedS >= MIN_FLIGHT_DURATION_S || (origin.speedMps ?? 0) > MAX_GROUND_SPEED_MPS;
@@ -35,11 +35,11 @@ function isReachable(origin: PositionFix, destination: PositionFix): boolean {
   return computeFixDistanceM(origin, destination) <= MIN_JUMP_DISTANCE_M + uncertaintyM + travelM;
 }
 
-function isPlausible(fix: PositionFix, { acceptedFix, suspectFix }: PositionTrack): boolean {
+function isFixPlausible(fix: PositionFix, { acceptedFix, suspectFix }: PositionTrack): boolean {
   if (!acceptedFix) {
     return true;
   }
-  if (!isReachable(acceptedFix, fix)) {
+  if (!isFixReachable(acceptedFix, fix)) {
     return false;
   }
   if (!suspectFix) {
@@ -50,13 +50,13 @@ function isPlausible(fix: PositionFix, { acceptedFix, suspectFix }: PositionTrac
   const hasReturned =
     computeFixDistanceM(acceptedFix, fix) < computeFixDistanceM(acceptedFix, suspectFix) / 2;
   const hasTraveled =
-    computeFixDistanceM(suspectFix, fix) > SPOOFED_SITE_RADIUS_M && isReachable(suspectFix, fix);
+    computeFixDistanceM(suspectFix, fix) > SPOOFED_SITE_RADIUS_M && isFixReachable(suspectFix, fix);
   return hasReturned || hasTraveled;
 }
 
 /** Accepts `fix`, or holds it as suspect when it is a jump, as GPS spoofing causes. */
 export function addFix(track: PositionTrack, fix: PositionFix): PositionTrack {
-  return isPlausible(fix, track)
+  return isFixPlausible(fix, track)
     ? { acceptedFix: fix, suspectFix: null }
     : { acceptedFix: track.acceptedFix, suspectFix: fix };
 }

@@ -86,13 +86,13 @@ test('at any pitch and roll, exactly the directions below the silhouette are fil
 
       const path = buildGroundPath(createSilhouetteMesh(silhouette), view);
 
-      const wrongPoints = gridPoints.filter((point) => {
+      const mismatchedPoints = gridPoints.filter((point) => {
         const direction = computeDirectionAngles(unprojectPoint(point, view.pose, viewport));
         const depthDeg =
           computeRidgeAngleDeg(direction.bearingDeg, meanDeg) - direction.elevationAngleDeg;
         return Math.abs(depthDeg) > 0.3 && isFilled(point, path) !== depthDeg > 0;
       });
-      expect(wrongPoints).toEqual([]);
+      expect(mismatchedPoints).toEqual([]);
     }),
     { seed: 20_270_108, numRuns: 500 },
   );

@@ -11,7 +11,7 @@ export const PATH_UNITS_PER_DP = 8;
 // A direction with this depth is 84° from the camera axis, far outside any viewport.
 const MIN_DEPTH = 0.1;
 
-interface Trace {
+interface TracedPath {
   path: string;
   /** The ends of the path, in dp from the principal point. */
   start: ScreenPoint;
@@ -31,7 +31,7 @@ function traceBins(
   mesh: RidgeMesh,
   { pose, viewport }: CameraView,
   { binIndexes, isJoined }: { binIndexes: readonly number[]; isJoined: boolean },
-): Trace {
+): TracedPath {
   'worklet';
   const { vertices, binOffsets } = mesh;
   const { forward, right, up } = pose;
@@ -80,7 +80,7 @@ export function buildGroundPath(mesh: RidgeMesh, view: CameraView): string {
   const { pose, viewport } = view;
   const binIndexes = listVisibleBins(view);
   const { path, start, end } = traceBins(mesh, view, { binIndexes, isJoined: true });
-  const radius = computeViewRadiusDp(viewport);
+  const radiusDp = computeViewRadiusDp(viewport);
   const rollRad = Math.atan2(-pose.right.up, pose.up.up);
   const cosine = Math.cos(rollRad);
   const sine = Math.sin(rollRad);
@@ -97,23 +97,23 @@ export function buildGroundPath(mesh: RidgeMesh, view: CameraView): string {
   if (binIndexes.length === BIN_COUNT) {
     // The silhouette is a ring around the nadir, or a hole around the zenith.
     const border = [
-      formatCorner(-radius, -radius),
-      formatCorner(radius, -radius),
-      formatCorner(radius, radius),
-      formatCorner(-radius, radius),
+      formatCorner(-radiusDp, -radiusDp),
+      formatCorner(radiusDp, -radiusDp),
+      formatCorner(radiusDp, radiusDp),
+      formatCorner(-radiusDp, radiusDp),
     ];
     return pose.forward.up < 0 ? `${path}Z` : `${path}ZM${border.join('L')}Z`;
   }
 
-  const first = removeRoll(start);
-  const last = removeRoll(end);
-  const left = Math.min(first.across, -radius);
-  const right = Math.max(last.across, radius);
+  const unrolledStart = removeRoll(start);
+  const unrolledEnd = removeRoll(end);
+  const left = Math.min(unrolledStart.across, -radiusDp);
+  const right = Math.max(unrolledEnd.across, radiusDp);
   const corners = [
-    formatCorner(right, last.down),
-    formatCorner(right, radius),
-    formatCorner(left, radius),
-    formatCorner(left, first.down),
+    formatCorner(right, unrolledEnd.down),
+    formatCorner(right, radiusDp),
+    formatCorner(left, radiusDp),
+    formatCorner(left, unrolledStart.down),
   ];
   return `${path}L${corners.join('L')}Z`;
 }

@@ -1,7 +1,7 @@
 import {
   computeVisibility,
-  type LineOfSightTarget,
   type LineOfSightContext,
+  type LineOfSightTarget,
 } from './line-of-sight';
 import { type PlaceElevation, resolvePlaceElevation } from './place-elevation';
 import type { Anchor, Observer, ScenePlace } from './scene';
@@ -10,7 +10,7 @@ import { computeElevationAngleDeg } from '../geometry/elevation-angle';
 import { computeBearingDeg } from '../geometry/great-circle';
 import { computeMean } from '../geometry/mean';
 import type { PlacePoint } from '../places/place';
-import { UNKNOWN_ELEVATION_ALLOWANCE_M } from '../terrain/elevation';
+import { UNKNOWN_ELEVATION_TOLERANCE_M } from '../terrain/elevation';
 import { sampleCircleM, type Terrain } from '../terrain/terrain';
 
 // Covers terrain error at the place and the height of its buildings.
@@ -45,7 +45,7 @@ export function computeTargetElevationM(
 ): number {
   const { elevationM, groundElevationM } = placeElevation;
   if (elevationM === null) {
-    return observer.elevationM + UNKNOWN_ELEVATION_ALLOWANCE_M;
+    return observer.elevationM + UNKNOWN_ELEVATION_TOLERANCE_M;
   }
   // The tolerance belongs to the tile. On top of a listed summit it would reveal hidden peaks.
   return Math.max(elevationM, (groundElevationM ?? elevationM) + TARGET_TOLERANCE_M);
@@ -61,10 +61,10 @@ function computeReliefM(terrain: Terrain, summit: Anchor): number {
 
 /** Returns where a place appears from the observer, and whether terrain hides it. */
 export function classifyPlace(
-  lineOfSightContext: LineOfSightContext,
+  context: LineOfSightContext,
   { point, distanceM }: PlaceCandidate,
 ): Classification {
-  const { terrain, observer } = lineOfSightContext;
+  const { terrain, observer } = context;
   const bearingDeg = computeBearingDeg(observer, point);
   const placeElevation = resolvePlaceElevation(terrain, point);
   const { elevationM, groundElevationM } = placeElevation;
@@ -74,7 +74,7 @@ export function classifyPlace(
     elevationM: elevationM ?? observer.elevationM,
   });
 
-  const visibility = computeVisibility(lineOfSightContext, {
+  const visibility = computeVisibility(context, {
     bearingDeg,
     distanceM,
     elevationM: computeTargetElevationM(observer, placeElevation),

@@ -4,8 +4,8 @@ import fc from 'fast-check';
 import {
   computeVisibility,
   createLineOfSightContext,
-  type LineOfSightTarget,
   type LineOfSightContext,
+  type LineOfSightTarget,
 } from './line-of-sight';
 import { renderTile } from '../../../dev/terrain/render-tile';
 import {
@@ -47,27 +47,32 @@ test.each([
   ['in the Alps', { latitude: 46.5, longitude: 9.8 }],
   ['on the antimeridian', { latitude: -16.8, longitude: 179.98 }],
   ['at 78° N', { latitude: 78.2, longitude: 15.6 }],
-])('waypoints, skipped samples and hints give the brute-force result %s', (_, position) => {
-  const lineOfSightContext = createLineOfSightContext(
-    createRenderedTerrain((tile) => renderTile(tile, computeHillsM)),
-    { ...position, elevationM: 650, toleranceM: 15 },
-  );
-  const anyTarget = fc.record({
-    bearingDeg: fc.constantFrom(0, 45.1, 45.9, 90.1, 90.5, 200, 290.2, 290.8),
-    distanceM: fc.integer({ min: 100, max: 40_000 }),
-    elevationM: fc.integer({ min: 0, max: 900 }),
-  });
-  const cases = fc
-    .sample(fc.noBias(anyTarget), { seed: 1, numRuns: 300 })
-    .map((target) => ({ target, clearanceM: computeClearanceM(lineOfSightContext, target) }))
-    .filter(({ clearanceM }) => Math.abs(clearanceM) > 2);
-  const expected = cases.map(({ clearanceM }) => (clearanceM > 0 ? 'visible' : 'hidden'));
+])(
+  'waypoints, skipped samples and cached obstructions give the brute-force result %s',
+  (_, position) => {
+    const lineOfSightContext = createLineOfSightContext(
+      createRenderedTerrain((tile) => renderTile(tile, computeHillsM)),
+      { ...position, elevationM: 650, toleranceM: 15 },
+    );
+    const targetArbitrary = fc.record({
+      bearingDeg: fc.constantFrom(0, 45.1, 45.9, 90.1, 90.5, 200, 290.2, 290.8),
+      distanceM: fc.integer({ min: 100, max: 40_000 }),
+      elevationM: fc.integer({ min: 0, max: 900 }),
+    });
+    const cases = fc
+      .sample(fc.noBias(targetArbitrary), { seed: 1, numRuns: 300 })
+      .map((target) => ({ target, clearanceM: computeClearanceM(lineOfSightContext, target) }))
+      .filter(({ clearanceM }) => Math.abs(clearanceM) > 2);
+    const expectedVisibilities = cases.map(({ clearanceM }) =>
+      clearanceM > 0 ? 'visible' : 'hidden',
+    );
 
-  expect(cases.map(({ target }) => computeVisibility(lineOfSightContext, target))).toEqual(
-    expected,
-  );
-  expect(new Set(expected).size).toBe(2);
-});
+    expect(cases.map(({ target }) => computeVisibility(lineOfSightContext, target))).toEqual(
+      expectedVisibilities,
+    );
+    expect(new Set(expectedVisibilities).size).toBe(2);
+  },
+);
 
 test('the edge of a vertical cliff hides a place on the plateau behind it, at any distance', () => {
   const cliffDistancesM = [2_000, 2_200, 2_400, 2_600, 2_800, 3_000];

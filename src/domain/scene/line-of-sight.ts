@@ -4,7 +4,7 @@ import { createRayFan, type RayFan } from '../terrain/ray-fan';
 import type { Terrain } from '../terrain/terrain';
 import { traceRay } from '../terrain/trace-ray';
 
-const HINT_SECTOR_WIDTH_DEG = 1;
+const OBSTRUCTION_SECTOR_WIDTH_DEG = 1;
 
 /** Everything that the lines of sight from one position share. */
 export interface LineOfSightContext {
@@ -15,11 +15,11 @@ export interface LineOfSightContext {
    * The distance of the last obstruction found in each bearing sector. It usually hides the next
    * target too, so it is tested first.
    */
-  hints: Map<number, number>;
+  obstructionDistancesM: Map<number, number>;
 }
 
 export function createLineOfSightContext(terrain: Terrain, observer: Observer): LineOfSightContext {
-  return { terrain, observer, rayFan: createRayFan(observer), hints: new Map() };
+  return { terrain, observer, rayFan: createRayFan(observer), obstructionDistancesM: new Map() };
 }
 
 export interface LineOfSightTarget {
@@ -31,10 +31,10 @@ export interface LineOfSightTarget {
 
 /** A target is hidden when any terrain sample on the way to it appears higher than it does. */
 export function computeVisibility(
-  lineOfSightContext: LineOfSightContext,
+  context: LineOfSightContext,
   target: LineOfSightTarget,
 ): Visibility {
-  const { terrain, observer, rayFan, hints } = lineOfSightContext;
+  const { terrain, observer, rayFan, obstructionDistancesM } = context;
   const ray = {
     rayFan,
     eyeElevationM: observer.elevationM + observer.toleranceM,
@@ -43,15 +43,18 @@ export function computeVisibility(
   };
   const targetSlope = computeSlope(ray, target.distanceM, target.elevationM);
 
-  const sectorIndex = Math.floor(target.bearingDeg / HINT_SECTOR_WIDTH_DEG);
-  const hintDistanceM = hints.get(sectorIndex) ?? Infinity;
-  if (hintDistanceM < target.distanceM && sampleSlope(terrain, ray, hintDistanceM) > targetSlope) {
+  const sectorIndex = Math.floor(target.bearingDeg / OBSTRUCTION_SECTOR_WIDTH_DEG);
+  const obstructionDistanceM = obstructionDistancesM.get(sectorIndex) ?? Infinity;
+  if (
+    obstructionDistanceM < target.distanceM &&
+    sampleSlope(terrain, ray, obstructionDistanceM) > targetSlope
+  ) {
     return 'hidden';
   }
 
   const trace = traceRay(terrain, ray, { minSlope: targetSlope });
   if (trace.highestDistanceM !== null) {
-    hints.set(sectorIndex, trace.highestDistanceM);
+    obstructionDistancesM.set(sectorIndex, trace.highestDistanceM);
     return 'hidden';
   }
   return trace.hasUnknownTerrain ? 'unknown' : 'visible';

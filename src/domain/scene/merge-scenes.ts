@@ -12,7 +12,7 @@ export function compareDistances(first: ScenePlace, second: ScenePlace): number 
 }
 
 /** Both lists are nearest first. Sorting a whole scene after each ring would block the thread. */
-export function mergeByDistance(
+export function mergePlacesByDistance(
   firstPlaces: ScenePlace[],
   secondPlaces: ScenePlace[],
 ): ScenePlace[] {
@@ -22,7 +22,8 @@ export function mergeByDistance(
     let second = secondPlaces[secondIndex];
     while (second && second.anchor.distanceM < first.anchor.distanceM) {
       mergedPlaces.push(second);
-      second = secondPlaces[++secondIndex];
+      secondIndex += 1;
+      second = secondPlaces[secondIndex];
     }
     mergedPlaces.push(first);
   }
@@ -36,12 +37,12 @@ function collectPlaceIds(scenePlaces: ScenePlace[]): Set<number> {
 /** Fills in what a reload has not reached yet from `previousScene`, so that no label blinks. */
 export function mergeScenes(previousScene: Scene, progress: SceneProgress): Scene {
   const { scene, completedRangeM } = progress;
-  const movedM = computeDistanceM(previousScene.observer, scene.observer);
-  // After a move, a place may lie up to movedM farther away than previousScene says.
-  const isPending = ({ distanceM }: Anchor) => distanceM + movedM >= completedRangeM;
+  const displacementM = computeDistanceM(previousScene.observer, scene.observer);
+  // After a move, a place may lie up to displacementM farther away than previousScene says.
+  const isAnchorPending = ({ distanceM }: Anchor) => distanceM + displacementM >= completedRangeM;
 
   const pendingPlaces = previousScene.places.filter(({ anchor, areaAnchors }) =>
-    areaAnchors ? areaAnchors.some(isPending) : isPending(anchor),
+    areaAnchors ? areaAnchors.some(isAnchorPending) : isAnchorPending(anchor),
   );
   // A water area is replaced only when all of its anchors have been reached.
   const pendingAreaIds = collectPlaceIds(pendingPlaces.filter(({ areaAnchors }) => areaAnchors));
@@ -50,7 +51,7 @@ export function mergeScenes(previousScene: Scene, progress: SceneProgress): Scen
   const retainedPlaces = pendingPlaces.filter(({ place }) => !reloadedIds.has(place.id));
   return {
     ...scene,
-    places: mergeByDistance(reloadedPlaces, retainedPlaces),
+    places: mergePlacesByDistance(reloadedPlaces, retainedPlaces),
     hiddenPlaceCount: Math.max(scene.hiddenPlaceCount, previousScene.hiddenPlaceCount),
     isComplete: previousScene.isComplete && previousScene.rangeM >= scene.rangeM,
   };

@@ -12,7 +12,7 @@ export interface PlaceElevation {
   groundElevationM: number | null;
 }
 
-function isPlausible(
+function isListedElevationPlausible(
   terrain: Terrain,
   place: PlacePoint,
   { listedM, groundM }: { listedM: number; groundM: number | null },
@@ -27,16 +27,17 @@ function isPlausible(
   const lowestM = Math.min(groundM, ...nearbyElevationsM);
   const highestM = Math.max(groundM, ...nearbyElevationsM);
   // Tiles cut the top off a summit, and the steeper the summit, the more they cut.
-  const summitAllowanceM = place.category === 'mountain' ? (highestM - lowestM) / 2 : 0;
+  const summitToleranceM = place.category === 'mountain' ? (highestM - lowestM) / 2 : 0;
   return (
     listedM >= lowestM - ELEVATION_ERROR_M &&
-    listedM <= highestM + ELEVATION_ERROR_M + summitAllowanceM
+    listedM <= highestM + ELEVATION_ERROR_M + summitToleranceM
   );
 }
 
 export function resolvePlaceElevation(terrain: Terrain, place: PlacePoint): PlaceElevation {
   const groundM = getGroundElevationM(terrain, place);
   const listedM = place.elevationM;
-  const usesListed = listedM !== null && isPlausible(terrain, place, { listedM, groundM });
-  return { elevationM: usesListed ? listedM : groundM, groundElevationM: groundM };
+  const usesListedElevation =
+    listedM !== null && isListedElevationPlausible(terrain, place, { listedM, groundM });
+  return { elevationM: usesListedElevation ? listedM : groundM, groundElevationM: groundM };
 }

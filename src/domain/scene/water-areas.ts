@@ -1,4 +1,4 @@
-import { createAnchor, type Classification } from './classify-place';
+import { type Classification, createAnchor } from './classify-place';
 import { computeVisibility, type LineOfSightContext } from './line-of-sight';
 import type { ScenePlace, Visibility } from './scene';
 import { getBearingBinIndex } from '../geometry/bearing-sector';
@@ -27,16 +27,19 @@ export interface WaterCandidate {
 }
 
 export interface WaterClassifier {
-  /**
-   * Returns null when the point is land, or cannot improve on its sector's recorded classification.
-   */
+  /** Returns null when `candidate` is land, or its sector already has nearer visible water. */
   classifyWaterPoint: (
-    lineOfSightContext: LineOfSightContext,
+    context: LineOfSightContext,
     candidate: WaterCandidate,
   ) => Classification | null;
   recordClassification: (place: Place, classification: Classification) => void;
   /** Returns one ScenePlace for each sea or lake, hidden ones included. */
   listWaterPlaces: () => ScenePlace[];
+}
+
+interface ClassifiedArea {
+  place: Place;
+  classificationsBySector: Map<number, Classification>;
 }
 
 function isWaterSurface(terrain: Terrain, candidate: WaterCandidate, groundM: number): boolean {
@@ -62,8 +65,10 @@ function compareClassifications(first: Classification, second: Classification): 
 }
 
 function createWaterPlace(place: Place, classifications: Classification[]): ScenePlace {
-  const { anchor, visibility } = classifications.reduce((best, classification) =>
-    compareClassifications(classification, best) < 0 ? classification : best,
+  const { anchor, visibility } = classifications.reduce((bestClassification, classification) =>
+    compareClassifications(classification, bestClassification) < 0
+      ? classification
+      : bestClassification,
   );
   if (visibility === 'hidden') {
     return { place, anchor, visibility };
@@ -81,20 +86,23 @@ function getSectorIndex(bearingDeg: number): number {
 
 /** Collects, for each sea or lake and each bearing sector, the nearest visible water. */
 export function createWaterClassifier(): WaterClassifier {
-  const areasById = new Map<
-    number,
-    { place: Place; classificationsBySector: Map<number, Classification> }
-  >();
+  const areasById = new Map<number, ClassifiedArea>();
+
+  function hasNearerVisibleWater(
+    { place, distanceM }: WaterCandidate,
+    bearingDeg: number,
+  ): boolean {
+    const area = areasById.get(place.id);
+    const classification = area?.classificationsBySector.get(getSectorIndex(bearingDeg));
+    return classification?.visibility === 'visible' && classification.anchor.distanceM <= distanceM;
+  }
 
   return {
-    classifyWaterPoint(lineOfSightContext, candidate) {
-      const { terrain, observer } = lineOfSightContext;
+    classifyWaterPoint(context, candidate) {
+      const { terrain, observer } = context;
       const { place, coordinates, distanceM } = candidate;
       const bearingDeg = computeBearingDeg(observer, coordinates);
-      const recorded = areasById
-        .get(place.id)
-        ?.classificationsBySector.get(getSectorIndex(bearingDeg));
-      if (recorded?.visibility === 'visible' && recorded.anchor.distanceM <= distanceM) {
+      if (hasNearerVisibleWater(candidate, bearingDeg)) {
         return null;
       }
       const groundM = getGroundElevationM(terrain, coordinates);
@@ -103,7 +111,7 @@ export function createWaterClassifier(): WaterClassifier {
       }
 
       const elevationM = groundM ?? place.elevationM ?? observer.elevationM;
-      const visibility = computeVisibility(lineOfSightContext, {
+      const visibility = computeVisibility(context, {
         bearingDeg,
         distanceM,
         elevationM: elevationM + TARGET_TOLERANCE_M,
@@ -121,8 +129,11 @@ export function createWaterClassifier(): WaterClassifier {
       };
       areasById.set(place.id, area);
       const sectorIndex = getSectorIndex(classification.anchor.bearingDeg);
-      const recorded = area.classificationsBySector.get(sectorIndex);
-      if (!recorded || compareClassifications(classification, recorded) < 0) {
+      const recordedClassification = area.classificationsBySector.get(sectorIndex);
+      if (
+        !recordedClassification ||
+        compareClassifications(classification, recordedClassification) < 0
+      ) {
         area.classificationsBySector.set(sectorIndex, classification);
       }
     },
@@ -134,11 +145,14 @@ export function createWaterClassifier(): WaterClassifier {
   };
 }
 
-/** Removes each point that is also one of `waterPlaces`, under its id or under its name. */
-export function excludeWaterAreas(points: ScenePlace[], waterPlaces: ScenePlace[]): ScenePlace[] {
+/** Removes each of `pointPlaces` that is also in `waterPlaces`, under its id or under its name. */
+export function excludeWaterAreas(
+  pointPlaces: ScenePlace[],
+  waterPlaces: ScenePlace[],
+): ScenePlace[] {
   const areaIds = new Set(waterPlaces.map(({ place }) => place.id));
   const areaNames = new Set(waterPlaces.map(({ place }) => place.names.en));
-  return points.filter(
+  return pointPlaces.filter(
     ({ place }) =>
       place.category !== 'water' || !(areaIds.has(place.id) || areaNames.has(place.names.en)),
   );

@@ -62,8 +62,9 @@ export function computeHorizonProfile(
   let highestDistanceM = SAMPLE_SPACING_M;
 
   function createHighestCrest(hiddenLengthM: number): Crest {
-    const parallax = observer.toleranceM / Math.max(highestDistanceM, FOREGROUND_DISTANCE_M);
-    const elevationAngleDeg = Math.atan(highestSlope + parallax) * DEGREES_PER_RADIAN;
+    // The ray starts toleranceM above the true eye, from which the crest appears this much higher.
+    const parallaxSlope = observer.toleranceM / Math.max(highestDistanceM, FOREGROUND_DISTANCE_M);
+    const elevationAngleDeg = Math.atan(highestSlope + parallaxSlope) * DEGREES_PER_RADIAN;
     return { bearingDeg, elevationAngleDeg, distanceM: highestDistanceM, hiddenLengthM };
   }
 

@@ -4,8 +4,7 @@ import type { Anchor, RidgePoint } from '../scene/scene';
 
 // 35°, the angle of a typical mountainside.
 const NATURAL_FLANK_SLOPE = 0.7;
-// 70°. Users align the outline with the real horizon, so a summit may alter only a narrow part of
-// it.
+// 70°. Users align the outline with the real horizon, so a summit may alter only a narrow part.
 const OUTLINE_FLANK_SLOPE = 2.75;
 // A nearer summit can be many degrees above the tile's ridge, and steep flanks would draw a spike.
 const MIN_STEEP_FLANK_DISTANCE_M = 1_000;
@@ -83,7 +82,7 @@ function raiseFlank(
 /**
  * Tiles read summits low. Returns `points` with a peak up to each of `summits` that is above them.
  */
-export function raiseToSummits(points: RidgePoint[], summits: Summit[]): RidgePoint[] {
+export function raisePointsToSummits(points: RidgePoint[], summits: Summit[]): RidgePoint[] {
   const summitsByApex = new Map(
     summits
       .filter(

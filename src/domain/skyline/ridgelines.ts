@@ -1,6 +1,6 @@
 import { type Crest, PROFILE_STEP_DEG } from './horizon-profile';
 import { isSameRidge } from './link-crests';
-import { raiseToSummits, simplifyRidgePoints, type Summit } from './ridge-points';
+import { raisePointsToSummits, simplifyRidgePoints, type Summit } from './ridge-points';
 import { getBearingBinIndex } from '../geometry/bearing-sector';
 import { computeMean } from '../geometry/mean';
 import type { Ridgeline, RidgePoint } from '../scene/scene';
@@ -28,34 +28,40 @@ function computeContrastScore(crests: Crest[]): number {
 function createRidgeline(crests: Crest[], summits: Summit[]): Ridgeline {
   return {
     distanceM: computeMean(crests.map((crest) => crest.distanceM)),
-    points: simplifyRidgePoints(raiseToSummits(crests, summits), SIMPLIFICATION_TOLERANCE_DEG),
+    points: simplifyRidgePoints(
+      raisePointsToSummits(crests, summits),
+      SIMPLIFICATION_TOLERANCE_DEG,
+    ),
   };
 }
 
-/** Returns the most distinct of `ridges` that fit in RIDGELINE_POINT_LIMIT. */
-export function selectRidgelines(ridges: Crest[][], summits: Summit[]): Ridgeline[] {
+/** Pairs each ridge that is long enough with the summits on it, highest score first. */
+function rankRidges(ridges: Crest[][], summits: Summit[]) {
   const summitsByProfile: Summit[][] = [];
   for (const summit of summits) {
     (summitsByProfile[getProfileIndex(summit)] ??= []).push(summit);
   }
 
-  const candidates = ridges
+  function listCrestSummits(crest: Crest): Summit[] {
+    const profileSummits = summitsByProfile[getProfileIndex(crest)] ?? [];
+    return profileSummits.filter((summit) => isSameRidge(crest, summit));
+  }
+
+  return ridges
     .filter((crests) => crests.length >= MIN_CREST_COUNT)
     .map((crests) => {
-      const ridgeSummits = crests.flatMap(
-        (crest) =>
-          summitsByProfile[getProfileIndex(crest)]?.filter((summit) =>
-            isSameRidge(crest, summit),
-          ) ?? [],
-      );
+      const ridgeSummits = crests.flatMap(listCrestSummits);
       const score = computeContrastScore(crests) + SUMMIT_SCORE * ridgeSummits.length;
       return { crests, ridgeSummits, score };
     })
     .sort((first, second) => second.score - first.score);
+}
 
+/** Returns the most distinct of `ridges` that fit in RIDGELINE_POINT_LIMIT. */
+export function selectRidgelines(ridges: Crest[][], summits: Summit[]): Ridgeline[] {
   const ridgelines: Ridgeline[] = [];
   let pointCount = 0;
-  for (const { crests, ridgeSummits } of candidates) {
+  for (const { crests, ridgeSummits } of rankRidges(ridges, summits)) {
     const ridgeline = createRidgeline(crests, ridgeSummits);
     pointCount += ridgeline.points.length;
     if (pointCount > RIDGELINE_POINT_LIMIT) {

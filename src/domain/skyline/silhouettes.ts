@@ -1,23 +1,25 @@
 import { type Crest, type HorizonProfile, LAYER_DISTANCES_M } from './horizon-profile';
-import { interpolateAngleDeg, raiseToSummits, type Summit } from './ridge-points';
+import { interpolateAngleDeg, raisePointsToSummits, type Summit } from './ridge-points';
 import type { RidgePoint, TerrainLayer } from '../scene/scene';
 
 const FULL_TURN_DEG = 360;
 
 /** Repeats the profile of 0° at 360°, so that lines continue up to north. */
 export function closeProfiles(profiles: HorizonProfile[]): HorizonProfile[] {
-  const turnCrest = (crest: Crest): Crest => ({ ...crest, bearingDeg: FULL_TURN_DEG });
+  const wrapCrest = (crest: Crest): Crest => ({ ...crest, bearingDeg: FULL_TURN_DEG });
   return profiles.concat(
     profiles.slice(0, 1).map((profile) => ({
       ...profile,
-      horizon: turnCrest(profile.horizon),
-      crests: profile.crests.map(turnCrest),
+      horizon: wrapCrest(profile.horizon),
+      crests: profile.crests.map(wrapCrest),
     })),
   );
 }
 
 export function createOutline(horizon: RidgePoint[], summits: Summit[]): RidgePoint[] {
-  return raiseToSummits(horizon, summits).filter(({ bearingDeg }) => bearingDeg < FULL_TURN_DEG);
+  return raisePointsToSummits(horizon, summits).filter(
+    ({ bearingDeg }) => bearingDeg < FULL_TURN_DEG,
+  );
 }
 
 /** `distanceM` is one of LAYER_DISTANCES_M. */
@@ -26,7 +28,7 @@ export function createLayer(
   { distanceM, summits, outline }: { distanceM: number; summits: Summit[]; outline: RidgePoint[] },
 ): TerrainLayer {
   const layerIndex = LAYER_DISTANCES_M.indexOf(distanceM);
-  const silhouette = raiseToSummits(
+  const silhouette = raisePointsToSummits(
     closedProfiles.map(({ horizon, layerAnglesDeg }) => ({
       bearingDeg: horizon.bearingDeg,
       elevationAngleDeg: layerAnglesDeg[layerIndex] ?? horizon.elevationAngleDeg,

@@ -6,6 +6,8 @@ import type { Coordinates } from '../geometry/coordinates';
 
 // Smaller deviations are kept, because replacing every pixel with its median would flatten ridges.
 const OUTLIER_THRESHOLD_M = 300;
+// The prefilter only estimates the median, so it needs a lower threshold than the exact test.
+const PREFILTER_THRESHOLD_M = OUTLIER_THRESHOLD_M / 2;
 // Resampling has surrounded each spike with smaller overshoots.
 const OVERSHOOT_THRESHOLD_M = 100;
 const WINDOW_RADIUS_PX = 2;
@@ -22,8 +24,10 @@ function findNearestCorner(tile: TileCoordinates, coordinates: Coordinates) {
 /** Returns the lowest possible surface elevation for each pixel of `tile`. */
 function computeFloorsM(tile: TileCoordinates): Int16Array {
   const floorsM = new Int16Array(TILE_SIZE_PX ** 2).fill(SEA_LEVEL_M);
-  const shallowestFirst = [...DEPRESSIONS].sort((first, second) => second.floorM - first.floorM);
-  for (const { west, south, east, north, floorM } of shallowestFirst) {
+  const shallowestFirstDepressions = [...DEPRESSIONS].sort(
+    (first, second) => second.floorM - first.floorM,
+  );
+  for (const { west, south, east, north, floorM } of shallowestFirstDepressions) {
     const start = findNearestCorner(tile, { latitude: north, longitude: west });
     const end = findNearestCorner(tile, { latitude: south, longitude: east });
     for (let row = start.row; row < end.row; row++) {
@@ -68,8 +72,10 @@ function computeWindowMedianM(elevationsM: Int16Array, pixelIndex: number): numb
 /** A steep summit or a gorge can also be far from its median, but it gets there in smaller steps. */
 function isDiscontinuous(elevationsM: Int16Array, pixelIndex: number): boolean {
   const elevationM = elevationsM[pixelIndex] ?? NO_DATA;
+  const isAdjacentPixel = (index: number) =>
+    [1, TILE_SIZE_PX].includes(Math.abs(index - pixelIndex));
   return listWindowIndices(pixelIndex)
-    .filter((index) => [1, TILE_SIZE_PX].includes(Math.abs(index - pixelIndex)))
+    .filter(isAdjacentPixel)
     .some((index) => Math.abs(elevationM - (elevationsM[index] ?? NO_DATA)) > OUTLIER_THRESHOLD_M);
 }
 
@@ -104,7 +110,8 @@ function replaceOutliers(elevationsM: Int16Array): Int16Array {
       (elevationsM[pixelIndex + WINDOW_RADIUS_PX] ?? elevationM) +
       (elevationsM[pixelIndex - rowOffset] ?? elevationM) +
       (elevationsM[pixelIndex + rowOffset] ?? elevationM);
-    if (Math.abs(4 * elevationM - edgeSumM) > 2 * OUTLIER_THRESHOLD_M) {
+    const edgeMeanM = edgeSumM / 4;
+    if (Math.abs(elevationM - edgeMeanM) > PREFILTER_THRESHOLD_M) {
       cleanPixel(elevationsM, pixelIndex, cleanedM);
     }
   }

@@ -7,4 +7,4 @@ export const MIN_LAND_ELEVATION_M = -450;
 export const MAX_LAND_ELEVATION_M = 8_900;
 
 /** Raises an end of a line of sight whose elevation is guessed, so that the guess hides nothing. */
-export const UNKNOWN_ELEVATION_ALLOWANCE_M = 3_000;
+export const UNKNOWN_ELEVATION_TOLERANCE_M = 3_000;

@@ -20,8 +20,12 @@ test.each([
       pixelX: segment.startX + fraction * segment.linearX + fraction ** 2 * segment.quadraticX,
       pixelY: segment.startY + fraction * segment.linearY + fraction ** 2 * segment.quadraticY,
     });
-    const expected = destination([origin.longitude, origin.latitude], distanceM / 1000, bearingDeg);
-    return distance(expected, [longitude, latitude], { units: 'meters' });
+    const expectedPoint = destination(
+      [origin.longitude, origin.latitude],
+      distanceM / 1000,
+      bearingDeg,
+    );
+    return distance(expectedPoint, [longitude, latitude], { units: 'meters' });
   }
 
   fc.assert(

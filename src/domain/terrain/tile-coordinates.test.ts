@@ -36,15 +36,15 @@ test('a tile whose corner lies outside the circle is not in range', () => {
 });
 
 test('the tiles in range contain every point in range', () => {
-  const anyCenter = fc.record({
+  const centerArbitrary = fc.record({
     latitude: fc.integer({ min: -800, max: 800 }).map((tenths) => tenths / 10),
     longitude: fc.constantFrom(-179.9, -70.3, 0, 35.39, 179.9),
   });
-  const anyLeg = fc.record({
+  const legArbitrary = fc.record({
     bearingDeg: fc.integer({ min: 0, max: 359 }),
     distanceM: fc.integer({ min: 1, max: 300_000 }),
   });
-  const property = fc.property(anyCenter, anyLeg, (center, leg) => {
+  const property = fc.property(centerArbitrary, legArbitrary, (center, leg) => {
     const { x, y } = getTileAt(computeDestination(center, leg));
 
     const tiles = listTilesInRange(center, leg.distanceM * 1.01);

@@ -52,8 +52,10 @@ export function traceRay(terrain: Terrain, ray: Ray, { minSlope, onRise }: Trace
   let highestDistanceM = null;
   let hasUnknownTerrain = false;
   let distanceM = SAMPLE_SPACING_M;
+  // The length of the skip before the current sample, and the sight line at the start of that skip.
   let skippedM = 0;
-  let lineBeforeSkipM = 0;
+  let sightLineBeforeSkipM = 0;
+  // After a skip is undone, no sample before this distance may be skipped.
   let rescanEndM = 0;
 
   while (distanceM < lengthM) {
@@ -68,28 +70,30 @@ export function traceRay(terrain: Terrain, ray: Ray, { minSlope, onRise }: Trace
         startX + fraction * (linearX + fraction * quadraticX),
         startY + fraction * (linearY + fraction * quadraticY),
       );
-      const lineM = eyeElevationM + distanceM * (highestSlope + CURVATURE_DROP_FACTOR * distanceM);
+      // The elevation at which this sample would appear at highestSlope.
+      const sightLineM =
+        eyeElevationM + distanceM * (highestSlope + CURVATURE_DROP_FACTOR * distanceM);
 
       if (groundM === null) {
         hasUnknownTerrain = true;
         distanceM += countMissingSamples(terrain, segment, fraction) * SAMPLE_SPACING_M;
         skippedM = 0;
-      } else if (skippedM > 0 && (groundM >= lineM || groundM >= lineBeforeSkipM)) {
+      } else if (skippedM > 0 && (groundM >= sightLineM || groundM >= sightLineBeforeSkipM)) {
         // A cliff may have reached this elevation within the skipped samples, so they are visited.
         rescanEndM = distanceM;
         distanceM -= skippedM + SAMPLE_SPACING_M;
         skippedM = 0;
-      } else if (groundM >= lineM) {
+      } else if (groundM >= sightLineM) {
         highestSlope = computeSlope(ray, distanceM, groundM);
         highestDistanceM = distanceM;
         onRise?.(distanceM, highestSlope);
       } else if (distanceM >= rescanEndM) {
-        skippedM = Math.floor((lineM - groundM) / MAX_RISE_PER_SAMPLE_M) * SAMPLE_SPACING_M;
+        skippedM = Math.floor((sightLineM - groundM) / MAX_RISE_PER_SAMPLE_M) * SAMPLE_SPACING_M;
         if (distanceM + skippedM >= lastSampleM && distanceM < lastSampleM) {
           // The last sample is never skipped, because it reveals a cliff just before the end.
           skippedM = lastSampleM - distanceM - SAMPLE_SPACING_M;
         }
-        lineBeforeSkipM = lineM;
+        sightLineBeforeSkipM = sightLineM;
         distanceM += skippedM;
       }
     }

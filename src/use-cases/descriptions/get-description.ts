@@ -29,14 +29,18 @@ interface DescriptionRequest {
   signal?: AbortSignal;
 }
 
+function isDescriptionFresh({ fetchedAtMs }: Description, nowMs: number): boolean {
+  return computeAgeMs(fetchedAtMs, nowMs) < MAX_FRESH_AGE_MS;
+}
+
 async function getFreshDescription(
   { database, wikipediaClient, clock }: DescriptionSources,
   { articles, isOnline, signal }: DescriptionRequest,
 ): Promise<DescriptionResult> {
   for (const article of articles) {
-    const cached = await readCachedDescription(database, article);
-    if (cached && computeAgeMs(cached.fetchedAtMs, clock.getTimeMs()) < MAX_FRESH_AGE_MS) {
-      return { status: 'found', description: cached };
+    const cachedDescription = await readCachedDescription(database, article);
+    if (cachedDescription && isDescriptionFresh(cachedDescription, clock.getTimeMs())) {
+      return { status: 'found', description: cachedDescription };
     }
     if (!isOnline) {
       return { status: 'offline' };

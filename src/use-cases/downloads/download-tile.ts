@@ -43,8 +43,9 @@ export async function downloadTile(
       return;
     }
     if (!signal.aborted) {
-      const counts = new Map(getState().tileFailureCounts);
-      updateState({ tileFailureCounts: counts.set(tileKey, (counts.get(tileKey) ?? 0) + 1) });
+      const tileFailureCounts = new Map(getState().tileFailureCounts);
+      tileFailureCounts.set(tileKey, (tileFailureCounts.get(tileKey) ?? 0) + 1);
+      updateState({ tileFailureCounts });
     }
     throw error;
   }

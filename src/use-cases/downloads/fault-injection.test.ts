@@ -63,7 +63,7 @@ async function readVerifiedData(directory: string) {
   return { editions, tileKeys, fileNames };
 }
 
-function assertNothingLost(previousData: StoredData, data: StoredData): void {
+function assertDataIsRetained(previousData: StoredData, data: StoredData): void {
   expect(data.tileKeys).toEqual(expect.arrayContaining(previousData.tileKeys));
   for (const [regionId, previousEdition] of Object.entries(previousData.editions)) {
     expect(data.editions[regionId]).toBeGreaterThanOrEqual(previousEdition);
@@ -84,7 +84,9 @@ function assertReportedDataIsStored(state: DownloadState, data: StoredData): voi
   }
 }
 
-/** Runs `launches` on one installation, then a retry in the last. Returns the faults that occurred. */
+/**
+ * Runs `launches` on one installation, then a retry in the last. Returns the faults that occurred.
+ */
 async function runScenario(launches: (LaunchFaults & { hasNewEdition: boolean })[]) {
   const host = await startTestHost(['MC', 'FR']);
   const directory = await mkdtemp(path.join(tmpdir(), 'fault-run-'));
@@ -109,7 +111,7 @@ async function runScenario(launches: (LaunchFaults & { hasNewEdition: boolean })
       await app.closeApp();
 
       const data = await readVerifiedData(directory);
-      assertNothingLost(previousData, data);
+      assertDataIsRetained(previousData, data);
       app.reportedStates.forEach((state) => assertReportedDataIsStored(state, data));
       previousData = data;
     }

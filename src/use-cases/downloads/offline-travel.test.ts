@@ -8,25 +8,25 @@ const BUCHS = { latitude: 47.165, longitude: 9.47 };
 /** Downloads `regionId` with no position, as a traveler does at home. */
 async function prepareRegion(regionId: string) {
   const { launchApp } = await createDownloadFixture(['LI', 'CH', 'AT', 'US']);
-  const homeApp = await launchApp();
-  await homeApp.downloadRegion(regionId);
-  await homeApp.waitUntilIdle();
-  return { homeApp, launchOffline: () => launchApp({ networkStatus: OFFLINE }) };
+  const onlineApp = await launchApp();
+  await onlineApp.downloadRegion(regionId);
+  await onlineApp.waitUntilIdle();
+  return { onlineApp, launchOffline: () => launchApp({ networkStatus: OFFLINE }) };
 }
 
 test('a prepared country lists the available neighbors that are not downloaded', async () => {
-  const { homeApp } = await prepareRegion('LI');
+  const { onlineApp } = await prepareRegion('LI');
 
-  expect(homeApp.getOverview('LI').missingNeighborEntries).toMatchObject([
+  expect(onlineApp.getOverview('LI').missingNeighborEntries).toMatchObject([
     { regionId: 'AT' },
     { regionId: 'CH' },
   ]);
 });
 
 test('with the packs of its neighbors, a view of 50 km from the border lacks nothing', async () => {
-  const { homeApp, launchOffline } = await prepareRegion('LI');
-  await homeApp.downloadPacks(['AT', 'CH']);
-  await homeApp.waitUntilIdle();
+  const { onlineApp, launchOffline } = await prepareRegion('LI');
+  await onlineApp.downloadPacks(['AT', 'CH']);
+  await onlineApp.waitUntilIdle();
   const app = await launchOffline();
 
   await app.showView(VADUZ, 50_000);

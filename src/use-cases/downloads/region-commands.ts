@@ -45,7 +45,7 @@ export function createRegionCommands(
     backoffTracker.clearFailures();
   }
 
-  async function setDismissed(regionId: string, isDismissed: boolean): Promise<void> {
+  async function setRegionDismissed(regionId: string, isDismissed: boolean): Promise<void> {
     const otherEntries = Object.entries(getState().dismissalTimesMs).filter(
       ([id]) => id !== regionId,
     );
@@ -60,7 +60,7 @@ export function createRegionCommands(
   async function requestRegions(requests: RegionRequest[]): Promise<void> {
     await writeRegionRequests(database, requests);
     for (const { regionId } of requests) {
-      await setDismissed(regionId, false);
+      await setRegionDismissed(regionId, false);
     }
     await startRequestedTransfers();
   }
@@ -73,7 +73,7 @@ export function createRegionCommands(
   }
 
   async function commitDeletion(regionId: string): Promise<void> {
-    await setDismissed(regionId, true);
+    await setRegionDismissed(regionId, true);
     await deleteRegionRows(database, regionId);
   }
 
@@ -94,7 +94,7 @@ export function createRegionCommands(
   }
 
   async function cancelDownload(regionId: string): Promise<void> {
-    await setDismissed(regionId, true);
+    await setRegionDismissed(regionId, true);
     const state = getState();
     const region = findRegion(state, regionId);
     if (!region?.pack) {
@@ -105,12 +105,14 @@ export function createRegionCommands(
     );
     const completeAreas = region.areas.filter((area) => !incompleteAreas.includes(area));
     const areaTileKeys = new Set(completeAreas.flatMap(listAreaTileKeys));
+    // The stored tiles of an incomplete area become direct requests, so that cleanup keeps them.
+    const retainedTileKeys = region.tileKeys
+      .filter((tileKey) => state.storedTileKeys.has(tileKey))
+      .filter((tileKey) => region.requestedTileKeys.has(tileKey) || !areaTileKeys.has(tileKey));
     await withdrawRegionRequests(database, {
       regionId,
       placeIds: incompleteAreas.map((area) => area.placeId),
-      tileKeys: region.tileKeys
-        .filter((tileKey) => state.storedTileKeys.has(tileKey))
-        .filter((tileKey) => region.requestedTileKeys.has(tileKey) || !areaTileKeys.has(tileKey)),
+      tileKeys: retainedTileKeys,
     });
     await reloadRegions();
   }

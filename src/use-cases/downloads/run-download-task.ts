@@ -14,7 +14,7 @@ import { downloadTile } from './download-tile';
 import { assertFreeSpace } from './free-space';
 import { loadDownloadState } from './load-download-state';
 
-/** Returns the function that counts the bytes of a transfer against the metered allowance. */
+/** Returns the function that counts the bytes of a transfer against the metered quota. */
 function createUsageRecorder(context: DownloadContext, transferKey: TransferKey) {
   const { connection, approvedTransferKeys } = context.getState();
   const isCounted = connection === 'metered' && !approvedTransferKeys.has(transferKey);

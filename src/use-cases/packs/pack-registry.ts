@@ -47,9 +47,9 @@ export function createPackRegistry(dependencies: {
   async function openPacks(packFiles: PackFile[]): Promise<Pack[]> {
     const packs = [];
     for (const { regionId, fileName } of packFiles) {
-      const opening = connectionsByFileName.get(fileName) ?? openConnection(fileName);
-      connectionsByFileName.set(fileName, opening);
-      const connection = await opening;
+      const connectionPromise = connectionsByFileName.get(fileName) ?? openConnection(fileName);
+      connectionsByFileName.set(fileName, connectionPromise);
+      const connection = await connectionPromise;
       if (connection) {
         packs.push({ regionId, connection });
       }
@@ -58,9 +58,10 @@ export function createPackRegistry(dependencies: {
   }
 
   async function closePack(fileName: string): Promise<void> {
-    const opening = connectionsByFileName.get(fileName);
+    const connectionPromise = connectionsByFileName.get(fileName);
     connectionsByFileName.delete(fileName);
-    await (await opening)?.closeConnection();
+    const connection = await connectionPromise;
+    await connection?.closeConnection();
   }
 
   return {

@@ -1,7 +1,11 @@
 import { queryPlaces } from '@/database/pack/place-queries';
-import { classifyPlace, type Classification } from '@/domain/scene/classify-place';
+import { type Classification, classifyPlace } from '@/domain/scene/classify-place';
 import { createLineOfSightContext } from '@/domain/scene/line-of-sight';
-import { compareDistances, mergeByDistance, type SceneProgress } from '@/domain/scene/merge-scenes';
+import {
+  compareDistances,
+  mergePlacesByDistance,
+  type SceneProgress,
+} from '@/domain/scene/merge-scenes';
 import type { Scene, ScenePlace } from '@/domain/scene/scene';
 import { computeMinLabelDistanceM } from '@/domain/scene/scene-request';
 import type { Viewpoint } from '@/domain/scene/viewpoint';
@@ -42,7 +46,7 @@ function assertRange(rangeM: number): void {
   }
 }
 
-function isHidden({ visibility }: Classification): boolean {
+function isPlaceHidden({ visibility }: Classification): boolean {
   return visibility === 'hidden';
 }
 
@@ -92,8 +96,8 @@ export async function loadScene(sources: SceneSources, options: LoadSceneOptions
   let pointPlaces: ScenePlace[] = [];
   let hiddenPointCount = 0;
 
-  function isListed(classification: Classification): boolean {
-    return includesHiddenPlaces || !isHidden(classification);
+  function isPlaceListed(classification: Classification): boolean {
+    return includesHiddenPlaces || !isPlaceHidden(classification);
   }
 
   async function addPlaces(candidates: PackCandidate[]): Promise<void> {
@@ -102,17 +106,19 @@ export async function loadScene(sources: SceneSources, options: LoadSceneOptions
       classification: classifyPlace(lineOfSightContext, candidate),
     }));
     for (const { candidate, classification } of classifiedCandidates) {
-      if (isHidden(classification)) {
+      if (isPlaceHidden(classification)) {
         hiddenPointCount++;
       } else if (candidate.distanceM < minLabelDistanceM) {
         classification.visibility = 'hidden';
       }
     }
-    const listed = classifiedCandidates.filter(({ classification }) => isListed(classification));
-    pointPlaces = pointPlaces.concat(await readScenePlaces(job, listed));
+    const listedCandidates = classifiedCandidates.filter(({ classification }) =>
+      isPlaceListed(classification),
+    );
+    pointPlaces = pointPlaces.concat(await readScenePlaces(job, listedCandidates));
   }
 
-  async function addWater(candidates: WaterCandidate[]): Promise<void> {
+  async function addWaterPoints(candidates: WaterCandidate[]): Promise<void> {
     const classifiedCandidates = await job.mapItems(candidates, (candidate) => ({
       place: candidate.place,
       classification: waterClassifier.classifyWaterPoint(lineOfSightContext, candidate),
@@ -126,17 +132,17 @@ export async function loadScene(sources: SceneSources, options: LoadSceneOptions
 
   function assembleScene(isComplete: boolean): Scene {
     const waterPlaces = waterClassifier.listWaterPlaces();
-    const places = mergeByDistance(
+    const places = mergePlacesByDistance(
       excludeWaterAreas(pointPlaces, waterPlaces),
-      waterPlaces.filter(isListed).sort(compareDistances),
+      waterPlaces.filter(isPlaceListed).sort(compareDistances),
     );
-    const hiddenPlaceCount = hiddenPointCount + waterPlaces.filter(isHidden).length;
+    const hiddenPlaceCount = hiddenPointCount + waterPlaces.filter(isPlaceHidden).length;
     return { observer, rangeM, places, hiddenPlaceCount, isComplete };
   }
 
   for (let ring = await readNextRing(); ring; ring = await readNextRing()) {
     await addPlaces(ring.places);
-    await addWater(ring.waterPoints);
+    await addWaterPoints(ring.waterPoints);
     await job.yieldIfDue();
     if (ring.outerRadiusM < rangeM) {
       onProgress?.({ scene: assembleScene(false), completedRangeM: ring.outerRadiusM });

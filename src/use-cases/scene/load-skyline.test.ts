@@ -12,11 +12,12 @@ import {
 } from '../../../test/support/scene/landscape';
 import { createSceneFixture, type FixturePlace } from '../../../test/support/scene/scene-fixture';
 
-const PLATEAU: Landscape = ({ eastM }) => (eastM > 10_000 ? 1_500 : 0);
+const PLATEAU_LANDSCAPE: Landscape = ({ eastM }) => (eastM > 10_000 ? 1_500 : 0);
 // atan((1,500 - 1.7 - 6.8 of curvature) / 10,000), less up to 0.2° for a pixel and a sample step.
 const PLATEAU_ANGLE_DEG = 8.48;
-const HILL = createConeLandscape({ eastM: 4_000, northM: 10, heightM: 300, slope: 0.4 });
-const HILL_AND_PLATEAU: Landscape = (offset) => HILL(offset) + PLATEAU(offset);
+const HILL_LANDSCAPE = createConeLandscape({ eastM: 4_000, northM: 10, heightM: 300, slope: 0.4 });
+const HILL_AND_PLATEAU_LANDSCAPE: Landscape = (offset) =>
+  HILL_LANDSCAPE(offset) + PLATEAU_LANDSCAPE(offset);
 const SUMMIT: FixturePlace = {
   id: 1,
   name: 'Summit',
@@ -48,7 +49,7 @@ test('a plain has a level outline all around, and no ridgeline', async () => {
 });
 
 test('the outline follows the terrain with the highest angle', async () => {
-  const { outline } = await traceSkyline(HILL_AND_PLATEAU);
+  const { outline } = await traceSkyline(HILL_AND_PLATEAU_LANDSCAPE);
 
   expect(Math.abs(interpolateAngleDeg(outline, 90) - PLATEAU_ANGLE_DEG)).toBeLessThan(0.2);
 });
@@ -60,7 +61,7 @@ test('a bump beside the viewer, within the terrain error, does not become the ou
 });
 
 test('a hill in front of the outline is one ridgeline', async () => {
-  const { ridgelines } = await traceSkyline(HILL_AND_PLATEAU);
+  const { ridgelines } = await traceSkyline(HILL_AND_PLATEAU_LANDSCAPE);
 
   expect(ridgelines).toMatchObject([{ distanceM: expect.closeTo(4_000, -3) }]);
   // atan(300 / 4,000) = 4.3°, less the top that the pixels cut off.
@@ -68,22 +69,22 @@ test('a hill in front of the outline is one ridgeline', async () => {
 });
 
 test('the outline rises to the listed elevation of a summit', async () => {
-  const { outline } = await traceSkyline(HILL, [SUMMIT]);
+  const { outline } = await traceSkyline(HILL_LANDSCAPE, [SUMMIT]);
 
   expect(outline).toContainEqual(SUMMIT_POINT);
 });
 
 test('a ridgeline rises to the listed elevation of a summit', async () => {
-  const { ridgelines } = await traceSkyline(HILL_AND_PLATEAU, [SUMMIT]);
+  const { ridgelines } = await traceSkyline(HILL_AND_PLATEAU_LANDSCAPE, [SUMMIT]);
 
   expect(ridgelines[0].points).toContainEqual(SUMMIT_POINT);
 });
 
 test('a near summit that is listed far above its tile has flanks of 35°, not a spike', async () => {
-  const knoll = createConeLandscape({ eastM: 600, northM: 0, heightM: 60, slope: 0.2 });
+  const hillLandscape = createConeLandscape({ eastM: 600, northM: 0, heightM: 60, slope: 0.2 });
   const summit = { ...SUMMIT, ...offsetOrigin({ eastM: 600 }), elevationM: 130 };
 
-  const { outline } = await traceSkyline(knoll, [summit]);
+  const { outline } = await traceSkyline(hillLandscape, [summit]);
 
   // The summit is at atan(128.3 / 600) = 12.07°; 5° aside, the flank is 5° × tan(35°) lower.
   expect(interpolateAngleDeg(outline, 95)).toBeCloseTo(8.57, 1);
@@ -101,7 +102,7 @@ test('a summit on an even slope, where no crest forms, gets a line of its own', 
 });
 
 test('a layer shows only the terrain within its distance', async () => {
-  const { outline, layers } = await traceSkyline(HILL_AND_PLATEAU);
+  const { outline, layers } = await traceSkyline(HILL_AND_PLATEAU_LANDSCAPE);
   const eastIndex = outline.findIndex(({ bearingDeg }) => bearingDeg === 90);
 
   const anglesByDistance = Object.fromEntries(
@@ -117,8 +118,11 @@ test('a layer shows only the terrain within its distance', async () => {
 
 test('the ridgelines of rugged terrain fill, but do not exceed, the point limit', async () => {
   const { ridgelines } = await traceSkyline(({ eastM, northM }) => {
-    const bowlM = (eastM ** 2 + northM ** 2) / 100_000;
-    return Math.min(bowlM * (1 + 0.5 * Math.sin(eastM / 170) * Math.sin(northM / 170)), 8_000);
+    const paraboloidM = (eastM ** 2 + northM ** 2) / 100_000;
+    return Math.min(
+      paraboloidM * (1 + 0.5 * Math.sin(eastM / 170) * Math.sin(northM / 170)),
+      8_000,
+    );
   });
 
   const pointCount = ridgelines.flatMap(({ points }) => points).length;

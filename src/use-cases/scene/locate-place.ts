@@ -20,13 +20,18 @@ async function findNearestWater(
   const packs = await packRegistry.getPacksInRange(observer, WATER_SEARCH_RADIUS_M);
   const boxes = computeBoundingBoxes(observer, WATER_SEARCH_RADIUS_M);
   const queries = packs.flatMap((pack) => boxes.map((box) => queryWaterAreas(pack, box)));
-  const [nearest] = (await Promise.all(queries))
+  const [nearestPoint] = (await Promise.all(queries))
     .flat()
     .filter((area) => area.place.id === place.id)
     .flatMap((area) => area.points)
     .map((coordinates) => ({ coordinates, distanceM: computeDistanceM(observer, coordinates) }))
     .sort((first, second) => first.distanceM - second.distanceM);
-  return nearest && { point: { ...place, ...nearest.coordinates }, distanceM: nearest.distanceM };
+  return (
+    nearestPoint && {
+      point: { ...place, ...nearestPoint.coordinates },
+      distanceM: nearestPoint.distanceM,
+    }
+  );
 }
 
 /** Returns the direction and visibility of one place at any distance, such as a search result. */

@@ -20,7 +20,7 @@ const PLACES = [
 const ALL_NAMES = ['Near', 'Ring edge', 'Far'];
 const REQUEST: SceneRequest = { viewpoint: VIEWPOINT, rangeM: 30_000, dataRevision: 0 };
 
-function moveNorth(northM: number): SceneRequest {
+function createNorthwardRequest(northM: number): SceneRequest {
   return { ...REQUEST, viewpoint: { ...VIEWPOINT, ...offsetOrigin({ northM }) } };
 }
 
@@ -48,7 +48,7 @@ afterEach(() => jest.useRealTimers());
 
 test.each([
   ['the same request', REQUEST],
-  ['GPS noise of 8 m', moveNorth(8)],
+  ['GPS noise of 8 m', createNorthwardRequest(8)],
   ['a slightly worse accuracy', { ...REQUEST, viewpoint: { ...VIEWPOINT, accuracyM: 20 } }],
   ['a shorter range', { ...REQUEST, rangeM: 10_000 }],
 ])('%s does not reload the scene', async (_, nextRequest) => {
@@ -59,7 +59,7 @@ test.each([
 });
 
 test.each([
-  ['a move of 100 m', moveNorth(100)],
+  ['a move of 100 m', createNorthwardRequest(100)],
   ['a much worse accuracy', { ...REQUEST, viewpoint: { ...VIEWPOINT, accuracyM: 500 } }],
   ['another eye height', { ...REQUEST, viewpoint: { ...VIEWPOINT, eyeHeightM: 30 } }],
   ['a longer range', { ...REQUEST, rangeM: 40_000 }],
@@ -112,7 +112,7 @@ test('a relocation removes the old labels at once', async () => {
   const { runRequests } = await createLoaderFixture();
   await runRequests(REQUEST);
 
-  const [firstState] = await runRequests(moveNorth(50_000));
+  const [firstState] = await runRequests(createNorthwardRequest(50_000));
 
   expect(firstState).toEqual({ scene: null, skyline: null, error: null });
 });
@@ -120,7 +120,7 @@ test('a relocation removes the old labels at once', async () => {
 test('a relocation cancels the running load', async () => {
   const { runRequests } = await createLoaderFixture();
 
-  const states = await runRequests(REQUEST, moveNorth(50_000));
+  const states = await runRequests(REQUEST, createNorthwardRequest(50_000));
 
   expect(new Set(states.flatMap(({ scene }) => listPlaceNames(scene)))).toEqual(new Set(['Far']));
 });

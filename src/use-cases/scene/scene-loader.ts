@@ -47,7 +47,7 @@ export function createSceneLoader(
   async function runLoad(request: SceneRequest, signal: AbortSignal): Promise<void> {
     const { viewpoint, rangeM } = request;
     const previousScene = state.scene;
-    const publish = (changes: Partial<SceneState>) => {
+    const publishState = (changes: Partial<SceneState>) => {
       if (!signal.aborted) {
         updateState(changes);
       }
@@ -59,9 +59,11 @@ export function createSceneLoader(
         rangeM,
         signal,
         onProgress: (progress) =>
-          publish({ scene: previousScene ? mergeScenes(previousScene, progress) : progress.scene }),
+          publishState({
+            scene: previousScene ? mergeScenes(previousScene, progress) : progress.scene,
+          }),
       });
-      publish({ scene });
+      publishState({ scene });
       const skylineRangeM = Math.max(rangeM, MIN_SKYLINE_RANGE_M);
       const skyline = await loadSkyline(sources, { ...scene, rangeM: skylineRangeM }, signal);
       if (!signal.aborted) {
@@ -72,7 +74,7 @@ export function createSceneLoader(
       // Updating or deleting a pack closes its connection. The pending load reads the new data.
       const hasDataChanged = pendingRequest && pendingRequest.dataRevision !== request.dataRevision;
       if (!hasDataChanged) {
-        publish({ error: new Error(`Loading the scene failed: ${String(cause)}`, { cause }) });
+        publishState({ error: new Error(`Loading the scene failed: ${String(cause)}`, { cause }) });
       }
     }
   }

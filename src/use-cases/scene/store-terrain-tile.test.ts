@@ -30,24 +30,24 @@ test.each([21_845, 1_453])('a place behind one pixel of %d m stays visible', asy
 });
 
 test('the curved sea, not its floor, lies between a beach and an islet 80 km away', async () => {
-  const beach = { eastM: -40_000 };
-  const islet = { eastM: -120_000 };
+  const beachOffset = { eastM: -40_000 };
+  const isletOffset = { eastM: -120_000 };
   const sources = await createSceneFixture({
-    places: [{ id: 1, name: 'Islet', elevationM: 100, ...offsetOrigin(islet) }],
+    places: [{ id: 1, name: 'Islet', elevationM: 100, ...offsetOrigin(isletOffset) }],
   });
 
   for (const tile of listTilesInBox({ west: 34, south: 32.7, east: 35, north: 32.7 })) {
     const elevationsM = renderLandscapeTile(tile, ({ eastM }) => {
-      if (eastM > beach.eastM - 200) {
+      if (eastM > beachOffset.eastM - 200) {
         return 2;
       }
-      return eastM < islet.eastM + 200 ? 100 : -1_000;
+      return eastM < isletOffset.eastM + 200 ? 100 : -1_000;
     });
     const pngBytes = encodeTerrariumPng(elevationsM);
     await storeTerrainTile(sources.database, { tile, pngBytes, fetchedAtMs: 0 });
   }
 
-  const viewpoint = { ...VIEWPOINT, ...offsetOrigin(beach) };
+  const viewpoint = { ...VIEWPOINT, ...offsetOrigin(beachOffset) };
   const scene = await loadScene(sources, { viewpoint, rangeM: 100_000 });
   expect(scene).toMatchObject({ places: [], hiddenPlaceCount: 1 });
 });

@@ -15,8 +15,11 @@ const TIME_SLICE_MS = 13;
 export interface TerrainJob {
   /** May be sampled only within `computeValue` and `mapItems`. */
   terrain: Terrain;
-  computeValue: <Result>(compute: () => Result) => Promise<Result>;
-  mapItems: <Item, Result>(items: Item[], compute: (item: Item) => Result) => Promise<Result[]>;
+  computeValue: <Result>(computeResult: () => Result) => Promise<Result>;
+  mapItems: <Item, Result>(
+    items: Item[],
+    computeResult: (item: Item) => Result,
+  ) => Promise<Result[]>;
   /** Lets the event loop run if the current time slice is used up. */
   yieldIfDue: () => Promise<void>;
 }
@@ -61,25 +64,25 @@ export async function startTerrainJob(
     missedTileKeys.clear();
   }
 
-  async function computeValue<Result>(compute: () => Result): Promise<Result> {
+  async function computeValue<Result>(computeResult: () => Result): Promise<Result> {
     let result: Result;
     do {
       await loadMissedTiles();
-      result = compute();
+      result = computeResult();
     } while (missedTileKeys.size > 0);
     return result;
   }
 
   async function mapItems<Item, Result>(
     items: Item[],
-    compute: (item: Item) => Result,
+    computeResult: (item: Item) => Result,
   ): Promise<Result[]> {
     const results: Result[] = [];
     // Both awaits are conditional, because a promise costs more than a typical item.
     for (const item of items) {
-      const result = compute(item);
-      const isValid = missedTileKeys.size === 0;
-      results.push(isValid ? result : await computeValue(() => compute(item)));
+      const result = computeResult(item);
+      const isResultValid = missedTileKeys.size === 0;
+      results.push(isResultValid ? result : await computeValue(() => computeResult(item)));
       if (performance.now() >= sliceEndMs) {
         await yieldIfDue();
       }

@@ -106,7 +106,7 @@ describe('ranking', () => {
   }
 
   /** Returns more competitors than a search returns, 2 km apart so that they are not merged. */
-  function createCompetitors(fields: Partial<DumpRow>): DumpRow[] {
+  function createCompetingRows(fields: Partial<DumpRow>): DumpRow[] {
     return Array.from({ length: 100 }, (_, index) => ({
       id: index + 1,
       latitude: (40 + index * 0.02).toFixed(2),
@@ -116,7 +116,7 @@ describe('ranking', () => {
 
   test('the best known of many namesakes is first', async () => {
     const rows = [
-      ...createCompetitors({ name: 'Neustadt' }),
+      ...createCompetingRows({ name: 'Neustadt' }),
       { id: 999, name: 'Neustadt', population: 50_000 },
     ];
 
@@ -125,7 +125,7 @@ describe('ranking', () => {
 
   test('the nearest of many namesakes is first', async () => {
     const rows = [
-      ...createCompetitors({ name: 'Neustadt' }),
+      ...createCompetingRows({ name: 'Neustadt' }),
       { id: 999, name: 'Neustadt', latitude: 50 },
     ];
 
@@ -134,7 +134,7 @@ describe('ranking', () => {
 
   test('nearness is measured across the antimeridian', async () => {
     const rows = [
-      ...createCompetitors({ name: 'Naqara', longitude: 178 }),
+      ...createCompetingRows({ name: 'Naqara', longitude: 178 }),
       { id: 999, name: 'Naqara', latitude: 41, longitude: -179.9 },
     ];
 
@@ -143,7 +143,7 @@ describe('ranking', () => {
 
   test('a whole name is ahead of many larger places that it is a prefix of', async () => {
     const rows = [
-      ...createCompetitors({ name: 'Auerbach', population: 500 }),
+      ...createCompetingRows({ name: 'Auerbach', population: 500 }),
       { id: 999, name: 'Au' },
     ];
 
@@ -152,7 +152,7 @@ describe('ranking', () => {
 
   test('a whole name is ahead of many larger places that have it as one word', async () => {
     const rows = [
-      ...createCompetitors({ name: 'Stein am Rhein', population: 200 }),
+      ...createCompetingRows({ name: 'Stein am Rhein', population: 200 }),
       { id: 999, name: 'Stein' },
     ];
 
@@ -189,7 +189,7 @@ describe('ranking', () => {
 
   test('one letter finds the best known of many towns', async () => {
     const rows = [
-      ...createCompetitors({ name: 'Neustadt', population: 500 }),
+      ...createCompetingRows({ name: 'Neustadt', population: 500 }),
       { id: 999, name: 'Nuremberg', population: 500_000 },
     ];
 
