@@ -12,6 +12,7 @@ test.each([
   { ageHours: 23.9, distanceKm: 1.9, isExpired: false },
   { ageHours: 24, distanceKm: 0, isExpired: true },
   { ageHours: 0, distanceKm: 2.1, isExpired: true },
+  { ageHours: 16, distanceKm: 40, isExpired: true },
   { ageHours: -0.1, distanceKm: 0, isExpired: false },
   { ageHours: -48, distanceKm: 0, isExpired: true },
 ])(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createCameraPose, type ViewAngles } from './camera-pose';
+import { createCameraPose, createDirection, type ViewAngles } from './camera-pose';
 import { computeCameraPose } from './orientation-sample';
 import { decodeRotationPayload, type RotationPayload } from './rotation-payload';
 import {
@@ -16,6 +16,8 @@ import {
   expectHeading,
   requireValue,
 } from '../../../test/support/orientation/pose-assertions';
+import { projectAnchor } from '../projection/projection';
+import { createCenteredViewport } from '../projection/viewport';
 
 const INTERFACE_ORIENTATIONS_DEG = [0, 90, 180, 270];
 
@@ -55,6 +57,18 @@ describe.each(['ios', 'android'] as const)('%s', (platform) => {
       forward: { east: 0, north: -1, up: 0 },
       right: { east: 0, north: 0, up: 1 },
       up: { east: 1, north: 0, up: 0 },
+    });
+  });
+
+  test('under rotation lock, the anchor of a place 10° to the right stays on that place', () => {
+    const pose = decodePose({ ...southFacingPayload, interfaceOrientation: 0 });
+    const direction = createDirection({ bearingDeg: 190, elevationAngleDeg: 0 });
+    const viewport = createCenteredViewport({ width: 390, height: 844 }, 637.6);
+
+    // The viewer's right is the interface's bottom edge: y = 422 + 637.6 × tan 10°.
+    expect(projectAnchor(direction, pose, viewport)).toEqual({
+      x: expect.closeTo(195, 1),
+      y: expect.closeTo(534.4, 1),
     });
   });
 

@@ -54,9 +54,14 @@ describe('the anchor', () => {
   });
 
   test('of a steep summit keeps a listed elevation 220 m above the tile', () => {
-    const cone = createConeLandscape({ eastM: 8_000, northM: 0, heightM: 3_000, slope: 0.9 });
+    const coneLandscape = createConeLandscape({
+      eastM: 8_000,
+      northM: 0,
+      heightM: 3_000,
+      slope: 0.9,
+    });
 
-    const { anchor } = classifyEasternPlace(cone, {
+    const { anchor } = classifyEasternPlace(coneLandscape, {
       eastM: 8_000,
       category: 'mountain',
       elevationM: 3_220,
@@ -85,10 +90,10 @@ describe('the anchor', () => {
 
 describe('occlusion', () => {
   test('a rounded hill is not hidden by its own slope', () => {
-    const hill: Landscape = ({ eastM, northM }) =>
+    const hillLandscape: Landscape = ({ eastM, northM }) =>
       120 + 455 * Math.max(1 - (Math.hypot(eastM - 4_000, northM) / 1_300) ** 2, 0);
 
-    const classification = classifyEasternPlace(hill, {
+    const classification = classifyEasternPlace(hillLandscape, {
       eastM: 4_000,
       category: 'mountain',
       elevationM: 575,
@@ -98,13 +103,19 @@ describe('occlusion', () => {
   });
 
   test.each([
-    [15, 'visible'],
-    [30, 'hidden'],
-  ])('behind a %d m ridge at 500 m, a place at 1 km is %s', (heightM, expectedVisibility) => {
-    const ridge = createRidgeLandscape({ eastM: 500, heightM });
+    ['tower', 15, 'visible', 'landmark'],
+    ['village', 15, 'visible', 'city'],
+    ['village', 30, 'hidden', 'city'],
+  ] as const)(
+    'a %s at 1 km behind a %d m ridge at 500 m is %s',
+    (_, heightM, expectedVisibility, category) => {
+      const ridgeLandscape = createRidgeLandscape({ eastM: 500, heightM });
 
-    expect(classifyEasternPlace(ridge, { eastM: 1_000 }).visibility).toBe(expectedVisibility);
-  });
+      const { visibility } = classifyEasternPlace(ridgeLandscape, { eastM: 1_000, category });
+
+      expect(visibility).toBe(expectedVisibility);
+    },
+  );
 
   test('a place that is listed below the ground is not hidden by that ground', () => {
     expect(classifyEasternPlace(() => 300, { eastM: 2_000, elevationM: 240 }).visibility).toBe(
@@ -114,9 +125,11 @@ describe('occlusion', () => {
 
   test('the tolerance is not added to an elevation that is listed well above the ground', () => {
     // Halfway, the line from 16.7 m is at 53 m toward 90 m, and would be at 63 m toward 110 m.
-    const ridge = createRidgeLandscape({ eastM: 2_000, heightM: 57 });
+    const ridgeLandscape = createRidgeLandscape({ eastM: 2_000, heightM: 57 });
 
-    expect(classifyEasternPlace(ridge, { eastM: 4_000, elevationM: 90 }).visibility).toBe('hidden');
+    expect(classifyEasternPlace(ridgeLandscape, { eastM: 4_000, elevationM: 90 }).visibility).toBe(
+      'hidden',
+    );
   });
 
   test('a gap in the terrain on the path makes the place unknown', () => {
@@ -126,8 +139,8 @@ describe('occlusion', () => {
   });
 
   test.each([500, 4_000])('a known ridge at %d m hides a place despite a gap', (eastM) => {
-    const ridge = createRidgeLandscape({ eastM, heightM: 200 });
-    const landscape = removeTerrain(ridge, { fromEastM: 1_000, toEastM: 2_000 });
+    const ridgeLandscape = createRidgeLandscape({ eastM, heightM: 200 });
+    const landscape = removeTerrain(ridgeLandscape, { fromEastM: 1_000, toEastM: 2_000 });
 
     expect(classifyEasternPlace(landscape, { eastM: 5_000 }).visibility).toBe('hidden');
   });
@@ -139,17 +152,17 @@ describe('occlusion', () => {
   });
 
   test('a low ridge does not hide a place whose elevation is unknown', () => {
-    const ridge = createRidgeLandscape({ eastM: 1_000, heightM: 100 });
-    const landscape = removeTerrain(ridge, { fromEastM: 2_000, toEastM: 12_000 });
+    const ridgeLandscape = createRidgeLandscape({ eastM: 1_000, heightM: 100 });
+    const landscape = removeTerrain(ridgeLandscape, { fromEastM: 2_000, toEastM: 12_000 });
 
     expect(classifyEasternPlace(landscape, { eastM: 10_000 }).visibility).toBe('unknown');
   });
 });
 
 test('the relief of a lone summit is its height above the plain', () => {
-  const cone = createConeLandscape({ eastM: 5_000, northM: 0, heightM: 400, slope: 0.5 });
+  const coneLandscape = createConeLandscape({ eastM: 5_000, northM: 0, heightM: 400, slope: 0.5 });
 
-  const classification = classifyEasternPlace((offset) => 100 + cone(offset), {
+  const classification = classifyEasternPlace((offset) => 100 + coneLandscape(offset), {
     eastM: 5_000,
     category: 'mountain',
     elevationM: 500,

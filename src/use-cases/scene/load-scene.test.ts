@@ -30,6 +30,21 @@ test('the scene lists the visible places nearest first, and counts the hidden on
   expect(scene).toMatchObject({ hiddenPlaceCount: 1, isComplete: true });
 });
 
+test.each([122, 89])(
+  'on 120 m ground, a GPS altitude of %d m does not change the visible places',
+  async (altitudeM) => {
+    const ridgeLandscape = createRidgeLandscape({ eastM: 3_000, heightM: 200 });
+    const sources = await createSceneFixture({
+      places: [NEAR_TOWN, HIDDEN_TOWN, FAR_TOWN],
+      landscape: (offset) => 120 + ridgeLandscape(offset),
+    });
+
+    const scene = await loadScene(sources, { ...OPTIONS, viewpoint: { ...VIEWPOINT, altitudeM } });
+
+    expect(listPlaceNames(scene)).toEqual(['Near', 'Far']);
+  },
+);
+
 test('a place beyond rangeM is left out', async () => {
   const scene = await loadScene(await createSources(), { ...OPTIONS, rangeM: 24_900 });
 
