@@ -7,7 +7,7 @@ import { createViewport, createViewportFromFov } from '@/domain/projection/viewp
 import type { Scene } from '@/domain/scene/scene';
 import { parseSettings, type Settings } from '@/domain/settings/settings';
 import { createFormatter } from '@/i18n/formatter';
-import { createSignMeasurer } from '@/i18n/label-text';
+import { createCalloutMeasurer } from '@/i18n/label-text';
 import { loadScene } from '@/use-cases/scene/load-scene';
 import { loadSkyline } from '@/use-cases/scene/load-skyline';
 import { createTileCache } from '@/use-cases/scene/tile-cache';
@@ -25,7 +25,7 @@ function layoutScene(scene: Scene, settings: Settings, options: InspectOptions) 
       : createViewportFromFov({ width, height, horizontalFovDeg });
   return computeLabelLayout(createBearingIndex(listLabelCandidates(scene.places, settings)), {
     view: { pose: createCameraPose(options), viewport },
-    measurer: createSignMeasurer({
+    measurer: createCalloutMeasurer({
       language,
       formatter: createFormatter(language, unit),
       style: createCalloutStyle({ language, fontScale, viewportWidth: width }),

@@ -40,7 +40,7 @@ export function formatMarkerText(placeCount: number): string {
 }
 
 /** Returns a measurer that formats and measures each place once. */
-export function createSignMeasurer(
+export function createCalloutMeasurer(
   options: TextOptions & { style: CalloutStyle },
 ): CalloutMeasurer {
   const contents = new WeakMap<ScenePlace, LabelContent>();

@@ -7,7 +7,7 @@ import { createCalloutStyle } from '@/domain/labels/label-content';
 import type { CameraView } from '@/domain/projection/camera-view';
 import type { Rect } from '@/domain/projection/rect';
 import type { ScenePlace } from '@/domain/scene/scene';
-import { createSignMeasurer } from '@/i18n/label-text';
+import { createCalloutMeasurer } from '@/i18n/label-text';
 import { useFormatter } from '@/i18n/use-formatter';
 import { languageAtom } from '@/state/settings';
 
@@ -31,21 +31,24 @@ interface LabelOverlayProps extends ViewProps {
   onPressOverflow: (sector: BearingSector) => void;
 }
 
-function useSignMeasurer(viewportWidth: number) {
+function useCalloutMeasurer(viewportWidth: number) {
   const language = useAtomValue(languageAtom);
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
 
   return useMemo(() => {
-    const signStyle = createCalloutStyle({ language, fontScale, viewportWidth });
-    return { signStyle, measurer: createSignMeasurer({ language, formatter, style: signStyle }) };
+    const calloutStyle = createCalloutStyle({ language, fontScale, viewportWidth });
+    return {
+      calloutStyle,
+      measurer: createCalloutMeasurer({ language, formatter, style: calloutStyle }),
+    };
   }, [language, formatter, fontScale, viewportWidth]);
 }
 
-function Signs(props: LabelOverlayProps & { view: CameraView }) {
+function Callouts(props: LabelOverlayProps & { view: CameraView }) {
   const { view, places, pinnedPlace, isGuiding, reservedRects, onPressPlace, onPressOverflow } =
     props;
-  const { signStyle, measurer } = useSignMeasurer(view.viewport.width);
+  const { calloutStyle, measurer } = useCalloutMeasurer(view.viewport.width);
   const layoutOptions = { view, pinnedPlace, isGuiding, reservedRects, measurer };
   const { layout, frame } = useLabelLayout(places, layoutOptions, props);
   // Later siblings are drawn on top, and receive a touch where two targets meet.
@@ -58,18 +61,18 @@ function Signs(props: LabelOverlayProps & { view: CameraView }) {
           key={marker.key}
           marker={marker}
           frame={frame}
-          signStyle={signStyle}
+          calloutStyle={calloutStyle}
           onPress={onPressOverflow}
         />
       ))}
       {labelsInDrawingOrder.map((label) => (
         <PlaceLabel
           key={label.key}
-          signKey={label.key}
+          calloutKey={label.key}
           frame={frame}
           scenePlace={label.scenePlace}
           content={label.content}
-          signStyle={signStyle}
+          calloutStyle={calloutStyle}
           isPinned={label.isPinned}
           isOnScreen={label.isOnScreen}
           onPress={onPressPlace}
@@ -85,7 +88,7 @@ export function LabelOverlay(props: LabelOverlayProps) {
   const view = useLayoutView(props);
   return (
     <OverlayLayer testID="label-overlay" isInteractive>
-      {view && <Signs {...props} view={view} />}
+      {view && <Callouts {...props} view={view} />}
     </OverlayLayer>
   );
 }

@@ -6,7 +6,7 @@ import { useDirection } from '@/i18n/direction';
 
 import { CATEGORY_ICONS } from '../category-icon';
 import { Icon } from '../icon';
-import { SignText } from './sign-text';
+import { CalloutText } from './callout-text';
 import { CATEGORY_COLORS, DARK_COLORS } from '../theme/tokens';
 
 const PLAIN_COLORS = {
@@ -27,15 +27,15 @@ export function getPlateColors(isPinned: boolean) {
 interface LabelPlateProps {
   scenePlace: ScenePlace;
   content: LabelContent;
-  signStyle: CalloutStyle;
+  calloutStyle: CalloutStyle;
   isPinned: boolean;
 }
 
-/** The face of a label, in reading order. It is opaque, because other poles pass behind it. */
-export function LabelPlate({ scenePlace, content, signStyle, isPinned }: LabelPlateProps) {
+/** The face of a label, in reading order. It is opaque, because leader lines pass behind it. */
+export function LabelPlate({ scenePlace, content, calloutStyle, isPinned }: LabelPlateProps) {
   const { id, category } = scenePlace.place;
   const { width, height, nameLines, detailText } = content;
-  const { tileWidth, textPadding } = signStyle;
+  const { tileWidth, textPadding } = calloutStyle;
   const colors = getPlateColors(isPinned);
   const direction = useDirection();
 
@@ -47,14 +47,14 @@ export function LabelPlate({ scenePlace, content, signStyle, isPinned }: LabelPl
       <View
         style={[styles.texts, { paddingHorizontal: textPadding, backgroundColor: colors.plate }]}
       >
-        <SignText
-          lineStyle={signStyle.name}
+        <CalloutText
+          lineStyle={calloutStyle.name}
           color={colors.name}
           writingDirection="auto"
           lines={nameLines}
         />
-        <SignText
-          lineStyle={signStyle.detail}
+        <CalloutText
+          lineStyle={calloutStyle.detail}
           color={colors.detail}
           writingDirection={direction}
           lines={[detailText]}

@@ -9,27 +9,27 @@ import { formatMarkerText } from '@/i18n/label-text';
 import { overlayMessages } from '@/i18n/messages/overlay';
 import { useMessages } from '@/i18n/use-messages';
 
-import { SignButton } from './sign-button';
-import { SignText } from './sign-text';
-import { useSignStyles } from './use-sign-frame';
+import { CalloutButton } from './callout-button';
+import { CalloutText } from './callout-text';
+import { useCalloutStyles } from './use-callout-frame';
 import { DARK_COLORS } from '../theme/tokens';
 
 interface OverflowMarkerButtonProps {
   marker: OverflowMarker;
   frame: DerivedValue<CalloutFrame>;
-  signStyle: CalloutStyle;
+  calloutStyle: CalloutStyle;
   onPress: (sector: BearingSector) => void;
 }
 
-/** The "+n" sign that stands for places whose labels do not fit. */
+/** The "+n" callout that stands for places whose labels do not fit. */
 export function OverflowMarkerButton(props: OverflowMarkerButtonProps) {
-  const { marker, frame, signStyle, onPress } = props;
+  const { marker, frame, calloutStyle, onPress } = props;
   const { key, width, height, placeCount } = marker;
   const messages = useMessages(overlayMessages);
-  const { fadeStyle, positionStyle } = useSignStyles(frame, key);
+  const { fadeStyle, positionStyle } = useCalloutStyles(frame, key);
 
   return (
-    <SignButton
+    <CalloutButton
       testID={key}
       label={messages.morePlaces(placeCount)}
       size={marker}
@@ -38,14 +38,14 @@ export function OverflowMarkerButton(props: OverflowMarkerButtonProps) {
       onPress={() => onPress(marker.sector)}
     >
       <View style={[styles.plate, { width, height }]}>
-        <SignText
-          lineStyle={signStyle.name}
+        <CalloutText
+          lineStyle={calloutStyle.name}
           color={DARK_COLORS.background}
           writingDirection="ltr"
           lines={[formatMarkerText(placeCount)]}
         />
       </View>
-    </SignButton>
+    </CalloutButton>
   );
 }
 

@@ -9,32 +9,32 @@ import { categoryMessages } from '@/i18n/messages/categories';
 import { overlayMessages } from '@/i18n/messages/overlay';
 import { useMessages } from '@/i18n/use-messages';
 
+import { CalloutButton } from './callout-button';
 import { LabelPlate } from './label-plate';
-import { LabelPole } from './label-pole';
-import { SignButton } from './sign-button';
-import { createTranslationStyle, useSignStyles } from './use-sign-frame';
+import { LeaderLine } from './leader-line';
+import { createTranslationStyle, useCalloutStyles } from './use-callout-frame';
 
 interface PlaceLabelProps {
-  signKey: string;
+  calloutKey: string;
   frame: DerivedValue<CalloutFrame>;
   scenePlace: ScenePlace;
   content: LabelContent;
-  signStyle: CalloutStyle;
+  calloutStyle: CalloutStyle;
   isPinned: boolean;
   isOnScreen: boolean;
   onPress: (scenePlace: ScenePlace) => void;
 }
 
-/** A sign on a pole. Its props compare by identity, so a new layout renders only changed labels. */
+/** Its props compare by identity, so a new layout renders only the labels that changed. */
 export const PlaceLabel = memo(function PlaceLabel(props: PlaceLabelProps) {
-  const { signKey, frame, scenePlace, content, signStyle, isPinned } = props;
+  const { calloutKey, frame, scenePlace, content, calloutStyle, isPinned } = props;
   const { place, visibility } = scenePlace;
   const categoryName = useMessages(categoryMessages)[place.category].singular;
   const { visibilityNotes } = useMessages(overlayMessages);
   const notes = visibility === 'visible' ? [] : [visibilityNotes[visibility]];
-  const { fadeStyle, positionStyle } = useSignStyles(frame, signKey);
+  const { fadeStyle, positionStyle } = useCalloutStyles(frame, calloutKey);
   const anchorStyle = useAnimatedStyle(() =>
-    createTranslationStyle(frame.get().positions[signKey]?.anchorPoint),
+    createTranslationStyle(frame.get().positions[calloutKey]?.anchorPoint),
   );
 
   return (
@@ -43,10 +43,10 @@ export const PlaceLabel = memo(function PlaceLabel(props: PlaceLabelProps) {
         testID={`label-anchor-${place.id}`}
         style={[styles.anchor, fadeStyle, anchorStyle]}
       >
-        <LabelPole frame={frame} signKey={signKey} isPinned={isPinned} />
+        <LeaderLine frame={frame} calloutKey={calloutKey} isPinned={isPinned} />
       </Animated.View>
-      <SignButton
-        testID={signKey}
+      <CalloutButton
+        testID={calloutKey}
         label={[content.name, categoryName, content.detailText, ...notes].join(', ')}
         size={content}
         isOnScreen={props.isOnScreen}
@@ -56,10 +56,10 @@ export const PlaceLabel = memo(function PlaceLabel(props: PlaceLabelProps) {
         <LabelPlate
           scenePlace={scenePlace}
           content={content}
-          signStyle={signStyle}
+          calloutStyle={calloutStyle}
           isPinned={isPinned}
         />
-      </SignButton>
+      </CalloutButton>
     </>
   );
 });

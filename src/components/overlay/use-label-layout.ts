@@ -7,7 +7,7 @@ import { computeRestLayout, isViewAtRest, REST_INTERVAL_MS } from '@/domain/labe
 import type { ScenePlace } from '@/domain/scene/scene';
 
 import type { ViewProps } from './overlay-layer';
-import { useSignFrame } from './use-sign-frame';
+import { useCalloutFrame } from './use-callout-frame';
 
 type LayoutInputs = Omit<LayoutOptions, 'previousLayout'> & { index: BearingIndex };
 
@@ -47,7 +47,7 @@ export function useLabelLayout(
   if (state !== storedState) {
     setStoredState(state);
   }
-  const frame = useSignFrame(state.layout.callouts, { pose, viewport });
+  const frame = useCalloutFrame(state.layout.callouts, { pose, viewport });
 
   useEffect(() => {
     let previousView = state.layout.view;

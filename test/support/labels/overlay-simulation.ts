@@ -11,7 +11,7 @@ import type { Rect } from '@/domain/projection/rect';
 import { createCenteredViewport, type Viewport } from '@/domain/projection/viewport';
 import type { ScenePlace } from '@/domain/scene/scene';
 import { createFormatter } from '@/i18n/formatter';
-import { createSignMeasurer } from '@/i18n/label-text';
+import { createCalloutMeasurer } from '@/i18n/label-text';
 
 // 67° across the long side: 422 / tan(33.5°).
 const FOCAL_LENGTH_DP = 637.6;
@@ -52,7 +52,7 @@ export function createView(angles: Partial<ViewAngles>, viewport = PORTRAIT): Ca
 }
 
 export function createEnglishMeasurer(viewport: Viewport, fontScale = 1) {
-  return createSignMeasurer({
+  return createCalloutMeasurer({
     language: 'en',
     formatter: createFormatter('en', 'km'),
     style: createCalloutStyle({ language: 'en', fontScale, viewportWidth: viewport.width }),

@@ -8,7 +8,7 @@ import { Touchable } from '../touchable';
 
 const MIN_TARGET_SIZE = 44;
 
-type SignButtonProps = PropsWithChildren<{
+type CalloutButtonProps = PropsWithChildren<{
   testID: string;
   /** Read by screen readers. */
   label: string;
@@ -18,8 +18,8 @@ type SignButtonProps = PropsWithChildren<{
   onPress: () => void;
 }>;
 
-/** Makes a sign pressable, with a transparent margin that brings it up to a thumb's size. */
-export function SignButton(props: SignButtonProps) {
+/** Makes a callout pressable, with a transparent margin that brings it up to a thumb's size. */
+export function CalloutButton(props: CalloutButtonProps) {
   const { testID, label, size, isOnScreen, animatedStyle, onPress, children } = props;
   const paddingHorizontal = Math.max(MIN_TARGET_SIZE - size.width, 0) / 2;
   const paddingVertical = Math.max(MIN_TARGET_SIZE - size.height, 0) / 2;
@@ -28,7 +28,7 @@ export function SignButton(props: SignButtonProps) {
     <Animated.View
       testID={testID}
       aria-hidden={!isOnScreen}
-      style={[styles.sign, { left: -paddingHorizontal, top: -paddingVertical }, animatedStyle]}
+      style={[styles.callout, { left: -paddingHorizontal, top: -paddingVertical }, animatedStyle]}
     >
       <Touchable
         aria-label={label}
@@ -42,7 +42,7 @@ export function SignButton(props: SignButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  // Every sign is drawn over every pole.
-  sign: { position: 'absolute', zIndex: 1 },
+  // Every callout is drawn over every leader line.
+  callout: { position: 'absolute', zIndex: 1 },
   target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
 });

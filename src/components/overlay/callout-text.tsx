@@ -6,7 +6,7 @@ import type { Direction } from '@/i18n/direction';
 // A text view clips to its box, and accents and Arabic descenders exceed a compact line.
 const OVERHANG_EM = 0.25;
 
-interface SignTextProps {
+interface CalloutTextProps {
   lineStyle: LineStyle;
   color: string;
   writingDirection: Direction | 'auto';
@@ -17,7 +17,7 @@ interface SignTextProps {
  * Draws text that the layout has measured. `lineStyle` already includes the font scale, since
  * Android scales text nonlinearly and the result would not match the measurement.
  */
-export function SignText({ lineStyle, color, writingDirection, lines }: SignTextProps) {
+export function CalloutText({ lineStyle, color, writingDirection, lines }: CalloutTextProps) {
   const overhang = lineStyle.fontSize * OVERHANG_EM;
   // The lower overhang is content, not padding: with no spare height, a rounding error makes iOS
   // shrink the font to its minimum.

@@ -17,12 +17,12 @@ import type { ViewProps } from './overlay-layer';
 
 const EMPTY_FRAME: CalloutFrame = { positions: {}, guideArrow: null };
 const FADE_IN_DURATION_MS = 160;
-// A transparent view still receives touches on Android, so a hidden sign moves off the screen.
+// A transparent view still receives touches on Android, so a hidden callout moves off the screen.
 // Reanimated skips the native update for as long as a style returns this same transform.
 const HIDDEN_TRANSFORM = [{ translateX: -10_000 }, { translateY: -10_000 }];
 
-/** Projects `signs` on the UI thread for each orientation sample. */
-export function useSignFrame(signs: CalloutLayout, { pose, viewport }: ViewProps) {
+/** Projects `callouts` on the UI thread for each orientation sample. */
+export function useCalloutFrame(callouts: CalloutLayout, { pose, viewport }: ViewProps) {
   const history = useSharedValue<{ frame: CalloutFrame }>({ frame: EMPTY_FRAME });
 
   return useDerivedValue((): CalloutFrame => {
@@ -31,7 +31,7 @@ export function useSignFrame(signs: CalloutLayout, { pose, viewport }: ViewProps
       return EMPTY_FRAME;
     }
     const view = { pose: currentPose, viewport: viewport.get() };
-    const frame = projectCallouts(signs, view, history.get().frame);
+    const frame = projectCallouts(callouts, view, history.get().frame);
     // `history` is an input of this worklet, so a forced update would run it again on every frame.
     history.modify((value) => {
       'worklet';
@@ -50,8 +50,8 @@ export function createTranslationStyle(point: ScreenPoint | undefined) {
   };
 }
 
-/** Returns the styles of one sign. It fades in, but vanishes at once so that it overlaps nothing. */
-export function useSignStyles(frame: DerivedValue<CalloutFrame>, key: string) {
+/** Returns the styles of one callout. It fades in, but hides at once to avoid an overlap. */
+export function useCalloutStyles(frame: DerivedValue<CalloutFrame>, key: string) {
   const isShown = useDerivedValue(() => Boolean(frame.get().positions[key]));
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: isShown.get() ? withTiming(1, { duration: FADE_IN_DURATION_MS }) : 0,

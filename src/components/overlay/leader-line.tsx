@@ -12,37 +12,40 @@ import { getPlateColors } from './label-plate';
 import { DARK_COLORS, OVERLAY_COLORS } from '../theme/tokens';
 
 // One dp of white beside one of ink: one of the two contrasts with any background.
-const POLE_WIDTH = 2;
-// A transform stretches the pole from this length, so a new length causes no layout.
-const UNSCALED_POLE_LENGTH = 100;
-const FOOT_SIZE = 7;
-const BRACKET_SIZE = 8;
+const LINE_WIDTH = 2;
+// A transform stretches the line from this length, so a new length causes no layout.
+const UNSCALED_LINE_LENGTH = 100;
+const ANCHOR_DOT_SIZE = 7;
+const CONNECTOR_SIZE = 8;
 
-interface LabelPoleProps {
+interface LeaderLineProps {
   frame: DerivedValue<CalloutFrame>;
-  signKey: string;
+  calloutKey: string;
   isPinned: boolean;
 }
 
-/** Returns a rounded number, so the pole updates only when its sign moves relative to the anchor. */
-function usePoleOffset({ frame, signKey }: LabelPoleProps, axis: 'x' | 'y'): DerivedValue<number> {
+/** Rounded, so that the line updates only when its callout moves relative to the anchor. */
+function useLineOffset(
+  { frame, calloutKey }: LeaderLineProps,
+  axis: 'x' | 'y',
+): DerivedValue<number> {
   return useDerivedValue(() => {
-    const position = frame.get().positions[signKey];
+    const position = frame.get().positions[calloutKey];
     return position ? Math.round(computeLeaderLineVector(position)[axis]) : 0;
   });
 }
 
 /**
- * A leader line from its parent's origin, which is the anchor, to the sign. The bracket at its end
- * tells a sign's own pole from those that pass behind it.
+ * A leader line from its parent's origin, which is the anchor, to the callout. The connector at its end
+ * tells a callout's own line from those that pass behind it.
  */
-export function LabelPole(props: LabelPoleProps) {
+export function LeaderLine(props: LeaderLineProps) {
   const { isPinned } = props;
-  const offsetX = usePoleOffset(props, 'x');
-  const offsetY = usePoleOffset(props, 'y');
+  const offsetX = useLineOffset(props, 'x');
+  const offsetY = useLineOffset(props, 'y');
   const lineColor = { backgroundColor: isPinned ? DARK_COLORS.accent : OVERLAY_COLORS.line };
-  const bracketColor = { backgroundColor: getPlateColors(isPinned).plate };
-  const poleStyle = useAnimatedStyle(() => {
+  const connectorColor = { backgroundColor: getPlateColors(isPinned).plate };
+  const lineStyle = useAnimatedStyle(() => {
     const x = offsetX.get();
     const y = offsetY.get();
     // Android ignores a transform with a scale of 0.
@@ -52,19 +55,19 @@ export function LabelPole(props: LabelPoleProps) {
         { translateX: x / 2 },
         { translateY: y / 2 },
         { rotate: `${Math.atan2(x, -y).toFixed(3)}rad` },
-        { scaleY: length / UNSCALED_POLE_LENGTH },
+        { scaleY: length / UNSCALED_LINE_LENGTH },
       ],
     };
   });
-  const bracketStyle = useAnimatedStyle(() => ({
+  const connectorStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { rotate: '45deg' }],
   }));
 
   return (
     <>
-      <Animated.View style={[styles.pole, lineColor, poleStyle]} />
-      <Animated.View style={[styles.bracket, bracketColor, bracketStyle]} />
-      <View style={[styles.foot, lineColor]} />
+      <Animated.View style={[styles.line, lineColor, lineStyle]} />
+      <Animated.View style={[styles.connector, connectorColor, connectorStyle]} />
+      <View style={[styles.anchorDot, lineColor]} />
     </>
   );
 }
@@ -74,15 +77,15 @@ function createCenteredBox(width: number, height: number) {
 }
 
 const styles = StyleSheet.create({
-  pole: {
-    ...createCenteredBox(POLE_WIDTH, UNSCALED_POLE_LENGTH),
+  line: {
+    ...createCenteredBox(LINE_WIDTH, UNSCALED_LINE_LENGTH),
     borderRightWidth: 1,
     borderColor: OVERLAY_COLORS.lineOutline,
   },
-  bracket: createCenteredBox(BRACKET_SIZE, BRACKET_SIZE),
-  foot: {
-    ...createCenteredBox(FOOT_SIZE, FOOT_SIZE),
-    borderRadius: FOOT_SIZE / 2,
+  connector: createCenteredBox(CONNECTOR_SIZE, CONNECTOR_SIZE),
+  anchorDot: {
+    ...createCenteredBox(ANCHOR_DOT_SIZE, ANCHOR_DOT_SIZE),
+    borderRadius: ANCHOR_DOT_SIZE / 2,
     borderWidth: 1,
     borderColor: DARK_COLORS.background,
   },
