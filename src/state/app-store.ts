@@ -1,4 +1,4 @@
-import { createStore } from 'jotai';
+import { atom, createStore } from 'jotai';
 
 import { openAppDatabase } from '@/database/app-database';
 import { parseSettings } from '@/domain/settings/settings';
@@ -12,6 +12,8 @@ import { settingsAtom } from './settings';
 
 export type AppStore = ReturnType<typeof createStore>;
 
+const isStoredStateLoadedAtom = atom(false);
+
 /** The store starts with default settings, so an error screen can render without a database. */
 export function createAppStore(services: Services): AppStore {
   const store = createStore();
@@ -22,6 +24,10 @@ export function createAppStore(services: Services): AppStore {
 
 /** Opens the database and loads the stored settings and calibration into `store`. */
 export async function loadStoredState(store: AppStore): Promise<void> {
+  // A retry from the error screen keeps the connection, which the scene loader and packs depend on.
+  if (store.get(isStoredStateLoadedAtom)) {
+    return;
+  }
   const { openAppConnection, localeService } = store.get(servicesAtom);
   const connection = await openAppConnection();
   try {
@@ -29,6 +35,7 @@ export async function loadStoredState(store: AppStore): Promise<void> {
     store.set(settingsAtom, await loadSettings(database, localeService.getDeviceLanguage()));
     store.set(storedCalibrationAtom, await loadCalibration(database));
     store.set(databaseAtom, database);
+    store.set(isStoredStateLoadedAtom, true);
   } catch (error) {
     // Closing rolls back an interrupted migration, whose lock would fail the retry.
     await connection.closeConnection();

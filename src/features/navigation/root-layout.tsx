@@ -12,7 +12,7 @@ import { currentGateAtom } from '@/state/gate';
 import { useForegroundTracking } from '@/state/session-tracking';
 
 export function RootLayout() {
-  const { status, retry } = useStartup();
+  const { status, retryStartup } = useStartup();
   const direction = useDirection();
   const { background } = useColors();
 
@@ -20,7 +20,7 @@ export function RootLayout() {
     return null;
   }
   if (status === 'failed') {
-    return <ErrorScreen retry={retry} />;
+    return <ErrorScreen retry={retryStartup} />;
   }
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>

@@ -38,16 +38,31 @@ test('an unreadable database file is left unchanged', async () => {
   expect(readFileSync(databasePath, 'utf8')).toBe('not a database');
 });
 
-test('a retry after a render error returns to Live View', async () => {
-  const phone = await createTestPhone();
-  const CameraPreview = jest.fn(() => {
-    throw new Error('Render failure');
+describe('a retry after a render error', () => {
+  async function retryAfterRenderError() {
+    const phone = await createTestPhone();
+    const openAppConnection = jest.spyOn(phone, 'openAppConnection');
+    const CameraPreview = jest.fn(() => {
+      throw new Error('Render failure');
+    });
+    await launchPastGates({ ...phone, CameraPreview });
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    CameraPreview.mockReturnValue(null);
+    openAppConnection.mockClear();
+    fireEvent.press(retryButton);
+    return { openAppConnection };
+  }
+
+  test('returns to Live View', async () => {
+    await retryAfterRenderError();
+
+    expect(await screen.findByTestId('live-view-screen')).toBeOnTheScreen();
   });
-  await launchPastGates({ ...phone, CameraPreview });
-  const retryButton = await screen.findByRole('button', { name: 'Try again' });
 
-  CameraPreview.mockReturnValue(null);
-  fireEvent.press(retryButton);
+  test('opens no second database connection', async () => {
+    const { openAppConnection } = await retryAfterRenderError();
+    await screen.findByTestId('live-view-screen');
 
-  expect(await screen.findByTestId('live-view-screen')).toBeOnTheScreen();
+    expect(openAppConnection).not.toHaveBeenCalled();
+  });
 });

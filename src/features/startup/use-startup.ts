@@ -10,7 +10,7 @@ import { loadStoredState } from '@/state/app-store';
 type StartupStatus = 'loading' | 'ready' | 'failed';
 
 /** Loads what the first screen needs: the fonts, the database and the settings. */
-export function useStartup(): { status: StartupStatus; retry: () => void } {
+export function useStartup(): { status: StartupStatus; retryStartup: () => void } {
   const store = useStore();
   const [status, setStatus] = useState<StartupStatus>('loading');
 
@@ -29,5 +29,5 @@ export function useStartup(): { status: StartupStatus; retry: () => void } {
     );
   }, [status, store]);
 
-  return { status, retry: () => setStatus('loading') };
+  return { status, retryStartup: () => setStatus('loading') };
 }
