@@ -11,7 +11,7 @@ import { createDownloadManager } from '@/use-cases/downloads/download-manager';
 import { dataRevisionAtom, packRegistryAtom } from './packs';
 import { databaseAtom, servicesAtom } from './services';
 import { isInForegroundAtom, networkStatusAtom } from './session';
-import { settingsAtom } from './settings';
+import { maxDistanceAtom } from './settings';
 import { viewpointAtom } from './viewpoint';
 
 export const downloadManagerAtom = atom((get) => {
@@ -51,7 +51,7 @@ export function useRegionOverview(regionId: string): RegionOverview {
 
 const viewAtom = atom((get) => ({
   center: get(viewpointAtom),
-  rangeM: get(settingsAtom).maxDistanceM,
+  rangeM: get(maxDistanceAtom),
 }));
 
 /** Runs the download manager, which resumes on launch, on reconnect and in the foreground. */
@@ -89,8 +89,11 @@ export function useAutomaticDownloads(): void {
   useEffect(() => {
     function updateView(): void {
       const { center, rangeM } = store.get(viewAtom);
+      const manager = store.get(downloadManagerAtom);
       if (center) {
-        store.get(downloadManagerAtom).setView(center, rangeM);
+        manager.setView(center, rangeM);
+      } else {
+        manager.clearView();
       }
     }
     updateView();

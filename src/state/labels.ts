@@ -3,12 +3,11 @@ import { atom } from 'jotai';
 import { listLabelCandidates } from '@/domain/labels/label-candidates';
 
 import { sceneAtom } from './scene';
-import { settingsAtom } from './settings';
+import { maxDistanceAtom, settingsAtom } from './settings';
 
 // One atom for each setting, so that the other settings do not invalidate the candidates.
 const enabledCategoriesAtom = atom((get) => get(settingsAtom).enabledCategories);
 const minDistanceAtom = atom((get) => get(settingsAtom).minDistanceM);
-const maxDistanceAtom = atom((get) => get(settingsAtom).maxDistanceM);
 const labelOrderAtom = atom((get) => get(settingsAtom).labelOrder);
 
 /** The places of the scene that pass the filters, in all directions, in priority order. */

@@ -17,7 +17,7 @@ import { createTileCache } from '@/use-cases/scene/tile-cache';
 import { guidedPlaceAtom } from './guide';
 import { dataRevisionAtom, packRegistryAtom } from './packs';
 import { databaseAtom } from './services';
-import { settingsAtom } from './settings';
+import { maxDistanceAtom, settingsAtom } from './settings';
 import { viewpointAtom } from './viewpoint';
 
 const sceneSourcesAtom = atom((get) => ({
@@ -26,7 +26,6 @@ const sceneSourcesAtom = atom((get) => ({
 }));
 const sceneLoaderAtom = atom<SceneLoader | null>(null);
 const sceneStateAtom = atom(EMPTY_SCENE_STATE);
-const maxDistanceAtom = atom((get) => get(settingsAtom).maxDistanceM);
 
 const sceneRequestAtom = atom<SceneRequest | null>((get) => {
   const viewpoint = get(viewpointAtom);

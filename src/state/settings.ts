@@ -9,6 +9,7 @@ import { databaseAtom } from './services';
 export const settingsAtom = createRequiredAtom<Settings>('settings');
 export const languageAtom = atom((get) => get(settingsAtom).language);
 export const unitAtom = atom((get) => get(settingsAtom).unit);
+export const maxDistanceAtom = atom((get) => get(settingsAtom).maxDistanceM);
 
 /** True while the settings in memory differ from the stored ones because a write failed. */
 export const hasSettingsSaveFailedAtom = atom(false);

@@ -6,10 +6,8 @@ import type { ScreenPoint } from '@/domain/projection/projection';
 import type { Settings } from '@/domain/settings/settings';
 
 import { launchPastGates, queryLabels } from './launch-app';
-import { createTestPhone } from './test-phone';
-import { pressButton, pressControl } from './user-actions';
-
-type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
+import { createTestPhone, type TestPhone } from './test-phone';
+import { enterText, pressButton, pressControl } from './user-actions';
 
 // As seen from 1.7 m above Mount Tabor, by spherical trigonometry on the sample's coordinates.
 export const MOUNT_MERON = { id: 99000002, bearingDeg: 3.709, elevationAngleDeg: 0.903 };
@@ -87,4 +85,12 @@ export async function pressMenuItem(name: string) {
 export async function freezeView() {
   await pressMenuItem('Freeze');
   await screen.findByText('Picture frozen');
+}
+
+/** Fills in and submits the open Viewpoint screen. */
+export async function submitViewpoint(coordinates: string, background: 'Drawn terrain' | 'Camera') {
+  await pressControl('radio', 'At coordinates');
+  await enterText('Coordinates or map link', coordinates);
+  await pressControl('radio', background);
+  await pressButton('Stand here');
 }

@@ -28,6 +28,7 @@ export interface DownloadManager extends RegionCommands {
   setNetworkStatus: (status: NetworkStatus) => void;
   /** Downloads what a viewer at `center` needs. */
   setView: (center: Coordinates, rangeM: number) => void;
+  clearView: () => void;
   refreshCatalog: () => void;
   approveMeteredDownload: (regionIds: string[]) => void;
   /** Ends every backoff, and requests the tiles that the host refused again. */
@@ -105,6 +106,7 @@ export function createDownloadManager(dependencies: DownloadDependencies): Downl
         updateState({ viewArea: computeViewArea(center, rangeM) });
       }
     },
+    clearView: () => updateState({ viewArea: null }),
     refreshCatalog: () => updateState({ isCatalogRequested: true }),
     approveMeteredDownload(regionIds) {
       const transferKeys = listHeldBatches(state, regionIds).flatMap(listTransferKeys);
