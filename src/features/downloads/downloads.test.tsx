@@ -97,6 +97,19 @@ describe('the banner of Live View', () => {
     expect(await screen.findByText(/^Downloading region/)).toBeOnTheScreen();
   });
 
+  test('after "Wait for Wi-Fi", a calibration does not bring the question back', async () => {
+    await host.publishPack('US', { sizeBytes: 79_900_000 });
+    const phone = await createPhone(SEATTLE);
+    phone.networkMonitor.setStatus(MOBILE_DATA);
+    await launchWithShortRange(phone);
+    await pressButton('Wait for Wi-Fi');
+
+    await pressButton(/^Compass/);
+    await pressButton('Cancel');
+
+    expect(screen.queryByText(/Download on mobile data/)).not.toBeOnTheScreen();
+  });
+
   test('progress renders the banner, and not the screen that holds the overlay', async () => {
     const packExchange = new Promise<HostExchange>((resolve) => {
       host.selectResponder = (requestPath) => isPackPath(requestPath) && resolve;

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
-import { useAtomValue } from 'jotai';
-import { useState } from 'react';
+import { atom, useAtom, useAtomValue } from 'jotai';
 
 import type { BannerContent } from '@/components/banner';
 import { commonMessages } from '@/i18n/messages/common';
@@ -10,6 +9,9 @@ import { useMessages } from '@/i18n/use-messages';
 import { areaStatusAtom, currentRegionIdAtom } from '@/state/downloads';
 
 import { useDownloadCommand } from './use-download-command';
+
+// An atom, because Calibration unmounts the banners.
+const closedBannerKeyAtom = atom<string | null>(null);
 
 /** Returns Live View's banner about the data around the viewpoint, or null when it is ready. */
 export function useDownloadBanner(): BannerContent | null {
@@ -22,7 +24,7 @@ export function useDownloadBanner(): BannerContent | null {
 
   // A closed banner stays closed until its kind or the region changes.
   const bannerKey = `${status.kind}:${regionId}`;
-  const [closedBannerKey, setClosedBannerKey] = useState<string | null>(null);
+  const [closedBannerKey, setClosedBannerKey] = useAtom(closedBannerKeyAtom);
   const closeBanner = () => setClosedBannerKey(bannerKey);
   if (bannerKey === closedBannerKey) {
     return null;
