@@ -7,12 +7,12 @@ import { viewpointMessages } from '@/i18n/messages/viewpoint';
 import { useMessages } from '@/i18n/use-messages';
 import { unitAtom } from '@/state/settings';
 
-import { eyeHeightTextsAtom, parsedEyeHeightMAtom } from './viewpoint-form';
+import { eyeHeightTextAtom, parsedEyeHeightMAtom } from './viewpoint-form';
 
 export function EyeHeightField({ isSubmitted }: { isSubmitted: boolean }) {
   const messages = useMessages(viewpointMessages);
   const unit = useAtomValue(unitAtom);
-  const [texts, setTexts] = useAtom(eyeHeightTextsAtom);
+  const [text, setText] = useAtom(eyeHeightTextAtom);
   const isInvalid = useAtomValue(parsedEyeHeightMAtom) === null;
   const [isFocused, setIsFocused] = useState(false);
   const showsError = isInvalid && (isSubmitted || !isFocused);
@@ -24,8 +24,8 @@ export function EyeHeightField({ isSubmitted }: { isSubmitted: boolean }) {
       inputMode="decimal"
       enterKeyHint="done"
       selectTextOnFocus
-      value={texts[unit]}
-      onChangeText={(text) => setTexts({ ...texts, [unit]: text })}
+      value={text}
+      onChangeText={setText}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       helpText={messages.eyeHeightHint}

@@ -1,11 +1,10 @@
 import { atom } from 'jotai';
 
 import { parseCoordinates } from '@/domain/coordinates-input/parse-coordinates';
-import { parseEyeHeightM } from '@/domain/coordinates-input/parse-eye-height';
+import { EYE_HEIGHT_SCALES, parseEyeHeightM } from '@/domain/coordinates-input/parse-eye-height';
 import type { Place } from '@/domain/places/place';
 import { type ChosenViewpoint, DEFAULT_EYE_HEIGHT_M } from '@/domain/scene/viewpoint';
 import type { DistanceUnit } from '@/domain/settings/settings';
-import { METERS_PER_FOOT } from '@/domain/settings/units';
 import { unitAtom } from '@/state/settings';
 
 export const POSITION_SOURCES = ['place', 'coordinates'] as const;
@@ -17,18 +16,30 @@ export const selectedPlaceAtom = atom<Place | null>(null);
 export const coordinatesTextAtom = atom('');
 export const backgroundAtom = atom<ChosenViewpoint['background']>('terrain');
 
-/** One text for each unit, so that a height typed in meters is never read as feet. */
-export const eyeHeightTextsAtom = atom<Record<DistanceUnit, string>>({
-  km: DEFAULT_EYE_HEIGHT_M.toFixed(1),
-  mi: (DEFAULT_EYE_HEIGHT_M / METERS_PER_FOOT).toFixed(1),
+const eyeHeightInputAtom = atom<{ text: string; unit: DistanceUnit }>({
+  text: String(DEFAULT_EYE_HEIGHT_M),
+  unit: 'km',
 });
+
+/** The text in the current unit. A height that was typed in the other unit is converted. */
+export const eyeHeightTextAtom = atom(
+  (get) => {
+    const input = get(eyeHeightInputAtom);
+    const unit = get(unitAtom);
+    if (input.unit === unit) {
+      return input.text;
+    }
+    const heightM = parseEyeHeightM(input.text, input.unit) ?? DEFAULT_EYE_HEIGHT_M;
+    return (heightM / EYE_HEIGHT_SCALES[unit].metersPerUnit).toFixed(1);
+  },
+  (get, set, text: string) => set(eyeHeightInputAtom, { text, unit: get(unitAtom) }),
+);
 
 export const parsedCoordinatesAtom = atom((get) => parseCoordinates(get(coordinatesTextAtom)));
 
-export const parsedEyeHeightMAtom = atom((get) => {
-  const unit = get(unitAtom);
-  return parseEyeHeightM(get(eyeHeightTextsAtom)[unit], unit);
-});
+export const parsedEyeHeightMAtom = atom((get) =>
+  parseEyeHeightM(get(eyeHeightTextAtom), get(unitAtom)),
+);
 
 /** Null while a field is invalid. */
 export const enteredViewpointAtom = atom<ChosenViewpoint | null>((get) => {
