@@ -1,5 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
+import { DAY_MS } from '@/domain/time/durations';
 import type { PositionListener } from '@/services/location-service';
 
 import {
@@ -102,8 +103,6 @@ test('a jump is held as suspect until the user accepts it', async () => {
 });
 
 describe('fix timestamps', () => {
-  const DAY_MS = 86_400_000;
-
   /** Delivers a fix at Mount Tabor, then at once one in Beirut, and returns the position. */
   function deliverJump(firstTimestampMs: number, secondTimestampMs: number) {
     const quality = { accuracyM: 5, altitudeM: null };

@@ -7,6 +7,7 @@ import { acceptSuspectFix, addFix, EMPTY_POSITION_TRACK } from '@/domain/positio
 import { servicesAtom, useServices } from './services';
 
 const FIRST_FIX_TIMEOUT_MS = 30_000;
+const MAX_FIX_AGE_MS = 5 * 60_000;
 
 const trackAtom = atom(EMPTY_POSITION_TRACK);
 const retryCountAtom = atom(0);
@@ -19,6 +20,9 @@ export const suspectPositionAtom = atom((get) => get(trackAtom).suspectFix?.posi
 
 /** True when the current watch has failed, or has delivered no fix within the timeout. */
 export const isPositionUnavailableAtom = atom(false);
+
+/** True while the current watch has delivered no fix, and the user may have left `positionAtom`. */
+export const isPositionStaleAtom = atom(false);
 
 export const acceptSuspectPositionAtom = atom(null, (_get, set) => {
   set(trackAtom, acceptSuspectFix);
@@ -34,18 +38,29 @@ const addFixAtom = atom(null, (get, set, fix: PositionFix) => {
   const timestampMs = Math.min(fix.timestampMs, get(servicesAtom).clock.getTimeMs());
   set(trackAtom, addFix(get(trackAtom), { ...fix, timestampMs }));
   set(isPositionUnavailableAtom, false);
+  set(isPositionStaleAtom, false);
+});
+
+const checkFixAgeAtom = atom(null, (get, set) => {
+  const { acceptedFix, suspectFix } = get(trackAtom);
+  const latestFix = suspectFix ?? acceptedFix;
+  const timeMs = get(servicesAtom).clock.getTimeMs();
+  set(isPositionStaleAtom, latestFix !== null && timeMs - latestFix.timestampMs > MAX_FIX_AGE_MS);
 });
 
 export function usePositionTracking(isActive: boolean): void {
   const { locationService } = useServices();
   const retryCount = useAtomValue(retryCountAtom);
   const recordFix = useSetAtom(addFixAtom);
+  const checkFixAge = useSetAtom(checkFixAgeAtom);
+  const setIsStale = useSetAtom(isPositionStaleAtom);
   const setIsUnavailable = useSetAtom(isPositionUnavailableAtom);
 
   useEffect(() => {
     if (!isActive) {
       return;
     }
+    checkFixAge();
     // Only the first fix has a timeout, because a stationary phone may report no other.
     const timeout = setTimeout(() => setIsUnavailable(true), FIRST_FIX_TIMEOUT_MS);
     const unsubscribe = locationService.watchPosition({
@@ -58,7 +73,8 @@ export function usePositionTracking(isActive: boolean): void {
     return () => {
       clearTimeout(timeout);
       unsubscribe();
+      setIsStale(false);
       setIsUnavailable(false);
     };
-  }, [isActive, retryCount, locationService, recordFix, setIsUnavailable]);
+  }, [isActive, retryCount, locationService, recordFix, checkFixAge, setIsStale, setIsUnavailable]);
 }

@@ -3,14 +3,27 @@ import { View } from 'react-native';
 
 import { launchPastGates, queryLabels } from '../../../test/support/launch-app';
 import {
+  expectAnchorAt,
   getTransform,
   launchLiveView,
   launchWithMountains,
   MOUNT_MERON,
   queryLayer,
+  SCREEN_CENTER,
 } from '../../../test/support/live-view';
 import { createTestPhone } from '../../../test/support/test-phone';
 import { pressButton } from '../../../test/support/user-actions';
+
+test('a launch while facing 135° centers a place at 135°', async () => {
+  const mountTabor = { id: 99000001 };
+  // 2 km north and 2 km west of Mount Tabor.
+  const position = { latitude: 32.70499, longitude: 35.36863 };
+  const phone = await createTestPhone({ position, viewAngles: { headingDeg: 135 } });
+
+  await launchLiveView(phone, { enabledCategories: ['mountain'] });
+
+  await expectAnchorAt(mountTabor, { x: SCREEN_CENTER.x });
+});
 
 test('a tap on a label ticks and opens its details', async () => {
   const { phone, app } = await launchWithMountains();

@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import { type RefObject, useState } from 'react';
 import type { View } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
@@ -6,7 +6,7 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import type { CameraPose } from '@/domain/orientation/camera-pose';
 import { compassStatusAtom, useCompassMonitoring } from '@/state/compass';
 import { usePositionTracking } from '@/state/position';
-import { chosenViewpointAtom } from '@/state/viewpoint';
+import { chosenViewpointAtom, viewpointAtom } from '@/state/viewpoint';
 
 import { type CalibrationMode, useCalibration } from './calibration/use-calibration';
 import { type Camera, useCamera } from './camera/use-camera';
@@ -14,6 +14,8 @@ import { type Freeze, useFreeze } from './freeze/use-freeze';
 import { useShare } from './share/use-share';
 import type { AsyncAction } from './use-async-action';
 import { useViewGeometry, type ViewGeometry } from './use-view-geometry';
+
+const hasViewpointAtom = atom((get) => get(viewpointAtom) !== null);
 
 export interface LiveView {
   /** True when the device has no compass and no viewpoint is chosen. */
@@ -26,6 +28,8 @@ export interface LiveView {
   areSensorsRunning: boolean;
   /** True while Freeze or Share is in progress. The camera takes one picture at a time. */
   isBusy: boolean;
+  /** False without a viewpoint, because a frozen view stops waiting for the position. */
+  canFreeze: boolean;
   isMenuOpen: boolean;
   setIsMenuOpen: (isOpen: boolean) => void;
 
@@ -40,6 +44,7 @@ export interface LiveView {
 /** Combines the modes of Live View, and decides which of the device's services they need. */
 export function useLiveView(isActive: boolean, canvasRef: RefObject<View | null>): LiveView {
   const chosenViewpoint = useAtomValue(chosenViewpointAtom);
+  const hasViewpoint = useAtomValue(hasViewpointAtom);
   const hasCompass = useAtomValue(compassStatusAtom) !== 'missing';
   const isTerrainChosen = chosenViewpoint?.background === 'terrain';
   const isTerrainPreview = isTerrainChosen || (chosenViewpoint !== null && !hasCompass);
@@ -57,6 +62,7 @@ export function useLiveView(isActive: boolean, canvasRef: RefObject<View | null>
   useCompassMonitoring(areSensorsRunning);
   usePositionTracking(areSensorsRunning && hasCompass && !chosenViewpoint);
   const shareAction = useShare({ canvasRef, isCameraRunning, freeze });
+  const isBusy = freeze.freezeAction.status === 'pending' || shareAction.status === 'pending';
 
   return {
     isDisabled: !hasCompass && !chosenViewpoint,
@@ -64,7 +70,8 @@ export function useLiveView(isActive: boolean, canvasRef: RefObject<View | null>
     hasPicture,
     isCameraRunning,
     areSensorsRunning,
-    isBusy: freeze.freezeAction.status === 'pending' || shareAction.status === 'pending',
+    isBusy,
+    canFreeze: hasPicture && hasViewpoint && !freeze.isFrozen && !isBusy,
     isMenuOpen,
     setIsMenuOpen,
     sensorPose,

@@ -39,7 +39,7 @@ export function PlaceSheet({ place }: { place: PlaceDetails }) {
   const summaryLanguage = place.texts[language].shortDescription === null ? 'en' : language;
   const { shortDescription } = place.texts[summaryLanguage];
   // The anchor of a sea is its nearest water, whereas its listed center may be far offshore.
-  const destination = scenePlace?.areaAnchors ? scenePlace.anchor : place;
+  const destination = scenePlace?.anchor ?? place;
 
   const failureNotice = failureText !== null && <Notice tone="error" text={failureText} />;
   const actions = (

@@ -4,33 +4,18 @@ import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/notice';
-import { PlaceRow } from '@/components/place-row';
+import { ScenePlaceRow } from '@/components/scene-place-row';
 import { Screen, useContentStyle } from '@/components/screen';
 import { Section } from '@/components/section';
 import { SPACING } from '@/components/theme/tokens';
 import { useColors } from '@/components/theme/use-colors';
 import { groupPlacesBySide } from '@/domain/labels/group-by-side';
-import type { ScenePlace } from '@/domain/scene/scene';
-import { overlayMessages } from '@/i18n/messages/overlay';
 import { placesInViewMessages } from '@/i18n/messages/places-in-view';
 import { useFormatter } from '@/i18n/use-formatter';
 import { useMessages } from '@/i18n/use-messages';
 import { labelCandidatesAtom } from '@/state/labels';
 
 import { parseSectorParameters } from './places-in-view-href';
-
-function VisiblePlaceRow({ scenePlace }: { scenePlace: ScenePlace }) {
-  const { place, anchor, visibility, isElevationAssumed } = scenePlace;
-  const { visibilityNotes } = useMessages(overlayMessages);
-  return (
-    <PlaceRow
-      place={place}
-      anchor={isElevationAssumed ? { ...anchor, elevationM: undefined } : anchor}
-      note={visibility === 'visible' ? undefined : visibilityNotes[visibility]}
-      onPress={() => router.navigate(`/place/${place.id}`)}
-    />
-  );
-}
 
 /** Lists every visible place by its side of the viewer. A screen reader's way through Live View. */
 export function PlacesInViewScreen() {
@@ -53,7 +38,12 @@ export function PlacesInViewScreen() {
         initialNumToRender={20}
         contentContainerStyle={useContentStyle()}
         keyExtractor={({ place }) => String(place.id)}
-        renderItem={({ item }) => <VisiblePlaceRow scenePlace={item} />}
+        renderItem={({ item }) => (
+          <ScenePlaceRow
+            scenePlace={item}
+            onPress={() => router.navigate(`/place/${item.place.id}`)}
+          />
+        )}
         renderSectionHeader={({ section: { key, data } }) => (
           <View style={[styles.header, { backgroundColor: colors.background }]}>
             <Section title={`${messages.sides[key]} · ${formatInteger(data.length)}`} />

@@ -11,6 +11,7 @@ import { useFormatter } from '@/i18n/use-formatter';
 import { useMessages } from '@/i18n/use-messages';
 import {
   acceptSuspectPositionAtom,
+  isPositionStaleAtom,
   isPositionUnavailableAtom,
   positionAtom,
   retryPositionAtom,
@@ -21,7 +22,7 @@ import { chosenViewpointAtom } from '@/state/viewpoint';
 // Spoofing can last for hours, during which the kept position does not change.
 const dismissedAtPositionAtom = atom<Position | null>(null);
 
-/** Reports a GPS position that is missing or implausible. */
+/** Reports a GPS position that is missing, stale or implausible. */
 export function usePositionBanner(): BannerContent | null {
   const messages = useMessages(bannerMessages);
   const retryLabel = useMessages(commonMessages).retry;
@@ -30,6 +31,7 @@ export function usePositionBanner(): BannerContent | null {
   const chosenViewpoint = useAtomValue(chosenViewpointAtom);
   const position = useAtomValue(positionAtom);
   const suspectPosition = useAtomValue(suspectPositionAtom);
+  const isStale = useAtomValue(isPositionStaleAtom);
   const isUnavailable = useAtomValue(isPositionUnavailableAtom);
   const acceptSuspectPosition = useSetAtom(acceptSuspectPositionAtom);
   const retryPosition = useSetAtom(retryPositionAtom);
@@ -57,5 +59,7 @@ export function usePositionBanner(): BannerContent | null {
       secondaryAction: viewpointAction,
     };
   }
-  return position ? null : { icon: 'crosshairs', isBusy: true, text: messages.locating };
+  return position && !isStale
+    ? null
+    : { icon: 'crosshairs', isBusy: true, text: messages.locating };
 }

@@ -18,7 +18,7 @@ import type { LiveView } from '../use-live-view';
 const MAX_HEIGHT_FRACTION = 0.38;
 
 export function CalibrationPanel({ liveView }: { liveView: LiveView }) {
-  const { calibration, freeze, hasPicture } = liveView;
+  const { calibration, freeze, hasPicture, canFreeze } = liveView;
   const messages = useMessages(calibrationMessages);
   const cancelLabel = useMessages(commonMessages).cancel;
   const isCalibrated = useAtomValue(isCalibratedAtom);
@@ -32,7 +32,7 @@ export function CalibrationPanel({ liveView }: { liveView: LiveView }) {
     >
       <CompactScrollView contentContainerStyle={[styles.content, { flexDirection }]}>
         <View style={styles.buttons}>
-          {hasPicture && <FreezeButton freeze={freeze} />}
+          {hasPicture && <FreezeButton freeze={freeze} canFreeze={canFreeze} />}
           <Button
             variant="secondary"
             label={calibration.landmark ? messages.useOutline : messages.pickLandmark}

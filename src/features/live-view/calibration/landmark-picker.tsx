@@ -2,12 +2,12 @@ import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 
 import { Notice } from '@/components/notice';
-import { PlaceRow } from '@/components/place-row';
+import { ScenePlaceRow } from '@/components/scene-place-row';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { listLandmarks } from '@/domain/calibration/landmarks';
 import type { BearingSector } from '@/domain/geometry/bearing-sector';
-import type { ScenePlace } from '@/domain/scene/scene';
+import type { Place } from '@/domain/places/place';
 import { calibrationMessages } from '@/i18n/messages/calibration';
 import { useMessages } from '@/i18n/use-messages';
 import { sceneAtom } from '@/state/scene';
@@ -18,7 +18,7 @@ const GROUP_NAMES = ['inView', 'outsideView'] as const;
 
 interface LandmarkPickerProps {
   viewSector: BearingSector;
-  onSelect: (landmark: ScenePlace) => void;
+  onSelect: (place: Place) => void;
   onClose: () => void;
 }
 
@@ -35,12 +35,11 @@ export function LandmarkPicker({ viewSector, onSelect, onClose }: LandmarkPicker
       {groupNames.map((groupName) => (
         <Section key={groupName} title={messages[groupName]}>
           {landmarks[groupName].map((landmark) => (
-            <PlaceRow
+            <ScenePlaceRow
               key={landmark.place.id}
-              place={landmark.place}
-              anchor={landmark.anchor}
+              scenePlace={landmark}
               onPress={() => {
-                onSelect(landmark);
+                onSelect(landmark.place);
                 onClose();
               }}
             />

@@ -5,6 +5,7 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { alignDirection } from '@/domain/calibration/alignment-gestures';
 import type { BearingSector } from '@/domain/geometry/bearing-sector';
 import { createDirection } from '@/domain/orientation/camera-pose';
+import type { Place } from '@/domain/places/place';
 import type { ScreenPoint } from '@/domain/projection/projection';
 import type { ScenePlace } from '@/domain/scene/scene';
 import {
@@ -12,6 +13,7 @@ import {
   setCalibrationAtom,
   setFocalCorrectionAtom,
 } from '@/state/calibration';
+import { useScenePlace } from '@/state/scene';
 import { useServices } from '@/state/services';
 
 import { getScreenSector, type ViewGeometry } from '../use-view-geometry';
@@ -26,7 +28,7 @@ export interface CalibrationMode {
   openCalibration: () => void;
   openPicker: () => void;
   closePicker: () => void;
-  selectLandmark: (landmark: ScenePlace | null) => void;
+  selectLandmark: (place: Place | null) => void;
   confirmCalibration: () => void;
   resetCalibration: () => void;
   /** Discards what `confirmCalibration` has not stored. */
@@ -40,20 +42,22 @@ export function useCalibration(geometry: ViewGeometry): CalibrationMode {
   const storeFocalCorrection = useSetAtom(setFocalCorrectionAtom);
   const clearStoredCalibration = useSetAtom(resetCalibrationAtom);
   const [isOpen, setIsOpen] = useState(false);
-  const [landmark, setLandmark] = useState<ScenePlace | null>(null);
+  const [landmarkPlace, setLandmarkPlace] = useState<Place | null>(null);
+  // The direction changes when a new fix or terrain arrives after the landmark was picked.
+  const landmark = useScenePlace(landmarkPlace);
   const [pickerSector, setPickerSector] = useState<BearingSector | null>(null);
   const crosshairPoint = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
 
   useEffect(() => {
     crosshairPoint.set({ x: layout.screenSize.width / 2, y: layout.screenSize.height / 2 });
-  }, [crosshairPoint, layout, landmark]);
+  }, [crosshairPoint, layout, landmarkPlace]);
 
   // The draft is dropped only after the stored values have rendered, or the overlay would jump.
   useEffect(() => draftAlignment.set(null), [draftAlignment, isOpen]);
 
   function closeCalibration() {
     setIsOpen(false);
-    setLandmark(null);
+    setLandmarkPlace(null);
   }
 
   function confirmCalibration() {
@@ -85,7 +89,7 @@ export function useCalibration(geometry: ViewGeometry): CalibrationMode {
     openCalibration: () => setIsOpen(true),
     openPicker: () => setPickerSector(getScreenSector(geometry)),
     closePicker: () => setPickerSector(null),
-    selectLandmark: setLandmark,
+    selectLandmark: setLandmarkPlace,
     confirmCalibration,
     resetCalibration,
     closeCalibration,

@@ -36,14 +36,16 @@ export function PlaceLayers({ liveView }: { liveView: LiveView }) {
   const { isOpen: isCalibrating, landmark, selectLandmark } = liveView.calibration;
   const { hapticsService } = useServices();
   const places = useAtomValue(selectPlacesAtom(liveView.calibration));
-  const guidedPlace = useAtomValue(guideTargetAtom);
+  const guideTarget = useAtomValue(guideTargetAtom);
+  // A tap in Calibration picks a landmark, and a water area has no single point to aim at.
+  const guidedPlace = isCalibrating && guideTarget?.areaAnchors ? null : guideTarget;
   const reservedRects = useReservedRects();
 
   const handlePlacePress = useCallback(
     (scenePlace: ScenePlace) => {
       hapticsService.playTick();
       if (isCalibrating) {
-        selectLandmark(scenePlace);
+        selectLandmark(scenePlace.place);
       } else {
         router.navigate(`/place/${scenePlace.place.id}`);
       }

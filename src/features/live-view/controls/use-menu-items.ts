@@ -10,7 +10,7 @@ import type { MenuItem } from './menu';
 
 /** The last item is nearest to the thumb. It is Freeze, which is used while aiming the camera. */
 export function useMenuItems(liveView: LiveView): MenuItem[] {
-  const { calibration, freeze, geometry, hasPicture, isBusy } = liveView;
+  const { calibration, freeze, geometry, hasPicture, canFreeze } = liveView;
   const messages = useMessages(liveViewMessages);
 
   return [
@@ -33,7 +33,7 @@ export function useMenuItems(liveView: LiveView): MenuItem[] {
     {
       icon: 'pause',
       label: messages.freeze,
-      isDisabled: !hasPicture || freeze.isFrozen || isBusy,
+      isDisabled: !canFreeze,
       onPress: freeze.freezeAction.startAction,
     },
   ];

@@ -4,7 +4,7 @@ import { useMessages } from '@/i18n/use-messages';
 
 import type { Freeze } from './use-freeze';
 
-export function FreezeButton({ freeze }: { freeze: Freeze }) {
+export function FreezeButton({ freeze, canFreeze }: { freeze: Freeze; canFreeze: boolean }) {
   const { isFrozen, freezeAction, resumeCamera } = freeze;
   const messages = useMessages(liveViewMessages);
 
@@ -14,7 +14,7 @@ export function FreezeButton({ freeze }: { freeze: Freeze }) {
     <IconButton
       icon="pause"
       label={messages.freeze}
-      isDisabled={freezeAction.status === 'pending'}
+      isDisabled={!canFreeze}
       onPress={freezeAction.startAction}
     />
   );
