@@ -17,7 +17,7 @@ interface GateScreenProps {
   footer: ReactNode;
 }
 
-/** The layout of a screen that stands between the user and Live View. */
+/** The layout of a screen that blocks access to Live View. */
 export function GateScreen(props: PropsWithChildren<GateScreenProps>) {
   const { testID, icon, title, footer, children } = props;
   const colors = useColors();

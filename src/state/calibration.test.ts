@@ -4,6 +4,7 @@ import { createStore } from 'jotai';
 
 import { openAppDatabase } from '@/database/app-database';
 import { writeStoredValue } from '@/database/stored-values';
+import { DAY_MS } from '@/domain/time/durations';
 import type { Services } from '@/services/services';
 import { loadCalibration } from '@/use-cases/calibration/calibration-storage';
 
@@ -21,7 +22,6 @@ import { chosenViewpointAtom } from './viewpoint';
 import { openNodeSqliteConnection } from '../../dev/node/node-sqlite-connection';
 
 const START_TIME_MS = Date.UTC(2027, 0, 8);
-const DAY_MS = 86_400_000;
 const CALIBRATION = { headingOffsetDeg: 25, pitchOffsetDeg: -2 };
 const ZERO_OFFSETS = { headingOffsetDeg: 0, pitchOffsetDeg: 0 };
 const VIEWPOINT = {

@@ -11,7 +11,7 @@ import { servicesAtom } from './services';
 import { viewpointAtom } from './viewpoint';
 
 // Both platforms report their lowest accuracy while the compass starts, and a passing car disturbs
-// the field for a moment. Neither deserves a warning.
+// the field for a moment. The delay filters out both.
 const WARNING_DELAY_MS = 2000;
 
 const hasCompassAtom = atom(true);

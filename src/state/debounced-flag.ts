@@ -4,7 +4,7 @@ interface DebouncedFlagOptions {
   onChange: (isRaised: boolean) => void;
 }
 
-export interface DebouncedFlag {
+interface DebouncedFlag {
   getCondition: () => boolean;
   setCondition: (condition: boolean) => void;
   /** Cancels a pending change and clears the flag. */

@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import { isWarningAcknowledgedAtom, permissionStatusAtom } from './session';
 import { settingsAtom } from './settings';
 
-export type Gate = 'warning' | 'language' | 'permissions';
+type Gate = 'warning' | 'language' | 'permissions';
 
 /** The first gate that the user has not passed, or null. The entitlement gate follows these. */
 export const currentGateAtom = atom<Gate | null>((get) => {
