@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/domain/time/durations';
@@ -20,6 +23,8 @@ import {
   pressControl,
 } from '../../../test/support/user-actions';
 
+const UPDATED_FILE_NAME = 'IL-02.sqlite';
+
 async function revokeCameraPermission(phone: TestPhone) {
   phone.permissionService.setStatus('cameraDenied');
   await suspendAndResumeApp(phone);
@@ -29,6 +34,24 @@ async function revokeCameraPermission(phone: TestPhone) {
 async function grantPermissions(phone: TestPhone, { afterMs = 0 } = {}) {
   phone.permissionService.setStatus('granted');
   await suspendAndResumeApp(phone, afterMs);
+}
+
+/** Serves the sample pack as UPDATED_FILE_NAME, which the app treats as a newer pack. */
+function publishPackUpdate({ host }: TestPhone) {
+  const readHostedFile = (fileName: string) =>
+    readFileSync(path.join(host.packDirectory, fileName));
+  const [entry] = JSON.parse(readHostedFile('catalog.json').toString()).packs;
+  const bodiesByPath = {
+    '/catalog.json': JSON.stringify({ packs: [{ ...entry, fileName: UPDATED_FILE_NAME }] }),
+    [`/${UPDATED_FILE_NAME}`]: readHostedFile(entry.fileName),
+  };
+  host.interceptRequest = (request, response) => {
+    const body = bodiesByPath[request.url];
+    if (body) {
+      response.end(body);
+    }
+    return body !== undefined;
+  };
 }
 
 describe('a frozen view', () => {
@@ -65,6 +88,21 @@ describe('a frozen view', () => {
 
     expect(await screen.findByText('This area isn’t downloaded')).toBeOnTheScreen();
     await waitFor(() => expect(queryLabels().length).toBe(0));
+  });
+
+  test('opens Place Details from the new pack after the region is updated', async () => {
+    const { phone } = await launchWithMountains();
+    await freezeView();
+    publishPackUpdate(phone);
+    await openRoute('/downloads');
+    await pressButton('Update, Israel');
+    await navigateBack();
+    const packDirectory = path.join(phone.storageDirectory, 'packs');
+    await waitFor(() => expect(readdirSync(packDirectory)).toEqual([UPDATED_FILE_NAME]));
+
+    await pressButton(/^Mount Meron,/);
+
+    expect(await screen.findByLabelText('Elevation: 1,204 m')).toBeOnTheScreen();
   });
 
   test('releases its picture when the trial ends', async () => {
