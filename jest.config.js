@@ -50,7 +50,9 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '2GB',
+  // A screen test file leaves about 150 MB in its worker. Freeing a heap of 1 GB can outlast the
+  // 500 ms that Jest allows for an exit, which it then reports as a leak.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     createNodeProject('node', {
       testMatch: ['<rootDir>/**/*.test.ts'],
