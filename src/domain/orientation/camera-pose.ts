@@ -19,7 +19,7 @@ export interface ViewAngles {
   headingDeg: number;
   /** Positive above the horizontal. */
   pitchDeg: number;
-  /** Positive when the viewer turns the phone clockwise. */
+  /** Clockwise as the viewer sees the screen. */
   rollDeg: number;
 }
 

@@ -22,7 +22,7 @@ export interface RotationPayload {
 function decodeAttitude({ qw, qx, qy, qz }: RotationPayload, platform: PhonePlatform): Quaternion {
   'worklet';
   if (platform === 'android') {
-    // ReanimatedSensorListener.kt emits the system quaternion's (x, y, z) as (x, z, -y).
+    // ReanimatedSensorListener.kt puts Android's z in qy, and its negated y in qz.
     return { w: qw, x: qx, y: -qz, z: qy };
   }
   // Core Motion's frame is north, west, up: a quarter turn from east, north, up.
