@@ -44,14 +44,28 @@ test('a malformed heading lists the places all around', async () => {
   expect(list.getByRole('heading')).toHaveTextContent(/^All around/);
 });
 
-test('an empty list offers the filter', async () => {
+test('a list that the range empties offers the filter', async () => {
   const app = await launchPastGates(await createTestPhone(), { maxDistanceM: 1 });
   await screen.findByTestId('live-view-screen');
   act(() => router.push(NORTH_HREF));
 
   fireEvent.press(
-    within(await screen.findByTestId('places-in-view-screen')).getByText('Change filter'),
+    await within(await screen.findByTestId('places-in-view-screen')).findByText(
+      'Increase distance',
+    ),
   );
 
   await waitFor(() => expect(app.getPathname()).toBe('/filter'));
+});
+
+test('with no data for the area, the empty list says so', async () => {
+  const phone = await createTestPhone();
+  phone.networkMonitor.setStatus({ isOnline: false, isMetered: false });
+  await launchPastGates(phone);
+  await screen.findByTestId('live-view-screen');
+
+  act(() => router.push(NORTH_HREF));
+
+  const list = within(await screen.findByTestId('places-in-view-screen'));
+  expect(await list.findByText(/^No data for this area/)).toBeOnTheScreen();
 });

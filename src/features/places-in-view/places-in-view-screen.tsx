@@ -3,7 +3,6 @@ import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/notice';
 import { ScenePlaceRow } from '@/components/scene-place-row';
 import { Screen, useContentStyle } from '@/components/screen';
 import { Section } from '@/components/section';
@@ -15,6 +14,7 @@ import { useFormatter } from '@/i18n/use-formatter';
 import { useMessages } from '@/i18n/use-messages';
 import { labelCandidatesAtom } from '@/state/labels';
 
+import { EmptyListNotice } from './empty-list-notice';
 import { parseSectorParameters } from './places-in-view-href';
 
 /** Lists every visible place by its side of the viewer. A screen reader's way through Live View. */
@@ -50,12 +50,7 @@ export function PlacesInViewScreen() {
           </View>
         )}
         renderSectionFooter={() => <View style={styles.footer} />}
-        ListEmptyComponent={
-          <Notice
-            text={messages.empty}
-            action={{ label: messages.changeFilter, onPress: () => router.navigate('/filter') }}
-          />
-        }
+        ListEmptyComponent={EmptyListNotice}
       />
     </Screen>
   );

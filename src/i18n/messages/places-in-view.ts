@@ -10,8 +10,7 @@ export const placesInViewMessages = defineMessages({
       behind: 'Behind you',
       around: 'All around',
     },
-    empty: 'No places are in view from here. Try a longer distance or more kinds of places.',
-    changeFilter: 'Change filter',
+    empty: 'No places are in view from here.',
   },
   he: {
     title: 'מקומות בטווח הראייה',
@@ -22,8 +21,7 @@ export const placesInViewMessages = defineMessages({
       behind: 'מאחור',
       around: 'מסביב',
     },
-    empty: 'לא רואים מכאן אף מקום. אפשר להגדיל את המרחק או לבחור עוד סוגי מקומות.',
-    changeFilter: 'שינוי הסינון',
+    empty: 'לא רואים מכאן אף מקום.',
   },
   ar: {
     title: 'الأماكن في مرمى النظر',
@@ -34,7 +32,6 @@ export const placesInViewMessages = defineMessages({
       behind: 'خلفك',
       around: 'من حولك',
     },
-    empty: 'لا تظهر أي أماكن من هنا. جرّب مسافة أبعد أو أنواعًا أخرى من الأماكن.',
-    changeFilter: 'تغيير التصفية',
+    empty: 'لا تظهر أي أماكن من هنا.',
   },
 });
