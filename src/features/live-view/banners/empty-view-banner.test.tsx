@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { readRegions } from '@/database/regions';
 import type { Coordinates } from '@/domain/geometry/coordinates';
 
 import { OFFLINE } from '../../../../dev/fakes/fake-network-monitor';
 import { encodeTerrariumPng, renderTile } from '../../../../dev/terrain/render-tile';
-import { launchPastGates } from '../../../../test/support/launch-app';
+import { accessDatabase, launchPastGates } from '../../../../test/support/launch-app';
 import { createTestPhone } from '../../../../test/support/test-phone';
 import { pressButton } from '../../../../test/support/user-actions';
 
@@ -44,7 +45,10 @@ test('filters that empty the view are reported offline in a partly downloaded ar
   // Tile requests stay unanswered, so only the pack arrives.
   phone.host.interceptRequest = (request) => TILE_PATH_PATTERN.test(request.url);
   await launchPastGates(phone, { minDistanceM: 49_990 });
-  await waitFor(() => expect(phone.host.requestPaths.join()).toContain('.png'));
+  await waitFor(async () => {
+    const [region] = await accessDatabase(phone, readRegions);
+    expect(region?.pack).toBeTruthy();
+  });
 
   act(() => phone.networkMonitor.setStatus(OFFLINE));
 
