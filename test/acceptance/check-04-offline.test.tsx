@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { OFFLINE } from '../../dev/fakes/fake-network-monitor';
-import { findLabels, launchPastGates } from '../support/launch-app';
+import { launchPastGates } from '../support/launch-app';
+import { launchLiveView } from '../support/live-view';
 import { createTestPhone } from '../support/test-phone';
 import { pressButton } from '../support/user-actions';
 
 async function relaunchInAirplaneMode() {
   const phone = await createTestPhone();
-  const app = await launchPastGates(phone);
-  await findLabels();
+  const app = await launchLiveView(phone);
   app.unmount();
 
   phone.networkMonitor.setStatus(OFFLINE);
